@@ -1,0 +1,17 @@
+"""Production settings. A variable without a default stops startup with its name when unset."""
+
+from config.settings.base import *
+from config.settings.database import build_database_settings
+from config.settings.environment import env
+
+SECRET_KEY = env.str("SECRET_KEY")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+DATABASES = build_database_settings(env.str("DATABASE_URL"))
+CELERY_BROKER_URL = env.str("CELERY_BROKER_URL")
+
+OPERATOR_NAME = env.str("OPERATOR_NAME")
+OPERATOR_CONTACT = env.str("OPERATOR_CONTACT")
+
+SMS_SENDER = env.str("SMS_SENDER")
+PUSH_GATEWAY = env.str("PUSH_GATEWAY")
+PAYMENT_PROVIDER = env.str("PAYMENT_PROVIDER")

@@ -1,0 +1,1 @@
+STAFF_CONSOLE_APPS = ["unfold", "django.contrib.admin", "dvorik.staff"]

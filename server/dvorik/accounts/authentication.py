@@ -1,0 +1,63 @@
+from typing import Any, cast
+
+from django.conf import settings
+from drf_spectacular.extensions import OpenApiAuthenticationExtension
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.request import Request
+from rest_framework_simplejwt.exceptions import TokenError
+
+from dvorik.accounts.errors import AccountDeletedError, AccountSuspendedError, InvalidTokenError
+from dvorik.accounts.models import Session, User, UserStatus
+from dvorik.accounts.tokens import SessionToken
+
+
+def require_active_user(*, user: User) -> None:
+    if user.status == UserStatus.DELETED:
+        raise AccountDeletedError(f"user_id={user.id} is deleted")
+    if user.status == UserStatus.SUSPENDED:
+        raise AccountSuspendedError(
+            f"user_id={user.id} is suspended", details={"contact": settings.OPERATOR_CONTACT}
+        )
+
+
+def authenticate_session_token(*, raw_token: str) -> Session:
+    """Return the session that `raw_token` names, with its user. REST and Socket.IO share this."""
+    try:
+        token = SessionToken(raw_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise InvalidTokenError(str(error)) from error
+
+    try:
+        session = Session.objects.select_related("user").get(id=token["session_id"])
+    except Session.DoesNotExist:
+        # Suspension and deletion remove sessions; the user's status gives the client the reason.
+        for user in User.objects.filter(id=token["user_id"]):
+            require_active_user(user=user)
+        raise InvalidTokenError(f"session_id={token['session_id']} is revoked") from None
+    require_active_user(user=session.user)
+    return session
+
+
+class SessionTokenAuthentication(BaseAuthentication):
+    def authenticate(self, request: Request) -> tuple[User, Session] | None:
+        scheme, _, raw_token = request.META.get("HTTP_AUTHORIZATION", "").partition(" ")
+        if scheme.lower() != "bearer":
+            return None
+        session = authenticate_session_token(raw_token=raw_token)
+        return session.user, session
+
+    def authenticate_header(self, request: Request) -> str:
+        return "Bearer"
+
+
+class SessionTokenScheme(OpenApiAuthenticationExtension):
+    target_class = SessionTokenAuthentication
+    name = "sessionToken"
+
+    def get_security_definition(self, auto_schema: Any) -> dict[str, str]:
+        return {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
+
+
+def get_request_user(request: Request) -> User:
+    """Return the caller of a view that requires authentication."""
+    return cast(User, request.user)

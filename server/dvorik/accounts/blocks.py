@@ -1,0 +1,14 @@
+"""A block applies in both directions, whichever user created it."""
+
+from uuid import UUID
+
+from django.db.models import Q
+
+from dvorik.accounts.models import Block
+
+
+def has_block_between(*, first_user_id: UUID, second_user_id: UUID) -> bool:
+    return Block.objects.filter(
+        Q(blocker_id=first_user_id, blocked_id=second_user_id)
+        | Q(blocker_id=second_user_id, blocked_id=first_user_id)
+    ).exists()

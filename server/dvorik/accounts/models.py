@@ -1,0 +1,66 @@
+from django.conf import settings
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+
+from dvorik.common.models import BaseModel
+from dvorik.uploads.models import Upload
+
+
+class UserRole(models.TextChoices):
+    USER = "user"
+    MODERATOR = "moderator"
+
+
+class UserStatus(models.TextChoices):
+    ACTIVE = "active"
+    SUSPENDED = "suspended"
+    DELETED = "deleted"
+
+
+class User(BaseModel, AbstractBaseUser):
+    # Deletion sets the phone to NULL, which frees the number for a new account.
+    phone = models.CharField(max_length=16, unique=True, null=True)
+    name = models.CharField(max_length=50)
+    avatar = models.ForeignKey(Upload, models.SET_NULL, null=True, related_name="+")
+    language = models.CharField(max_length=2, choices=settings.LANGUAGES, default="en")
+    rating_avg = models.FloatField(default=0)
+    rating_count = models.PositiveIntegerField(default=0)
+    role = models.CharField(max_length=10, choices=UserRole, default=UserRole.USER)
+    status = models.CharField(max_length=10, choices=UserStatus, default=UserStatus.ACTIVE)
+
+    objects = BaseUserManager()
+
+    USERNAME_FIELD = "phone"
+
+    def __str__(self) -> str:
+        return self.name
+
+    @property
+    def is_active(self) -> bool:  # type: ignore[override]
+        return self.status == UserStatus.ACTIVE
+
+    @property
+    def is_staff(self) -> bool:
+        return self.role == UserRole.MODERATOR
+
+    # Django admin calls these two methods. Every active moderator has every console permission.
+    def has_perm(self, permission: str, instance: object = None) -> bool:
+        return self.is_active and self.is_staff
+
+    def has_module_perms(self, app_label: str) -> bool:
+        return self.is_active and self.is_staff
+
+
+class Session(BaseModel):
+    """One signed-in device. Deleting the row revokes its token."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    push_token = models.CharField(max_length=512, unique=True, null=True)
+
+
+class Block(BaseModel):
+    blocker = models.ForeignKey(User, models.CASCADE, related_name="blocks_made")
+    blocked = models.ForeignKey(User, models.CASCADE, related_name="blocks_received")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["blocker", "blocked"], name="block_unique")]

@@ -1,0 +1,14 @@
+import factory
+
+from dvorik.uploads.models import Upload, UploadPurpose
+
+
+class UploadFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Upload
+
+    owner = factory.SubFactory("dvorik.accounts.tests.factories.UserFactory")
+    purpose = UploadPurpose.SPACE_PHOTO
+    mime = "image/jpeg"
+    file_key = factory.Sequence(lambda index: f"photos/{index}.jpg")
+    thumbnail_key = factory.Sequence(lambda index: f"thumbnails/{index}.jpg")
