@@ -3,6 +3,33 @@ info:
   title: Dvorik API
   version: 0.1.0
 paths:
+  /attachments/{token}:
+    get:
+      operationId: downloadAttachment
+      description: An endpoint that needs no token and ignores one.
+      summary: Download an attachment through its signed URL
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - attachments
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /config:
     get:
       operationId: getConfig
@@ -31,6 +58,63 @@ paths:
       responses:
         '200':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media:
+    post:
+      operationId: createUpload
+      summary: Upload a photo (JPEG, PNG, WebP; 10 MB) or a document (PDF, JPEG, PNG;
+        15 MB)
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media/{uploadId}:
+    get:
+      operationId: downloadDocument
+      summary: Download one of the caller's documents
+      parameters:
+      - in: path
+        name: uploadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
         default:
           description: Error
           content:
@@ -95,3 +179,52 @@ components:
       - code
       - details
       - message
+    Upload:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - url
+    UploadInputRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        file:
+          type: string
+          format: binary
+        purpose:
+          enum:
+          - spacePhoto
+          - spaceDocument
+          - avatar
+          - attachment
+          type: string
+          description: |-
+            * `spacePhoto` - spacePhoto
+            * `spaceDocument` - spaceDocument
+            * `avatar` - avatar
+            * `attachment` - attachment
+          x-spec-enum-id: 59e4126d10590169
+      required:
+      - file
+      - purpose
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -12,3 +12,12 @@ class UploadFactory(factory.django.DjangoModelFactory):
     mime = "image/jpeg"
     file_key = factory.Sequence(lambda index: f"photos/{index}.jpg")
     thumbnail_key = factory.Sequence(lambda index: f"thumbnails/{index}.jpg")
+
+
+class DocumentFactory(UploadFactory):
+    purpose = UploadPurpose.SPACE_DOCUMENT
+    mime = "application/pdf"
+    name = "lease.pdf"
+    file_key = factory.Sequence(lambda index: f"documents/{index}.pdf")
+    thumbnail_key = ""
+    content_hash = factory.Sequence(lambda index: f"{index:064}")
