@@ -121,8 +121,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}:
+    get:
+      operationId: getSpace
+      summary: Get a space as drivers see it
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Space'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AvailabilityRule:
+      type: object
+      description: Local hours of one weekday. A rule whose `to` is not after `from`
+        ends the next day.
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Monday.
+        from:
+          type: string
+          pattern: ^\d\d:\d\d$
+          example: 08:30
+        to:
+          type: string
+          pattern: ^\d\d:\d\d$
+          example: 08:30
+      required:
+      - from
+      - to
+      - weekday
     City:
       type: object
       description: |-
@@ -179,6 +229,172 @@ components:
       - code
       - details
       - message
+    PublicPhoto:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        thumbnailUrl:
+          type: string
+          format: uri
+      required:
+      - id
+      - thumbnailUrl
+      - url
+    PublicUser:
+      type: object
+      description: What one user sees of another. Select the `avatar` relation with
+        the user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: Empty for a deleted account.
+        avatarUrl:
+          type: string
+          format: uri
+          nullable: true
+        ratingAvg:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+      required:
+      - avatarUrl
+      - id
+      - name
+      - ratingAvg
+      - ratingCount
+    Space:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - pending
+          - approved
+          - rejected
+          - paused
+          - removed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `pending` - pending
+            * `approved` - approved
+            * `rejected` - rejected
+            * `paused` - paused
+            * `removed` - removed
+          x-spec-enum-id: 15e406bc432ebb16
+        title:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timeZone:
+          type: string
+        type:
+          enum:
+          - open
+          - covered
+          - underground
+          - garage
+          type: string
+          description: |-
+            * `open` - open
+            * `covered` - covered
+            * `underground` - underground
+            * `garage` - garage
+          x-spec-enum-id: dfa4915ae28d276d
+        evCharging:
+          type: boolean
+        maxHeightCm:
+          type: integer
+          nullable: true
+        lengthCm:
+          type: integer
+          nullable: true
+        widthCm:
+          type: integer
+          nullable: true
+        pricePerHour:
+          type: integer
+        pricePerDay:
+          type: integer
+          nullable: true
+        instantBooking:
+          type: boolean
+        rules:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicPhoto'
+          readOnly: true
+        availability:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityRule'
+        ratingAvg:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - availability
+      - evCharging
+      - id
+      - instantBooking
+      - lat
+      - lengthCm
+      - lon
+      - maxHeightCm
+      - owner
+      - ownerId
+      - photos
+      - pricePerDay
+      - pricePerHour
+      - ratingAvg
+      - ratingCount
+      - rules
+      - status
+      - timeZone
+      - title
+      - type
+      - updatedAt
+      - widthCm
     Upload:
       type: object
       description: |-

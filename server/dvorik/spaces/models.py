@@ -1,4 +1,5 @@
 from django.db import models
+from django.utils import timezone
 
 from dvorik.accounts.models import User
 from dvorik.common.models import BaseModel
@@ -20,6 +21,16 @@ class SpaceStatus(models.TextChoices):
     REJECTED = "rejected"
     PAUSED = "paused"
     REMOVED = "removed"
+
+
+PUBLISHED_STATUSES = (SpaceStatus.APPROVED, SpaceStatus.PAUSED)
+
+
+class ReviewStatus(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    SUPERSEDED = "superseded"
 
 
 class Space(BaseModel):
@@ -48,6 +59,17 @@ class Space(BaseModel):
     rating_avg = models.FloatField(default=0)
     rating_count = models.PositiveIntegerField(default=0)
     updated_at = models.DateTimeField(auto_now=True)
+    submitted_at = models.DateTimeField(default=timezone.now)
+    # Incremented by each edit, so that a moderator's decision names the version that they saw.
+    version = models.PositiveIntegerField(default=1)
+    idempotency_key = models.UUIDField(null=True)
+    # The pending or rejected submissions that the owner is shown.
+    current_revision = models.ForeignKey(
+        "SpaceRevision", models.SET_NULL, null=True, related_name="+"
+    )
+    current_content_change = models.ForeignKey(
+        "ContentChange", models.SET_NULL, null=True, related_name="+"
+    )
 
     class Meta:
         indexes = [
@@ -55,6 +77,17 @@ class Space(BaseModel):
                 fields=["lat", "lon"],
                 condition=models.Q(status=SpaceStatus.APPROVED),
                 name="space_approved_location",
+            ),
+            models.Index(
+                fields=["submitted_at"],
+                condition=models.Q(status=SpaceStatus.PENDING),
+                name="space_moderation_queue",
+            ),
+            models.Index(fields=["owner", "-created_at", "-id"], name="space_owner_list"),
+        ]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["owner", "idempotency_key"], name="space_idempotency_key_unique"
             ),
         ]
 
@@ -72,6 +105,14 @@ class SpacePhoto(BaseModel):
         ordering = ["order"]
 
 
+class SpaceDocument(BaseModel):
+    space = models.ForeignKey(Space, models.CASCADE, related_name="documents")
+    upload = models.ForeignKey(Upload, models.PROTECT, related_name="space_documents")
+
+    class Meta:
+        ordering = ["upload__created_at"]
+
+
 class AvailabilityRule(BaseModel):
     """Weekday 0 is Monday. A rule whose `to_time` is not after `from_time` ends the next day."""
 
@@ -82,3 +123,63 @@ class AvailabilityRule(BaseModel):
 
     class Meta:
         ordering = ["weekday", "from_time"]
+
+
+class ReviewItem(BaseModel):
+    """An edit of a published space that staff review. Only the decision fields ever change."""
+
+    status = models.CharField(max_length=10, choices=ReviewStatus, default=ReviewStatus.PENDING)
+    reject_reason = models.TextField(blank=True)
+
+    class Meta:
+        abstract = True
+        indexes = [
+            models.Index(
+                fields=["created_at"],
+                condition=models.Q(status=ReviewStatus.PENDING),
+                name="%(class)s_queue",
+            ),
+        ]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["space"],
+                condition=models.Q(status=ReviewStatus.PENDING),
+                name="%(class)s_one_pending",
+            ),
+        ]
+
+
+class SpaceRevision(ReviewItem):
+    """A proposed address, prices and documents. The space keeps its own until approval."""
+
+    space = models.ForeignKey(Space, models.CASCADE, related_name="revisions")
+    address = models.CharField(max_length=200)
+    lat = models.FloatField()
+    lon = models.FloatField()
+    price_per_hour = models.PositiveIntegerField()
+    price_per_day = models.PositiveIntegerField(null=True)
+
+
+class RevisionDocument(BaseModel):
+    revision = models.ForeignKey(SpaceRevision, models.CASCADE, related_name="documents")
+    upload = models.ForeignKey(Upload, models.PROTECT, related_name="revision_documents")
+
+    class Meta:
+        ordering = ["upload__created_at"]
+
+
+class ContentChange(ReviewItem):
+    """The last approved title, rules and photos. The space already shows their replacements."""
+
+    space = models.ForeignKey(Space, models.CASCADE, related_name="content_changes")
+    previous_title = models.CharField(max_length=80)
+    previous_rules = models.TextField(blank=True)
+
+
+class PreviousPhoto(BaseModel):
+    change = models.ForeignKey(ContentChange, models.CASCADE, related_name="previous_photos")
+    upload = models.ForeignKey(Upload, models.PROTECT, related_name="previous_photos")
+    order = models.PositiveSmallIntegerField()
+
+    class Meta:
+        ordering = ["order"]

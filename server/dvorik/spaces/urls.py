@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dvorik.spaces.views import SpaceView
+
+urlpatterns = [path("spaces/<uuid:space_id>", SpaceView.as_view())]

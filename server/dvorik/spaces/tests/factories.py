@@ -3,9 +3,11 @@ from datetime import time
 import factory
 
 from dvorik.accounts.tests.factories import UserFactory
-from dvorik.spaces.models import Space, SpacePhoto, SpaceStatus, SpaceType
+from dvorik.spaces.listing import Attributes, Listing, read_content, read_terms
+from dvorik.spaces.models import Space, SpaceDocument, SpacePhoto, SpaceStatus, SpaceType
+from dvorik.spaces.services.editing import update_space
 from dvorik.spaces.weekly_schedule import WeeklyRule, replace_availability_rules
-from dvorik.uploads.tests.factories import UploadFactory
+from dvorik.uploads.tests.factories import DocumentFactory, UploadFactory
 
 ALWAYS_OPEN = [WeeklyRule(weekday, time(0), time(0)) for weekday in range(7)]
 
@@ -42,3 +44,41 @@ class SpacePhotoFactory(factory.django.DjangoModelFactory):
     space = factory.SubFactory(SpaceFactory)
     upload = factory.SubFactory(UploadFactory, owner=factory.SelfAttribute("..space.owner"))
     order = 0
+
+
+class SpaceDocumentFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = SpaceDocument
+
+    space = factory.SubFactory(SpaceFactory)
+    upload = factory.SubFactory(DocumentFactory, owner=factory.SelfAttribute("..space.owner"))
+
+
+def create_complete_space(**fields):
+    """Return a space with one photo and one document."""
+    space = SpaceFactory(**fields)
+    SpacePhotoFactory(space=space)
+    SpaceDocumentFactory(space=space)
+    return space
+
+
+def edit_listing(space, *, terms=None, content=None):
+    """Resubmit `space` with the given `Terms` and `Content` fields replaced."""
+    space.refresh_from_db()
+    listing = Listing(
+        terms=read_terms(space)._replace(**(terms or {})),
+        content=read_content(space)._replace(**(content or {})),
+        attributes=Attributes(*(getattr(space, name) for name in Attributes._fields)),
+        availability=ALWAYS_OPEN,
+    )
+    update_space(space=space, listing=listing)
+
+
+def create_revision(space, **terms):
+    edit_listing(space, terms=terms or {"price_per_hour": 150_00})
+    return space.current_revision
+
+
+def create_content_change(space, **content):
+    edit_listing(space, content=content or {"title": "Changed title"})
+    return space.current_content_change
