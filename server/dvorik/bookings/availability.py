@@ -1,0 +1,44 @@
+"""The one availability check. Search, quote, booking and acceptance all use it."""
+
+from datetime import datetime
+
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from psycopg.types.range import Range
+
+from dvorik.bookings.models import Booking
+from dvorik.bookings.periods import split_into_local_segments
+from dvorik.spaces.models import Space
+
+
+def build_open_condition(*, start: datetime, end: datetime, time_zone: str) -> Q:
+    segments = split_into_local_segments(start=start, end=end, time_zone=time_zone)
+    required_minutes = [Range(minutes.start, minutes.stop) for _, minutes in segments]
+    return Q(time_zone=time_zone, open_minutes__contains=required_minutes)
+
+
+def filter_available_spaces(
+    *, spaces: QuerySet[Space], start: datetime, end: datetime, now: datetime
+) -> QuerySet[Space]:
+    """Keep the `spaces` that are open for the whole period and not reserved within it at `now`.
+
+    The period must have passed `validate_booking_period()`. This runs one query for the time zones
+    of `spaces`, so apply every other filter first.
+    """
+    time_zones = spaces.order_by().values_list("time_zone", flat=True).distinct()
+    open_conditions = [
+        build_open_condition(start=start, end=end, time_zone=time_zone) for time_zone in time_zones
+    ]
+    if not open_conditions:
+        return spaces.none()
+
+    reservations = (
+        Booking.objects.filter_reserving(now=now)
+        .filter_overlapping(start=start, end=end)
+        .filter(space_id=OuterRef("id"))
+    )
+    return spaces.filter(Q(*open_conditions, _connector=Q.OR), ~Exists(reservations))
+
+
+def is_space_available(*, space: Space, start: datetime, end: datetime, now: datetime) -> bool:
+    spaces = Space.objects.filter(id=space.id)
+    return filter_available_spaces(spaces=spaces, start=start, end=end, now=now).exists()
