@@ -30,6 +30,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/code:
+    post:
+      operationId: sendCode
+      description: An endpoint that needs no token and ignores one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      description: An endpoint that needs no token and ignores one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VerifiedCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /config:
     get:
       operationId: getConfig
@@ -57,6 +123,152 @@ paths:
       - health
       responses:
         '200':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getProfile
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateProfileRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/vehicles:
+    get:
+      operationId: listVehicles
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createVehicle
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveVehicleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/vehicles/{vehicleId}:
+    put:
+      operationId: updateVehicle
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveVehicleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteVehicle
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
           description: No response body
         default:
           description: Error
@@ -229,6 +441,80 @@ components:
       - code
       - details
       - message
+    PatchedUpdateProfileRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 50
+        language:
+          enum:
+          - en
+          - ru
+          type: string
+          description: |-
+            * `en` - en
+            * `ru` - ru
+          x-spec-enum-id: 00069a65aa31a41a
+        avatarId:
+          type: string
+          format: uuid
+          nullable: true
+          description: An `avatar` upload; null removes the avatar.
+    Profile:
+      type: object
+      description: What users see of their own account.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: Empty for a deleted account.
+        avatarUrl:
+          type: string
+          format: uri
+          nullable: true
+        ratingAvg:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+        phone:
+          type: string
+        language:
+          enum:
+          - en
+          - ru
+          type: string
+          description: |-
+            * `en` - en
+            * `ru` - ru
+          x-spec-enum-id: 00069a65aa31a41a
+        role:
+          type: string
+        status:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - avatarUrl
+      - createdAt
+      - id
+      - language
+      - name
+      - phone
+      - ratingAvg
+      - ratingCount
+      - role
+      - status
     PublicPhoto:
       type: object
       description: |-
@@ -276,6 +562,74 @@ components:
       - name
       - ratingAvg
       - ratingCount
+    SaveVehicleRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        plate:
+          type: string
+          minLength: 1
+        label:
+          type: string
+          default: ''
+          maxLength: 40
+        heightCm:
+          type: integer
+          maximum: 500
+          minimum: 50
+          nullable: true
+      required:
+      - plate
+    SendCodeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+        purpose:
+          enum:
+          - signIn
+          - deleteAccount
+          type: string
+          description: |-
+            * `signIn` - signIn
+            * `deleteAccount` - deleteAccount
+          x-spec-enum-id: 64008081384c2504
+          default: signIn
+        language:
+          enum:
+          - en
+          - ru
+          type: string
+          x-spec-enum-id: 00069a65aa31a41a
+          description: |-
+            The language of the SMS.
+
+            * `en` - en
+            * `ru` - ru
+      required:
+      - phone
+    SentCode:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        resendAfterSeconds:
+          type: integer
+      required:
+      - resendAfterSeconds
     Space:
       type: object
       description: |-
@@ -439,6 +793,88 @@ components:
       required:
       - file
       - purpose
+    Vehicle:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        plate:
+          type: string
+        label:
+          type: string
+        heightCm:
+          type: integer
+          nullable: true
+      required:
+      - heightCm
+      - id
+      - label
+      - plate
+    VerifiedCode:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        token:
+          type: string
+          description: A session token, or a 5-minute deletion token for purpose `deleteAccount`.
+        user:
+          $ref: '#/components/schemas/Profile'
+      required:
+      - token
+      - user
+    VerifyCodeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+        purpose:
+          enum:
+          - signIn
+          - deleteAccount
+          type: string
+          description: |-
+            * `signIn` - signIn
+            * `deleteAccount` - deleteAccount
+          x-spec-enum-id: 64008081384c2504
+          default: signIn
+        language:
+          enum:
+          - en
+          - ru
+          type: string
+          x-spec-enum-id: 00069a65aa31a41a
+          description: |-
+            Saved as the language of pushes.
+
+            * `en` - en
+            * `ru` - ru
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        name:
+          type: string
+          description: Required to register; ignored for an existing account.
+          maxLength: 50
+      required:
+      - code
+      - phone
   securitySchemes:
     sessionToken:
       type: http

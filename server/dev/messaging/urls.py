@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.messaging.views import LatestSmsView, PushListView
+
+urlpatterns = [
+    path("sms/latest", LatestSmsView.as_view()),
+    path("pushes", PushListView.as_view()),
+]

@@ -6,9 +6,14 @@ from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
 from rest_framework_simplejwt.exceptions import TokenError
 
-from dvorik.accounts.errors import AccountDeletedError, AccountSuspendedError, InvalidTokenError
+from dvorik.accounts.errors import (
+    AccountDeletedError,
+    AccountSuspendedError,
+    InvalidDeletionTokenError,
+    InvalidTokenError,
+)
 from dvorik.accounts.models import Session, User, UserStatus
-from dvorik.accounts.tokens import SessionToken
+from dvorik.accounts.tokens import DeletionToken, SessionToken
 
 
 def require_active_user(*, user: User) -> None:
@@ -38,16 +43,44 @@ def authenticate_session_token(*, raw_token: str) -> Session:
     return session
 
 
-class SessionTokenAuthentication(BaseAuthentication):
+def authenticate_deletion_token(*, raw_token: str) -> User:
+    """Return the user that `raw_token` may delete. A suspended user is accepted."""
+    try:
+        token = DeletionToken(raw_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise InvalidDeletionTokenError(str(error)) from error
+
+    user = User.objects.get(id=token["user_id"])
+    if user.status == UserStatus.DELETED:
+        raise AccountDeletedError(f"user_id={user.id} is deleted")
+    return user
+
+
+def get_bearer_token(request: Request) -> str | None:
+    scheme, _, raw_token = request.META.get("HTTP_AUTHORIZATION", "").partition(" ")
+    return raw_token if scheme.lower() == "bearer" else None
+
+
+class BearerAuthentication(BaseAuthentication):
+    def authenticate_header(self, request: Request) -> str:
+        return "Bearer"
+
+
+class SessionTokenAuthentication(BearerAuthentication):
     def authenticate(self, request: Request) -> tuple[User, Session] | None:
-        scheme, _, raw_token = request.META.get("HTTP_AUTHORIZATION", "").partition(" ")
-        if scheme.lower() != "bearer":
+        raw_token = get_bearer_token(request)
+        if raw_token is None:
             return None
         session = authenticate_session_token(raw_token=raw_token)
         return session.user, session
 
-    def authenticate_header(self, request: Request) -> str:
-        return "Bearer"
+
+class DeletionTokenAuthentication(BearerAuthentication):
+    def authenticate(self, request: Request) -> tuple[User, None] | None:
+        raw_token = get_bearer_token(request)
+        if raw_token is None:
+            return None
+        return authenticate_deletion_token(raw_token=raw_token), None
 
 
 class SessionTokenScheme(OpenApiAuthenticationExtension):
@@ -58,6 +91,16 @@ class SessionTokenScheme(OpenApiAuthenticationExtension):
         return {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
 
 
+class DeletionTokenScheme(SessionTokenScheme):
+    target_class = DeletionTokenAuthentication  # type: ignore[assignment]
+    name = "deletionToken"
+
+
 def get_request_user(request: Request) -> User:
     """Return the caller of a view that requires authentication."""
     return cast(User, request.user)
+
+
+def get_request_session(request: Request) -> Session:
+    """Return the session of a view that uses `SessionTokenAuthentication`."""
+    return cast(Session, request.auth)

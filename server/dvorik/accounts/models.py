@@ -2,6 +2,7 @@ from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 
+from dvorik.accounts.plates import PLATE_MAX_LENGTH
 from dvorik.common.models import BaseModel
 from dvorik.uploads.models import Upload
 
@@ -64,3 +65,45 @@ class Block(BaseModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["blocker", "blocked"], name="block_unique")]
+
+
+class Vehicle(BaseModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="vehicles", db_index=False)
+    plate = models.CharField(max_length=PLATE_MAX_LENGTH)
+    label = models.CharField(max_length=40, blank=True)
+    height_cm = models.PositiveSmallIntegerField(null=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "plate"], name="vehicle_unique")]
+
+
+class CodePurpose(models.TextChoices):
+    SIGN_IN = "signIn"
+    DELETE_ACCOUNT = "deleteAccount"
+    STAFF_SIGN_IN = "staffSignIn"
+    CHANGE_PAYOUT_ACCOUNT = "changePayoutAccount"
+
+
+class VerificationCode(BaseModel):
+    """The current SMS code of one phone and purpose."""
+
+    phone_hash = models.CharField(max_length=64)
+    purpose = models.CharField(max_length=20, choices=CodePurpose)
+    code_hash = models.CharField(max_length=64)
+    remaining_attempts = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+    resend_available_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["phone_hash", "purpose"], name="verification_code_unique"
+            )
+        ]
+
+
+class RegistrationBan(BaseModel):
+    """Prevents a new account for the phone of a suspended user who deleted theirs."""
+
+    phone_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField(db_index=True)
