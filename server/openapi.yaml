@@ -174,6 +174,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/vehicles:
     get:
       operationId: listVehicles
@@ -562,6 +584,21 @@ components:
       - name
       - ratingAvg
       - ratingCount
+    PushTokenRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          description: The device's APNs or FCM token.
+          maxLength: 512
+      required:
+      - token
     SaveVehicleRequest:
       type: object
       description: |-

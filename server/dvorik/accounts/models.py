@@ -33,6 +33,14 @@ class User(BaseModel, AbstractBaseUser):
 
     USERNAME_FIELD = "phone"
 
+    class Meta:
+        # Map search excludes the spaces of these few users on every request.
+        indexes = [
+            models.Index(
+                fields=["id"], condition=~models.Q(status=UserStatus.ACTIVE), name="user_inactive"
+            )
+        ]
+
     def __str__(self) -> str:
         return self.name
 

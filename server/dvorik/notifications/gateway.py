@@ -1,0 +1,35 @@
+from typing import Protocol, TypedDict
+from uuid import UUID
+
+from django.conf import settings
+from django.utils.module_loading import import_string
+
+from dvorik.common.errors import DomainError
+
+
+class PushPayload(TypedDict):
+    # A push can be sent twice. Providers collapse duplicates that share this ID.
+    id: str
+    title: str
+    body: str
+    link: str
+
+
+class PushUnavailableError(DomainError):
+    code = "push_unavailable"
+    http_status = 503
+
+
+class PushGateway(Protocol):
+    """Both methods raise `PushUnavailableError` if the provider fails, and return within 30 s."""
+
+    def register(self, *, token: str) -> None:
+        """Announce a device's APNs or FCM `token` to the provider."""
+
+    def send(self, *, user_id: UUID, payload: PushPayload) -> None:
+        """Send `payload` to the devices that `list_push_tokens()` returns for `user_id` now."""
+
+
+def get_push_gateway() -> PushGateway:
+    gateway_class: type[PushGateway] = import_string(settings.PUSH_GATEWAY)
+    return gateway_class()
