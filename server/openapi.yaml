@@ -196,6 +196,202 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/spaces:
+    get:
+      operationId: listOwnedSpaces
+      summary: List the caller's spaces, newest first
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnedSpaceSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: submitSpace
+      summary: Create a space and submit it for moderation
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnedSpaceDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/spaces/{spaceId}:
+    get:
+      operationId: getOwnedSpace
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnedSpaceDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: editSpace
+      summary: Replace a listing; a rejected one is resubmitted
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnedSpaceDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeSpace
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/spaces/{spaceId}/pause:
+    post:
+      operationId: pauseSpace
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnedSpaceDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/spaces/{spaceId}/resume:
+    post:
+      operationId: resumeSpace
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnedSpaceDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/vehicles:
     get:
       operationId: listVehicles
@@ -407,6 +603,28 @@ components:
       - from
       - to
       - weekday
+    AvailabilityRuleRequest:
+      type: object
+      description: Local hours of one weekday. A rule whose `to` is not after `from`
+        ends the next day.
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Monday.
+        from:
+          type: string
+          pattern: ^\d\d:\d\d$
+          example: 08:30
+        to:
+          type: string
+          pattern: ^\d\d:\d\d$
+          example: 08:30
+      required:
+      - from
+      - to
+      - weekday
     City:
       type: object
       description: |-
@@ -442,6 +660,25 @@ components:
       required:
       - defaultCity
       - operatorContact
+    Document:
+      type: object
+      description: An ownership document. Its URL needs the owner's bearer token.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          readOnly: true
+        name:
+          type: string
+        mime:
+          type: string
+      required:
+      - id
+      - mime
+      - name
+      - url
     Error:
       type: object
       description: |-
@@ -463,6 +700,328 @@ components:
       - code
       - details
       - message
+    ListingRequest:
+      type: object
+      description: Everything that an owner states about a space. Prices are kopecks.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 85
+          minimum: -85
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        type:
+          enum:
+          - open
+          - covered
+          - underground
+          - garage
+          type: string
+          description: |-
+            * `open` - open
+            * `covered` - covered
+            * `underground` - underground
+            * `garage` - garage
+          x-spec-enum-id: dfa4915ae28d276d
+        evCharging:
+          type: boolean
+          default: false
+        maxHeightCm:
+          type: integer
+          maximum: 1000
+          minimum: 100
+          nullable: true
+        lengthCm:
+          type: integer
+          maximum: 3000
+          minimum: 100
+          nullable: true
+        widthCm:
+          type: integer
+          maximum: 1000
+          minimum: 100
+          nullable: true
+        pricePerHour:
+          type: integer
+          maximum: 1000000
+          minimum: 100
+        pricePerDay:
+          type: integer
+          maximum: 10000000
+          minimum: 100
+          nullable: true
+        instantBooking:
+          type: boolean
+          default: false
+        rules:
+          type: string
+          default: ''
+          maxLength: 1000
+        accessInfo:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        availability:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityRuleRequest'
+          maxItems: 28
+          minItems: 1
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Cover first.
+          maxItems: 10
+          minItems: 1
+        documentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+      required:
+      - accessInfo
+      - address
+      - availability
+      - documentIds
+      - lat
+      - lon
+      - photoIds
+      - pricePerHour
+      - title
+      - type
+    OwnedSpaceDetail:
+      type: object
+      description: '`status`, address and prices are the live ones, also while `revision`
+        is pending.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - pending
+          - approved
+          - rejected
+          - paused
+          - removed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `pending` - pending
+            * `approved` - approved
+            * `rejected` - rejected
+            * `paused` - paused
+            * `removed` - removed
+          x-spec-enum-id: 15e406bc432ebb16
+        rejectReason:
+          type: string
+        title:
+          type: string
+        address:
+          type: string
+        pricePerHour:
+          type: integer
+        coverUrl:
+          type: string
+          format: uri
+          nullable: true
+        revision:
+          allOf:
+          - $ref: '#/components/schemas/SpaceRevision'
+          nullable: true
+        contentChange:
+          allOf:
+          - $ref: '#/components/schemas/ReviewState'
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timeZone:
+          type: string
+        type:
+          enum:
+          - open
+          - covered
+          - underground
+          - garage
+          type: string
+          description: |-
+            * `open` - open
+            * `covered` - covered
+            * `underground` - underground
+            * `garage` - garage
+          x-spec-enum-id: dfa4915ae28d276d
+        evCharging:
+          type: boolean
+        maxHeightCm:
+          type: integer
+          nullable: true
+        lengthCm:
+          type: integer
+          nullable: true
+        widthCm:
+          type: integer
+          nullable: true
+        pricePerDay:
+          type: integer
+          nullable: true
+        instantBooking:
+          type: boolean
+        rules:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicPhoto'
+          readOnly: true
+        availability:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityRule'
+        ratingAvg:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        updatedAt:
+          type: string
+          format: date-time
+        accessInfo:
+          type: string
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+          readOnly: true
+        confirmedBookingCount:
+          type: integer
+          readOnly: true
+          description: Paid and active bookings. While any exist, the space cannot
+            move or be removed.
+      required:
+      - accessInfo
+      - address
+      - availability
+      - confirmedBookingCount
+      - contentChange
+      - coverUrl
+      - documents
+      - evCharging
+      - id
+      - instantBooking
+      - lat
+      - lengthCm
+      - lon
+      - maxHeightCm
+      - owner
+      - ownerId
+      - photos
+      - pricePerDay
+      - pricePerHour
+      - ratingAvg
+      - ratingCount
+      - rejectReason
+      - revision
+      - rules
+      - status
+      - timeZone
+      - title
+      - type
+      - updatedAt
+      - widthCm
+    OwnedSpaceSummary:
+      type: object
+      description: '`status`, address and prices are the live ones, also while `revision`
+        is pending.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - pending
+          - approved
+          - rejected
+          - paused
+          - removed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `pending` - pending
+            * `approved` - approved
+            * `rejected` - rejected
+            * `paused` - paused
+            * `removed` - removed
+          x-spec-enum-id: 15e406bc432ebb16
+        rejectReason:
+          type: string
+        title:
+          type: string
+        address:
+          type: string
+        pricePerHour:
+          type: integer
+        coverUrl:
+          type: string
+          format: uri
+          nullable: true
+        revision:
+          allOf:
+          - $ref: '#/components/schemas/ReviewState'
+          nullable: true
+        contentChange:
+          allOf:
+          - $ref: '#/components/schemas/ReviewState'
+          nullable: true
+      required:
+      - address
+      - contentChange
+      - coverUrl
+      - id
+      - pricePerHour
+      - rejectReason
+      - revision
+      - status
+      - title
+    PaginatedOwnedSpaceSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnedSpaceSummary'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedUpdateProfileRequest:
       type: object
       description: |-
@@ -599,6 +1158,28 @@ components:
           maxLength: 512
       required:
       - token
+    ReviewState:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        status:
+          enum:
+          - pending
+          - rejected
+          type: string
+          description: |-
+            * `pending` - pending
+            * `rejected` - rejected
+          x-spec-enum-id: 3dc7b14291b4319c
+        rejectReason:
+          type: string
+      required:
+      - rejectReason
+      - status
     SaveVehicleRequest:
       type: object
       description: |-
@@ -786,6 +1367,52 @@ components:
       - type
       - updatedAt
       - widthCm
+    SpaceRevision:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        status:
+          enum:
+          - pending
+          - rejected
+          type: string
+          description: |-
+            * `pending` - pending
+            * `rejected` - rejected
+          x-spec-enum-id: 3dc7b14291b4319c
+        rejectReason:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        pricePerHour:
+          type: integer
+        pricePerDay:
+          type: integer
+          nullable: true
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+          readOnly: true
+      required:
+      - address
+      - documents
+      - lat
+      - lon
+      - pricePerDay
+      - pricePerHour
+      - rejectReason
+      - status
     Upload:
       type: object
       description: |-

@@ -15,12 +15,6 @@ def build_dimension_field(*, max_cm: int) -> serializers.IntegerField:
     return serializers.IntegerField(min_value=100, max_value=max_cm, allow_null=True, default=None)
 
 
-class AvailabilityInputSerializer(CamelCaseSerializer):
-    availability = serializers.ListField(
-        child=AvailabilityRuleSerializer(), max_length=MAX_RULE_COUNT
-    )
-
-
 class ListingSerializer(CamelCaseSerializer):
     """Everything that an owner states about a space. Prices are kopecks."""
 
@@ -50,10 +44,6 @@ class ListingSerializer(CamelCaseSerializer):
     document_ids = serializers.ListField(child=serializers.UUIDField(), min_length=1, max_length=5)
 
 
-def parse_availability(data: Any) -> list[WeeklyRule]:
-    return build_weekly_rules(parse_input(AvailabilityInputSerializer, data)["availability"])
-
-
 def parse_listing(data: Any) -> Listing:
     values = parse_input(ListingSerializer, data)
     return Listing(
@@ -69,12 +59,8 @@ def parse_listing(data: Any) -> Listing:
             photo_ids=tuple(dict.fromkeys(values["photo_ids"])),
         ),
         attributes=Attributes(**{name: values[name] for name in Attributes._fields}),
-        availability=build_weekly_rules(values["availability"]),
+        availability=sorted({WeeklyRule(**rule) for rule in values["availability"]}),
     )
-
-
-def build_weekly_rules(rules: list[dict[str, Any]]) -> list[WeeklyRule]:
-    return sorted({WeeklyRule(**rule) for rule in rules})
 
 
 def collapse_whitespace(text: str) -> str:

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dvorik.workflows.views import owned_spaces
+
+urlpatterns = [
+    path("me/spaces", owned_spaces.OwnedSpaceListView.as_view()),
+    path("me/spaces/<uuid:space_id>", owned_spaces.OwnedSpaceView.as_view()),
+    path("me/spaces/<uuid:space_id>/pause", owned_spaces.PauseSpaceView.as_view()),
+    path("me/spaces/<uuid:space_id>/resume", owned_spaces.ResumeSpaceView.as_view()),
+]

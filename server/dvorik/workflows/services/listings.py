@@ -1,0 +1,75 @@
+"""Listing changes that depend on bookings. The space lock keeps new bookings out meanwhile."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext_lazy as _
+
+from dvorik.accounts.authentication import require_active_user
+from dvorik.accounts.locks import lock_users
+from dvorik.accounts.models import User
+from dvorik.notifications.services import create_notification, emit_to_users
+from dvorik.spaces.listing import Listing, Location, read_location
+from dvorik.spaces.models import Space, SpaceRevision
+from dvorik.spaces.selectors import lock_owned_space
+from dvorik.spaces.services.editing import create_space, mark_space_removed, update_space
+from dvorik.spaces.services.moderation import apply_revision, lock_pending_item
+from dvorik.workflows.errors import AddressLockedError, SpaceHasBookingsError
+from dvorik.workflows.selectors import get_confirmed_bookings
+
+
+@transaction.atomic
+def submit_space(*, owner: User, listing: Listing, idempotency_key: UUID | None) -> Space:
+    """Create a pending space. A repeated `idempotency_key` edits the space that it created."""
+    require_active_user(user=lock_users(owner.id)[owner.id])
+    if idempotency_key and (space := owner.spaces.filter(idempotency_key=idempotency_key).first()):
+        return edit_space(owner=owner, space_id=space.id, listing=listing)
+    return create_space(owner=owner, listing=listing, idempotency_key=idempotency_key)
+
+
+@transaction.atomic
+def edit_space(*, owner: User, space_id: UUID, listing: Listing) -> Space:
+    space = lock_owned_space(owner=owner, space_id=space_id)
+    require_movable_space(space=space, location=listing.terms.location)
+    previous_access_info = space.access_info
+    update_space(space=space, listing=listing)
+    if space.access_info != previous_access_info:
+        notify_drivers_of_access_change(space=space)
+    return space
+
+
+@transaction.atomic
+def approve_revision(*, moderator: User, revision_id: UUID) -> SpaceRevision:
+    revision = lock_pending_item(SpaceRevision, moderator=moderator, item_id=revision_id)
+    require_movable_space(space=revision.space, location=read_location(revision))
+    apply_revision(revision=revision)
+    return revision
+
+
+@transaction.atomic
+def remove_space(*, owner: User, space_id: UUID) -> None:
+    space = lock_owned_space(owner=owner, space_id=space_id)
+    if booking_count := get_confirmed_bookings(space=space).count():
+        raise SpaceHasBookingsError(
+            f"space_id={space_id} has booking_count={booking_count} paid or active bookings",
+            details={"bookingCount": booking_count},
+        )
+    mark_space_removed(space=space)
+
+
+def require_movable_space(*, space: Space, location: Location) -> None:
+    if location != read_location(space) and get_confirmed_bookings(space=space).exists():
+        raise AddressLockedError(f"space_id={space.id} has paid or active bookings")
+
+
+def notify_drivers_of_access_change(*, space: Space) -> None:
+    for booking in get_confirmed_bookings(space=space).select_related("driver"):
+        create_notification(
+            user=booking.driver,
+            title=_("The access instruction has changed"),
+            body=_("Check your parking pass before you arrive."),
+            link=f"dvorik://bookings/{booking.id}",
+        )
+        emit_to_users(
+            user_ids=[booking.driver_id], event="booking:updated", data={"bookingId": booking.id}
+        )
