@@ -1,0 +1,3 @@
+export function SmsPanel(_props: { layout: 'sidebar' | 'banner' }) {
+  return null;
+}

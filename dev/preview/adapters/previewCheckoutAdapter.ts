@@ -1,0 +1,3 @@
+import type { CheckoutAdapter } from '@/adapters/checkout/CheckoutAdapter';
+
+export const previewCheckoutAdapter: CheckoutAdapter = {};

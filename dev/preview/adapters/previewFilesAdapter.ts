@@ -1,0 +1,3 @@
+import type { FilesAdapter } from '@/adapters/files/FilesAdapter';
+
+export const previewFilesAdapter: FilesAdapter = {};

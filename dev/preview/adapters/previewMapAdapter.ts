@@ -1,0 +1,3 @@
+import type { MapAdapter } from '@/adapters/map/MapAdapter';
+
+export const previewMapAdapter: MapAdapter = {};

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from '@/adapters/notifications/NotificationsAdapter';
+
+export const previewNotificationsAdapter: NotificationsAdapter = {};

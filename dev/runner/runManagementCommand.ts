@@ -1,0 +1,3 @@
+import { runPython } from './commands';
+
+runPython('manage.py', ...process.argv.slice(2));

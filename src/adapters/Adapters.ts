@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+
+import type { CheckoutAdapter } from './checkout/CheckoutAdapter';
+import type { DateTimePickerAdapter } from './dateTimePicker/DateTimePickerAdapter';
+import type { FilesAdapter } from './files/FilesAdapter';
+import type { MapAdapter } from './map/MapAdapter';
+import type { NotificationsAdapter } from './notifications/NotificationsAdapter';
+
+/** The device capabilities that exist only on a phone. The entry point supplies them. */
+export type Adapters = {
+  checkout: CheckoutAdapter;
+  DateTimePicker: DateTimePickerAdapter;
+  files: FilesAdapter;
+  map: MapAdapter;
+  notifications: NotificationsAdapter;
+};
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) {
+    throw new Error('useAdapters() was called outside AdaptersContext.');
+  }
+  return adapters;
+}

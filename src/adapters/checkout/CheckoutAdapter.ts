@@ -1,0 +1,1 @@
+export type CheckoutAdapter = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { CheckoutAdapter } from './CheckoutAdapter';
+
+export const nativeCheckoutAdapter: CheckoutAdapter = {};

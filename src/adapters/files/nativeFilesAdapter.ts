@@ -1,0 +1,3 @@
+import type { FilesAdapter } from './FilesAdapter';
+
+export const nativeFilesAdapter: FilesAdapter = {};

@@ -1,0 +1,3 @@
+import type { MapAdapter } from './MapAdapter';
+
+export const nativeMapAdapter: MapAdapter = {};

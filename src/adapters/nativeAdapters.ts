@@ -1,0 +1,17 @@
+import { Platform } from 'react-native';
+
+import type { Adapters } from './Adapters';
+import { nativeCheckoutAdapter } from './checkout/nativeCheckoutAdapter';
+import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker';
+import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
+import { nativeFilesAdapter } from './files/nativeFilesAdapter';
+import { nativeMapAdapter } from './map/nativeMapAdapter';
+import { nativeNotificationsAdapter } from './notifications/nativeNotificationsAdapter';
+
+export const nativeAdapters: Adapters = {
+  checkout: nativeCheckoutAdapter,
+  DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  files: nativeFilesAdapter,
+  map: nativeMapAdapter,
+  notifications: nativeNotificationsAdapter,
+};

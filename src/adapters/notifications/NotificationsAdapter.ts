@@ -1,0 +1,1 @@
+export type NotificationsAdapter = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from './NotificationsAdapter';
+
+export const nativeNotificationsAdapter: NotificationsAdapter = {};

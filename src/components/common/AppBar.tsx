@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconActionButton } from './IconActionButton';
+import { Text } from './Text';
+
+type AppBarProps = {
+  title?: string;
+  subtitle?: string;
+  leadingAction?: 'back' | 'close';
+  trailing?: ReactNode;
+};
+
+/** The header of a stack screen. */
+export function AppBar({ title, subtitle, leadingAction = 'back', trailing }: AppBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View className="min-h-14 flex-row items-center gap-2 px-3">
+      <IconActionButton
+        icon={leadingAction === 'back' ? 'chevron-back' : 'close'}
+        label={t(`common.${leadingAction}`)}
+        onPress={navigation.goBack}
+      />
+      <View className="flex-1">
+        {title ? (
+          <Text role="heading" variant="subtitle" numberOfLines={1} className="text-center">
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1} className="text-center">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-11 flex-row justify-end">{trailing}</View>
+    </View>
+  );
+}

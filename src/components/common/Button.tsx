@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+
+import { BrandGradient } from './BrandGradient';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+import { type ColorName, radii, shadows, useTheme } from '@/theme/theme';
+
+type ButtonColors = { content: ColorName; container?: ColorName };
+
+const VARIANT_COLORS = {
+  gradient: { content: 'onGradient' },
+  solid: { content: 'onPrimary', container: 'primary' },
+  tonal: { content: 'primary', container: 'primaryContainer' },
+  neutral: { content: 'onSurface', container: 'surfaceVariant' },
+  text: { content: 'primary' },
+  danger: { content: 'onPrimary', container: 'error' },
+  dangerText: { content: 'error' },
+} satisfies Record<string, ButtonColors>;
+
+const DISABLED_COLORS: ButtonColors = { content: 'onSurfaceVariant', container: 'surfaceVariant' };
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  /** `gradient` marks the one primary action of a screen. */
+  variant?: keyof typeof VARIANT_COLORS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+};
+
+export function Button(props: ButtonProps) {
+  const { label, variant = 'gradient', size, icon, isDisabled, isBusy, className = '' } = props;
+  const { colors } = useTheme();
+  const { content, container }: ButtonColors = isDisabled
+    ? DISABLED_COLORS
+    : VARIANT_COLORS[variant];
+  const hasGradient = variant === 'gradient' && !isDisabled;
+  const isSmall = size === 'small';
+
+  return (
+    <Touchable
+      aria-label={props.accessibilityLabel ?? label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => props.onPress()}
+      className={`items-center justify-center rounded-full py-2 ${isSmall ? 'min-h-11 px-4' : 'min-h-[52px] px-5'} ${className}`}
+      style={{
+        backgroundColor: container && colors[container],
+        boxShadow: hasGradient ? shadows.primaryButton : undefined,
+      }}>
+      {hasGradient && <BrandGradient borderRadius={radii.full} />}
+      <View className="max-w-full flex-row items-center gap-2" style={{ opacity: isBusy ? 0 : 1 }}>
+        {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={content} />}
+        <Text
+          variant={isSmall ? 'bodyBold' : 'subtitle'}
+          color={content}
+          className="shrink text-center">
+          {label}
+        </Text>
+      </View>
+      {isBusy && (
+        <ActivityIndicator size={22} color={colors[content]} style={{ position: 'absolute' }} />
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,50 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+
+import ErrorIllustration from '@assets/illustrations/error.svg';
+import NoBookingsIllustration from '@assets/illustrations/no-bookings.svg';
+import NoChatsIllustration from '@assets/illustrations/no-chats.svg';
+import NoRequestsIllustration from '@assets/illustrations/no-requests.svg';
+import NoResultsIllustration from '@assets/illustrations/no-results.svg';
+import NoSpacesIllustration from '@assets/illustrations/no-spaces.svg';
+import OfflineIllustration from '@assets/illustrations/offline.svg';
+
+
+const ILLUSTRATIONS = {
+  error: ErrorIllustration,
+  noBookings: NoBookingsIllustration,
+  noChats: NoChatsIllustration,
+  noRequests: NoRequestsIllustration,
+  noResults: NoResultsIllustration,
+  noSpaces: NoSpacesIllustration,
+  offline: OfflineIllustration,
+};
+
+type EmptyViewProps = {
+  illustration: keyof typeof ILLUSTRATIONS;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+};
+
+export function EmptyView({ illustration, title, message, action }: EmptyViewProps) {
+  const Illustration = ILLUSTRATIONS[illustration];
+  const illustrationHeight = Math.min(200, useWindowDimensions().height / 4);
+
+  return (
+    <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-8 py-6">
+      <View aria-hidden>
+        <Illustration width={illustrationHeight * 1.4} height={illustrationHeight} />
+      </View>
+      <Text role="heading" variant="title" className="text-center">
+        {title}
+      </Text>
+      <Text color="onSurfaceVariant" className="text-center">
+        {message}
+      </Text>
+      {action && <Button className="mt-4 min-w-52" {...action} />}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { type ColorName, useTheme } from '@/theme/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** A decorative icon. The control or text beside it carries the accessible name. */
+export function Icon({ name, size = 22, color = 'onSurface' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

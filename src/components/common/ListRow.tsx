@@ -1,0 +1,81 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron. Pass `null` for a row that acts without opening anything. */
+  trailing?: ReactNode;
+  color?: 'primary' | 'error';
+  /** Makes the row one option of a single choice. */
+  isChecked?: boolean;
+  onPress?: () => void;
+};
+
+function RowAccessory({ trailing, isChecked, color, onPress }: ListRowProps) {
+  if (isChecked !== undefined) {
+    return (
+      <Icon
+        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isChecked ? 'primary' : 'outline'}
+      />
+    );
+  }
+  if (trailing === undefined && onPress && !color) {
+    return <Icon name="chevron-forward" size={18} color="outline" />;
+  }
+  return trailing;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, value, icon, leading, color, isChecked, onPress } = props;
+  const content = (
+    <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
+      {icon && <Icon name={icon} color={color ?? 'onSurfaceVariant'} />}
+      {leading}
+      <View className="flex-1">
+        <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {value ? <Text color="onSurfaceVariant">{value}</Text> : null}
+      <RowAccessory {...props} />
+    </View>
+  );
+
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <TouchableRipple
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      onPress={() => onPress()}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+/** A card of rows with a divider between each two. */
+export function ListGroup({ children }: PropsWithChildren) {
+  return (
+    <Card padding="none" className="overflow-hidden">
+      {Children.map(Children.toArray(children), (row, index) => (
+        <Fragment>
+          {index > 0 && <Divider className="mx-4" />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconActionButton } from './IconActionButton';
+import { Text } from './Text';
+
+import { useBottomPadding } from '@/hooks/common/useBottomPadding';
+import { durationsMs, radii, useTheme } from '@/theme/theme';
+
+
+export type SheetProps = PropsWithChildren<{ isOpen: boolean; title: string; onClose: () => void }>;
+
+/**
+ * A modal bottom sheet that is as tall as its content and stays above the keyboard.
+ *
+ * The content renders in a portal one commit after its parent, so keep a text field's state in a
+ * component inside the sheet. Otherwise the caret jumps while typing.
+ */
+export function Sheet(props: SheetProps) {
+  if (!props.isOpen) {
+    return null;
+  }
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <OpenSheet {...props} />
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function OpenSheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding(20);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="flex-1">
+      <BottomSheet
+        accessible={false}
+        enablePanDownToClose
+        // Dragging the content would take the gestures of pickers and text fields.
+        enableContentPanningGesture={false}
+        topInset={insets.top + 16}
+        animationConfigs={{ duration: durationsMs.sheet }}
+        backdropComponent={Backdrop}
+        backgroundStyle={{
+          backgroundColor: colors.surface,
+          borderRadius: radii.sheet,
+          borderBottomLeftRadius: 0,
+          borderBottomRightRadius: 0,
+        }}
+        handleIndicatorStyle={{ width: 40, backgroundColor: colors.outline, opacity: 0.5 }}
+        onClose={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-5" style={{ paddingBottom }}>
+            <View className="-mr-2 flex-row items-center gap-2">
+              <Text role="heading" variant="title" className="flex-1">
+                {title}
+              </Text>
+              <IconActionButton
+                icon="close"
+                label={t('common.close')}
+                color="onSurfaceVariant"
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}

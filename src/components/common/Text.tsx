@@ -1,0 +1,18 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, typography, useTheme } from '@/theme/theme';
+
+export type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
+
+export function Text({ variant = 'body', color, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const defaultColor = variant === 'caption' ? 'onSurfaceVariant' : 'onSurface';
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color ?? defaultColor] }, style]}
+      {...props}
+    />
+  );
+}

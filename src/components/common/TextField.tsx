@@ -1,0 +1,71 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+import { type TextVariant, typography, useTheme } from '@/theme/theme';
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  label: string;
+  hint?: string;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  textVariant?: TextVariant;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField(props: TextFieldProps) {
+  const {
+    label,
+    hint,
+    error,
+    leading,
+    trailing,
+    textVariant = 'body',
+    className = '',
+    ...inputProps
+  } = props;
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = typography[textVariant];
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const borderColor = error ? colors.error : validBorderColor;
+
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <Text variant="label">{label}</Text>
+      <View
+        className="flex-row items-center gap-2.5 rounded-field border bg-surface px-3.5"
+        style={{
+          borderColor,
+          boxShadow: isFocused || error ? `0 0 0 1px ${borderColor}` : undefined,
+        }}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.onSurfaceVariant}
+          selectionColor={colors.primary}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          {...inputProps}
+          className={`min-w-0 flex-1 py-3.5 ${props.multiline ? 'min-h-24' : 'min-h-[54px]'}`}
+          style={{ fontFamily, fontSize, color: colors.onSurface }}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </View>
+      {error ? <FieldError message={error} /> : hint && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { Badge } from 'react-native-paper';
+
+import { Text, Touchable } from '@/components/common';
+import { typography, useTheme } from '@/theme/theme';
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-outlineVariant bg-surface px-1 pt-1.5"
+      style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
+      {state.routes.map((route, index) => {
+        const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+        const isFocused = state.index === index;
+        const color = isFocused ? 'primary' : 'onSurfaceVariant';
+
+        function openTab() {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.navigate(route.name);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+            aria-selected={isFocused}
+            onPress={openTab}
+            className="flex-1 items-center gap-0.5">
+            <View
+              className="h-[30px] w-14 items-center justify-center rounded-full"
+              style={{ backgroundColor: isFocused ? colors.primaryContainer : colors.surface }}>
+              {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
+              {tabBarBadge ? (
+                <Badge
+                  size={18}
+                  maxFontSizeMultiplier={1}
+                  style={{
+                    position: 'absolute',
+                    top: -3,
+                    left: 34,
+                    fontFamily: typography.title.fontFamily,
+                    fontSize: 11,
+                    color: colors.onPrimary,
+                  }}>
+                  {tabBarBadge}
+                </Badge>
+              ) : null}
+            </View>
+            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

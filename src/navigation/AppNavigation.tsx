@@ -1,0 +1,49 @@
+import { type InitialState, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { RootStack } from './RootStack';
+import { TabNavigator } from './TabNavigator';
+import { linking } from './linking';
+import { authRoutes } from './routes/authRoutes';
+import { bookingRoutes } from './routes/bookingRoutes';
+import { chatRoutes } from './routes/chatRoutes';
+import { ownerRoutes } from './routes/ownerRoutes';
+import { profileRoutes } from './routes/profileRoutes';
+import { searchRoutes } from './routes/searchRoutes';
+import { spaceEditorRoutes } from './routes/spaceEditorRoutes';
+import { spaceRoutes } from './routes/spaceRoutes';
+
+import { useSessionStore } from '@/stores/sessionStore';
+import { createNavigationTheme } from '@/theme/libraryThemes';
+import { useTheme } from '@/theme/theme';
+
+export function AppNavigation({ initialState }: { initialState?: InitialState }) {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking} initialState={initialState}>
+      {/* Sheets render in this host, inside the container, so that their content can navigate. */}
+      <Portal.Host>
+        <RootStack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+          {isSignedIn ? (
+            <>
+              <RootStack.Screen name="Tabs" component={TabNavigator} />
+              {searchRoutes}
+              {spaceRoutes}
+              {bookingRoutes}
+              {ownerRoutes}
+              {spaceEditorRoutes}
+              {chatRoutes}
+              {profileRoutes}
+            </>
+          ) : (
+            authRoutes
+          )}
+        </RootStack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

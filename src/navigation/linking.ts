@@ -1,0 +1,25 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['dvorik://', 'app://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Map: '',
+          Bookings: 'bookings',
+          MySpaces: 'my-spaces',
+          Chats: 'chats',
+          Profile: 'profile',
+        },
+      },
+      Space: 'spaces/:spaceId',
+      BookingDetail: 'bookings/:bookingId',
+      OwnedSpace: 'my-spaces/:spaceId',
+      Thread: 'chats/:threadId',
+    },
+  },
+};

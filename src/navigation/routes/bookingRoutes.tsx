@@ -1,0 +1,3 @@
+export type BookingParamList = { BookingDetail: { bookingId: string; startsPayment?: boolean } };
+
+export const bookingRoutes = <></>;

@@ -1,0 +1,3 @@
+export type ChatParamList = { Thread: { threadId: string } };
+
+export const chatRoutes = <></>;

@@ -1,0 +1,3 @@
+export type OwnerParamList = { OwnedSpace: { spaceId: string } };
+
+export const ownerRoutes = <></>;

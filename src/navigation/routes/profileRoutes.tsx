@@ -1,0 +1,3 @@
+export type ProfileParamList = Record<never, never>;
+
+export const profileRoutes = <></>;

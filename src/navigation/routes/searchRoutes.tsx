@@ -1,0 +1,3 @@
+export type SearchParamList = Record<never, never>;
+
+export const searchRoutes = <></>;

@@ -1,0 +1,3 @@
+export type SpaceEditorParamList = { SpaceEditor: { spaceId?: string } };
+
+export const spaceEditorRoutes = <></>;

@@ -1,0 +1,6 @@
+export type SpaceParamList = {
+  Space: { spaceId: string; period?: { start: string; end: string } };
+  BookingForm: { spaceId: string; period?: { start: string; end: string } };
+};
+
+export const spaceRoutes = <></>;

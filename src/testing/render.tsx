@@ -1,0 +1,58 @@
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, render, userEvent } from '@testing-library/react-native';
+
+import { FakeDateTimePicker } from './adapters/FakeDateTimePicker';
+import { fakeCheckoutAdapter } from './adapters/fakeCheckoutAdapter';
+import { fakeFilesAdapter } from './adapters/fakeFilesAdapter';
+import { fakeMapAdapter } from './adapters/fakeMapAdapter';
+import { fakeNotificationsAdapter } from './adapters/fakeNotificationsAdapter';
+
+import { AppProviders } from '@/AppProviders';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { queryClient } from '@/services/queryClient';
+import { startSession } from '@/stores/sessionStore';
+
+
+export const CURRENT_USER_ID = 'current-user';
+
+const TAB_NAMES = ['Map', 'Bookings', 'MySpaces', 'Chats', 'Profile'];
+
+const fakeAdapters = {
+  checkout: fakeCheckoutAdapter,
+  DateTimePicker: FakeDateTimePicker,
+  files: fakeFilesAdapter,
+  map: fakeMapAdapter,
+  notifications: fakeNotificationsAdapter,
+};
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function setOnline(isOnline) {
+  act(() => onlineManager.setOnline(isOnline));
+}
+
+/** Render `element` inside the app's providers and return the user who operates it. */
+export async function renderWithProviders(element) {
+  render(
+    <QueryClientProvider client={queryClient}>
+      <AppProviders adapters={fakeAdapters}>{element}</AppProviders>
+    </QueryClientProvider>
+  );
+  await advanceTime(0);
+  return userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+}
+
+export function renderSignedOut() {
+  return renderWithProviders(<AppNavigation />);
+}
+
+/** Render the signed-in app at a tab, or at a stack screen above the Profile tab. */
+export function renderRoute(name, params) {
+  startSession({ token: 'session-token', userId: CURRENT_USER_ID });
+  const isTab = TAB_NAMES.includes(name);
+  const tabsRoute = { name: 'Tabs', state: { routes: [{ name: isTab ? name : 'Profile' }] } };
+  const routes = isTab ? [tabsRoute] : [tabsRoute, { name, params }];
+  return renderWithProviders(<AppNavigation initialState={{ routes }} />);
+}
