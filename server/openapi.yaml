@@ -551,6 +551,87 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /places:
+    get:
+      operationId: searchPlaces
+      summary: Suggest places, preferring those near lat and lon or the default city's
+        centre
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+        required: true
+      tags:
+      - places
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /places/nearest:
+    get:
+      operationId: findNearestPlace
+      summary: Find the nearest address within 300 metres
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - places
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NearestPlace'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /spaces/{spaceId}:
     get:
       operationId: getSpace
@@ -805,6 +886,20 @@ components:
       - pricePerHour
       - title
       - type
+    NearestPlace:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        place:
+          allOf:
+          - $ref: '#/components/schemas/Place'
+          nullable: true
+      required:
+      - place
     OwnedSpaceDetail:
       type: object
       description: '`status`, address and prices are the live ones, also while `revision`
@@ -1048,6 +1143,58 @@ components:
           format: uuid
           nullable: true
           description: An `avatar` upload; null removes the avatar.
+    Place:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        label:
+          type: string
+        kind:
+          enum:
+          - address
+          - street
+          - station
+          - landmark
+          type: string
+          description: |-
+            * `address` - address
+            * `street` - street
+            * `station` - station
+            * `landmark` - landmark
+          x-spec-enum-id: 2f2c2ce33c0cd364
+      required:
+      - kind
+      - label
+      - lat
+      - lon
+    PlaceList:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+      required:
+      - results
     Profile:
       type: object
       description: What users see of their own account.

@@ -4,7 +4,7 @@ import re
 
 from config.settings.base import *
 from config.settings.database import build_database_settings
-from config.settings.environment import env
+from config.settings.environment import BASE_DIR, env
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-0123456789abcdef"
@@ -24,6 +24,10 @@ CORS_ALLOWED_ORIGINS = [f"http://localhost:{PREVIEW_PORT}", f"http://127.0.0.1:{
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["date", "content-disposition"]
 SOCKET_ALLOWED_ORIGINS = CORS_ALLOWED_ORIGINS
+
+# `npm run dev` builds the demo city's tiles, extract and photos here.
+DEMO_DIRECTORY = BASE_DIR / "data" / "demo"
+MAP_TILES_FILE = BASE_DIR / env.str("MAP_TILES_FILE", default=DEMO_DIRECTORY / "astana.mbtiles")
 
 OPERATOR_NAME = "Dvorik Demo"
 OPERATOR_CONTACT = "support@dvorik.example"
