@@ -1,6 +1,8 @@
 import math
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
+
+from dvorik.spaces.models import Space
 
 HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
@@ -30,4 +32,10 @@ def calculate_price(
         price_per_day=price_per_day,
         hour_count=math.ceil((duration - day_count * DAY) / HOUR),
         price_per_hour=price_per_hour,
+    )
+
+
+def calculate_space_price(*, space: Space, start: datetime, end: datetime) -> Price:
+    return calculate_price(
+        duration=end - start, price_per_hour=space.price_per_hour, price_per_day=space.price_per_day
     )

@@ -1,0 +1,68 @@
+from datetime import timedelta
+from typing import Any
+
+from django.utils import timezone
+from rest_framework import serializers
+
+from dvorik.accounts.plates import PlateField
+from dvorik.bookings.selectors import BookingGroup
+from dvorik.common.serializers import CamelCaseSerializer, OffsetDateTimeField
+
+MAX_TEXT_LENGTH = 500
+MAX_WINDOW_LENGTH = timedelta(days=62)
+MAX_WINDOW_DISTANCE = timedelta(days=3_650)
+
+
+class PeriodSerializer(CamelCaseSerializer):
+    start = OffsetDateTimeField()
+    end = OffsetDateTimeField()
+
+
+class WindowSerializer(PeriodSerializer):
+    """The range of time that a timeline or a calendar shows."""
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if abs(attrs["start"] - timezone.now()) > MAX_WINDOW_DISTANCE:
+            message = f"start must be within {MAX_WINDOW_DISTANCE.days} days of now."
+            raise serializers.ValidationError({"start": message})
+        if not timedelta(0) < attrs["end"] - attrs["start"] <= MAX_WINDOW_LENGTH:
+            message = f"end must follow start by at most {MAX_WINDOW_LENGTH.days} days."
+            raise serializers.ValidationError({"end": message})
+        return attrs
+
+
+class SpaceFilterSerializer(CamelCaseSerializer):
+    space_id = serializers.UUIDField(required=False)
+
+
+class BookingGroupSerializer(CamelCaseSerializer):
+    group = serializers.ChoiceField(
+        [group.value for group in BookingGroup], default=BookingGroup.UPCOMING.value
+    )
+
+
+class CreateBookingSerializer(PeriodSerializer):
+    space_id = serializers.UUIDField()
+    plate = PlateField()
+    note = serializers.CharField(max_length=MAX_TEXT_LENGTH, allow_blank=True, required=False)
+    expected_total = serializers.IntegerField(min_value=0, help_text="The quote's total.")
+
+
+class IdempotencyKeySerializer(CamelCaseSerializer):
+    idempotency_key = serializers.CharField(max_length=100, allow_blank=True)
+
+
+class CancelBookingSerializer(CamelCaseSerializer):
+    reason = serializers.CharField(
+        max_length=MAX_TEXT_LENGTH,
+        allow_blank=True,
+        required=False,
+        help_text="Required from the owner.",
+    )
+    expected_refund = serializers.IntegerField(
+        min_value=0, required=False, help_text="The `cancellationRefund` that the caller confirmed."
+    )
+
+
+class DeclineBookingSerializer(CamelCaseSerializer):
+    reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)

@@ -1,0 +1,100 @@
+"""Pushes and live events about bookings. Neither ever carries the access instruction."""
+
+from typing import TYPE_CHECKING, NamedTuple
+from zoneinfo import ZoneInfo
+
+from django.utils import translation
+from django.utils.formats import date_format
+from django.utils.translation import gettext_lazy as _
+
+from dvorik.accounts.models import User, UserStatus
+from dvorik.bookings.models import Booking, BookingStatus
+from dvorik.bookings.state_table import BookingEvent
+from dvorik.notifications.services import create_notification, emit_to_users
+
+if TYPE_CHECKING:
+    from django_stubs_ext import StrOrPromise
+
+
+class PushTitles(NamedTuple):
+    driver: "StrOrPromise"
+    owner: "StrOrPromise"
+
+
+REQUESTED_TITLES = PushTitles(_("Request sent to the owner"), _("New booking request"))
+RESERVED_TITLES = PushTitles(
+    _("Space on hold: pay within 15 minutes"), _("New booking, awaiting payment")
+)
+PAID_TITLES = PushTitles(_("Paid: your parking pass is ready"), _("A booking has been paid"))
+CANCELLED_BY_STAFF_TITLE = _("Support cancelled the booking")
+TITLES_BY_EVENT = {
+    BookingEvent.ACCEPT: PushTitles(
+        _("Request accepted: pay within 15 minutes"), _("Request accepted, awaiting payment")
+    ),
+    BookingEvent.DECLINE: PushTitles(_("The owner declined your request"), _("Request declined")),
+    BookingEvent.DECLINE_AS_TAKEN: PushTitles(
+        _("Request declined: another driver booked this time"),
+        _("Request declined: this time is now booked"),
+    ),
+    BookingEvent.PAY: PAID_TITLES,
+    BookingEvent.PAY_AFTER_START: PAID_TITLES,
+    BookingEvent.START: PushTitles(_("Your parking has started"), _("A booking has started")),
+    BookingEvent.END: PushTitles(_("Your parking has ended"), _("A booking has ended")),
+    BookingEvent.EXPIRE: PushTitles(_("Your booking has expired"), _("A booking has expired")),
+    BookingEvent.CANCEL_BY_DRIVER: PushTitles(
+        _("Booking cancelled"), _("The driver cancelled the booking")
+    ),
+    BookingEvent.CANCEL_BY_OWNER: PushTitles(
+        _("The owner cancelled your booking"), _("Booking cancelled")
+    ),
+    BookingEvent.CANCEL_BY_STAFF: PushTitles(CANCELLED_BY_STAFF_TITLE, CANCELLED_BY_STAFF_TITLE),
+    BookingEvent.CANCEL_BY_SYSTEM: PushTitles(_("Booking cancelled"), _("Booking cancelled")),
+}
+ACCESS_REMINDER = _("The driver has seen your access instruction. Change any code in it.")
+
+
+def notify_booking_created(*, booking: Booking) -> None:
+    is_request = booking.status == BookingStatus.REQUESTED
+    notify_parties(booking=booking, titles=REQUESTED_TITLES if is_request else RESERVED_TITLES)
+
+
+def notify_status_changed(*, booking: Booking, event: BookingEvent) -> None:
+    notify_parties(booking=booking, titles=TITLES_BY_EVENT[event])
+
+
+def notify_charge_returned(*, booking: Booking) -> None:
+    title = _("We could not use your payment and are refunding it")
+    push_to_party(booking=booking, party=booking.driver, title=title)
+
+
+def emit_booking_updated(*, booking: Booking) -> None:
+    emit_to_users(
+        user_ids=[booking.driver_id, booking.owner_id],
+        event="booking:updated",
+        data={"bookingId": booking.id},
+    )
+
+
+def notify_parties(*, booking: Booking, titles: PushTitles) -> None:
+    reason = booking.decline_reason or booking.cancel_reason
+    is_cancelled_after_payment = booking.status == BookingStatus.CANCELLED and booking.payment_id
+    reminder = ACCESS_REMINDER if is_cancelled_after_payment else ""
+    push_to_party(booking=booking, party=booking.driver, title=titles.driver, remark=reason)
+    push_to_party(booking=booking, party=booking.owner, title=titles.owner, remark=reminder)
+    emit_booking_updated(booking=booking)
+
+
+def push_to_party(
+    *, booking: Booking, party: User, title: "StrOrPromise", remark: "StrOrPromise" = ""
+) -> None:
+    if party.status == UserStatus.DELETED:
+        return
+    with translation.override(party.language):
+        body = f"{describe_booking(booking=booking)}\n{remark}".strip()
+    create_notification(user=party, title=title, body=body, link=f"dvorik://bookings/{booking.id}")
+
+
+def describe_booking(*, booking: Booking) -> str:
+    """Return the space's title and the local start time, in the active language."""
+    local_start = booking.start.astimezone(ZoneInfo(booking.time_zone))
+    return f"{booking.space.title} · {date_format(local_start, 'j E, H:i')}"
