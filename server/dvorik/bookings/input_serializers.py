@@ -7,6 +7,8 @@ from rest_framework import serializers
 from dvorik.accounts.plates import PlateField
 from dvorik.bookings.selectors import BookingGroup
 from dvorik.common.serializers import CamelCaseSerializer, OffsetDateTimeField
+from dvorik.spaces.input_serializers import MAX_RULE_COUNT
+from dvorik.spaces.serializers import AvailabilityRuleSerializer
 
 MAX_TEXT_LENGTH = 500
 MAX_WINDOW_LENGTH = timedelta(days=62)
@@ -66,3 +68,9 @@ class CancelBookingSerializer(CamelCaseSerializer):
 
 class DeclineBookingSerializer(CamelCaseSerializer):
     reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+
+
+class ProposedAvailabilitySerializer(CamelCaseSerializer):
+    availability = serializers.ListField(
+        child=AvailabilityRuleSerializer(), max_length=MAX_RULE_COUNT
+    )

@@ -82,7 +82,9 @@ def require_bookable_space(*, space: Space, driver: User) -> None:
     if space.owner_id == driver.id:
         raise errors.OwnSpaceError(f"space_id={space.id} belongs to the caller")
     if has_block_between(first_user_id=driver.id, second_user_id=space.owner_id):
-        raise UserBlockedError(f"A block separates the caller from the owner of space_id={space.id}")
+        raise UserBlockedError(
+            f"A block separates the caller from the owner of space_id={space.id}"
+        )
     if space.status != SpaceStatus.APPROVED or not space.owner.is_active:
         raise errors.SpaceUnavailableError(f"space_id={space.id} accepts no bookings")
 

@@ -15,8 +15,6 @@ from dvorik.spaces.models import Space
 from dvorik.spaces.tests.factories import SpaceFactory
 from dvorik.spaces.weekly_schedule import WeeklyRule, get_minute_of_week
 
-pytestmark = pytest.mark.usefixtures("clock")
-
 FRIDAY = 4
 SUNDAY = 6
 OFFSET_CHANGES = [

@@ -10,6 +10,7 @@ from dvorik.accounts.authentication import get_request_user
 from dvorik.bookings import selectors
 from dvorik.bookings.input_serializers import (
     DeclineBookingSerializer,
+    ProposedAvailabilitySerializer,
     SpaceFilterSerializer,
     WindowSerializer,
 )
@@ -24,8 +25,8 @@ from dvorik.bookings.services.requests import accept_booking, decline_booking
 from dvorik.bookings.views.responses import render_booking, render_booking_page
 from dvorik.common.pagination import CursorPagination
 from dvorik.common.serializers import parse_input
-from dvorik.spaces.input_serializers import AvailabilityInputSerializer, parse_availability
 from dvorik.spaces.selectors import get_owned_spaces, get_space
+from dvorik.spaces.weekly_schedule import WeeklyRule
 
 
 class RequestPagination(CursorPagination):
@@ -92,13 +93,14 @@ class BookingConflictsView(APIView):
         operation_id="find_booking_conflicts",
         summary="Find the unfinished bookings that lie outside the proposed weekly hours",
         description="An empty `availability` gives the conflicts of a pause. Nothing is changed.",
-        request=AvailabilityInputSerializer,
+        request=ProposedAvailabilitySerializer,
         responses=BookingConflictsSerializer,
     )
     def post(self, request: Request, space_id: UUID) -> Response:
         space = get_space(get_owned_spaces(owner=get_request_user(request)), space_id=space_id)
+        rules = parse_input(ProposedAvailabilitySerializer, request.data)["availability"]
         bookings = selectors.get_conflicting_bookings(
-            space=space, rules=parse_availability(request.data), now=timezone.now()
+            space=space, rules=[WeeklyRule(**rule) for rule in rules], now=timezone.now()
         )
         context = {"request": request}
         return Response(BookingConflictsSerializer({"bookings": bookings}, context=context).data)

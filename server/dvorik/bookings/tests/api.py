@@ -1,0 +1,64 @@
+"""API calls that several test modules make."""
+
+from rest_framework.test import APIClient
+
+from dev.checkout.models import FakeCheckout
+from dev.checkout.provider import build_webhook
+from dvorik.accounts.tests.factories import UserFactory, create_api_client
+from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.tests.factories import BookingFactory, build_period
+from dvorik.payments.models import PaymentStatus
+
+
+def post_booking(space, *, driver=None, headers=None, **fields):
+    """Book 10:00-12:00 on Friday for 200 rubles, unless `fields` say otherwise."""
+    body = {
+        "spaceId": space.id,
+        **build_period(10, 12),
+        "plate": "А482КМ797",
+        "expectedTotal": 200_00,
+        **fields,
+    }
+    return create_api_client(driver or UserFactory()).post("/bookings", body, headers=headers)
+
+
+def fetch_booking(booking, *, viewer=None):
+    return create_api_client(viewer or booking.driver).get(f"/bookings/{booking.id}").json()
+
+
+def post_action(booking, action, *, user, **body):
+    return create_api_client(user).post(f"/bookings/{booking.id}/{action}", body)
+
+
+def get_refusal(response):
+    return response.status_code, response.json().get("code")
+
+
+def create_unpaid_booking(**fields):
+    return BookingFactory(status=BookingStatus.AWAITING_PAYMENT, **fields)
+
+
+def create_request(**fields):
+    return BookingFactory(status=BookingStatus.REQUESTED, **fields)
+
+
+def open_checkout(booking):
+    checkout_url = post_action(booking, "pay", user=booking.driver).json()["checkoutUrl"]
+    return FakeCheckout.objects.get(id=checkout_url.rsplit("/", 1)[1])
+
+
+def settle_checkout(checkout, status=PaymentStatus.SUCCEEDED, **fields):
+    """Change the provider's record without telling the server."""
+    FakeCheckout.objects.filter(id=checkout.id).update(status=status, **fields)
+
+
+def deliver_webhook(checkout):
+    body, headers = build_webhook(checkout)
+    return APIClient().post(
+        "/payments/webhook", body, content_type=headers.pop("Content-Type"), headers=headers
+    )
+
+
+def complete_checkout(checkout, status=PaymentStatus.SUCCEEDED, **fields):
+    settle_checkout(checkout, status, **fields)
+    deliver_webhook(checkout)
