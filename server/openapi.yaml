@@ -96,6 +96,247 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings:
+    get:
+      operationId: listBookings
+      summary: List the caller's bookings as a driver
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: group
+        schema:
+          enum:
+          - upcoming
+          - active
+          - past
+          type: string
+          x-spec-enum-id: 308bce8adc2ada4e
+          default: upcoming
+          minLength: 1
+        description: |-
+          * `upcoming` - upcoming
+          * `active` - active
+          * `past` - past
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createBooking
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBookingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}:
+    get:
+      operationId: getBooking
+      summary: Get a booking, after asking the provider about its pending payment
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/accept:
+    post:
+      operationId: acceptBooking
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/cancel:
+    post:
+      operationId: cancelBooking
+      summary: Cancel a booking as its driver or its owner
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancelBookingRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/decline:
+    post:
+      operationId: declineBooking
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeclineBookingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/pay:
+    post:
+      operationId: payBooking
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/counts:
+    get:
+      operationId: getBookingCounts
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingCounts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /config:
     get:
       operationId: getConfig
@@ -551,6 +792,157 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /owner/bookings:
+    get:
+      operationId: listOwnerBookings
+      description: Declined, cancelled and expired bookings are left out.
+      summary: List the bookings of the caller's spaces that overlap up to 62 days
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/requests:
+    get:
+      operationId: listOwnerRequests
+      summary: List the open requests for the caller's spaces, most urgent first
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIncomingBookingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/requests/summary:
+    get:
+      operationId: getOwnerRequestSummary
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/spaces/{spaceId}/conflicts:
+    post:
+      operationId: findBookingConflicts
+      description: An empty `availability` gives the conflicts of a pause. Nothing
+        is changed.
+      summary: Find the unfinished bookings that lie outside the proposed weekly hours
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - owner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposedAvailabilityRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingConflicts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payments/webhook:
+    post:
+      operationId: receivePaymentWebhook
+      description: An endpoint that needs no token and ignores one.
+      summary: Receive the payment provider's signed notice that a checkout has changed
+      tags:
+      - payments
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /places:
     get:
       operationId: searchPlaces
@@ -660,6 +1052,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/availability:
+    get:
+      operationId: getSpaceAvailability
+      summary: Get the free, taken and closed intervals of up to 62 days
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timeline'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/quote:
+    get:
+      operationId: getSpaceQuote
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AvailabilityRule:
@@ -706,6 +1177,396 @@ components:
       - from
       - to
       - weekday
+    BookedSpace:
+      type: object
+      description: The space of a booking, with the location that it had when the
+        booking was made.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        coverThumbnailUrl:
+          type: string
+          format: uri
+          nullable: true
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timeZone:
+          type: string
+      required:
+      - address
+      - coverThumbnailUrl
+      - id
+      - lat
+      - lon
+      - timeZone
+      - title
+    Booking:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        spaceId:
+          type: string
+          format: uuid
+        driverId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        space:
+          $ref: '#/components/schemas/BookedSpace'
+        driver:
+          $ref: '#/components/schemas/PublicUser'
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        plate:
+          type: string
+        note:
+          type: string
+        total:
+          type: integer
+        answerDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        paymentDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        viewerRole:
+          enum:
+          - driver
+          - owner
+          type: string
+          description: |-
+            * `driver` - driver
+            * `owner` - owner
+          x-spec-enum-id: 669ac074e4929d09
+          readOnly: true
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - pay
+            - cancel
+            - accept
+            - decline
+            type: string
+          readOnly: true
+        rules:
+          type: string
+        closedBy:
+          enum:
+          - driver
+          - owner
+          - staff
+          - system
+          - ''
+          type: string
+          x-spec-enum-id: c36568b2c9afc8a1
+          description: |-
+            Who declined or cancelled the booking.
+
+            * `driver` - driver
+            * `owner` - owner
+            * `staff` - staff
+            * `system` - system
+        declineReason:
+          type: string
+        cancelReason:
+          type: string
+        paymentId:
+          type: string
+          format: uuid
+          nullable: true
+        paymentStatus:
+          enum:
+          - pending
+          - succeeded
+          - failed
+          - refunded
+          - null
+          type: string
+          description: |-
+            * `pending` - pending
+            * `succeeded` - succeeded
+            * `failed` - failed
+            * `refunded` - refunded
+          x-spec-enum-id: 1525ac10f60e4fa7
+          nullable: true
+          readOnly: true
+        price:
+          allOf:
+          - $ref: '#/components/schemas/Price'
+          readOnly: true
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+          readOnly: true
+        accessInfo:
+          type: string
+          nullable: true
+          readOnly: true
+        accessDeadline:
+          type: string
+          format: date-time
+          readOnly: true
+        freeCancellationDeadline:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        cancellationRefund:
+          type: integer
+          nullable: true
+          description: The driver's refund if the caller cancels now; null when the
+            caller cannot cancel.
+          readOnly: true
+      required:
+      - accessDeadline
+      - accessInfo
+      - allowedActions
+      - answerDeadline
+      - cancelReason
+      - cancellationRefund
+      - closedBy
+      - createdAt
+      - declineReason
+      - driver
+      - driverId
+      - end
+      - freeCancellationDeadline
+      - id
+      - note
+      - owner
+      - ownerId
+      - paymentDeadline
+      - paymentId
+      - paymentStatus
+      - plate
+      - price
+      - refunds
+      - rules
+      - space
+      - spaceId
+      - start
+      - status
+      - total
+      - viewerRole
+    BookingConflicts:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        bookings:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingSummary'
+      required:
+      - bookings
+    BookingCounts:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        upcomingCount:
+          type: integer
+        activeCount:
+          type: integer
+      required:
+      - activeCount
+      - upcomingCount
+    BookingSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        spaceId:
+          type: string
+          format: uuid
+        driverId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        space:
+          $ref: '#/components/schemas/BookedSpace'
+        driver:
+          $ref: '#/components/schemas/PublicUser'
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        plate:
+          type: string
+        note:
+          type: string
+        total:
+          type: integer
+        answerDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        paymentDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        viewerRole:
+          enum:
+          - driver
+          - owner
+          type: string
+          description: |-
+            * `driver` - driver
+            * `owner` - owner
+          x-spec-enum-id: 669ac074e4929d09
+          readOnly: true
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - pay
+            - cancel
+            - accept
+            - decline
+            type: string
+          readOnly: true
+      required:
+      - allowedActions
+      - answerDeadline
+      - createdAt
+      - driver
+      - driverId
+      - end
+      - id
+      - note
+      - owner
+      - ownerId
+      - paymentDeadline
+      - plate
+      - space
+      - spaceId
+      - start
+      - status
+      - total
+      - viewerRole
+    CancelBookingRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        reason:
+          type: string
+          description: Required from the owner.
+          maxLength: 500
+        expectedRefund:
+          type: integer
+          minimum: 0
+          description: The `cancellationRefund` that the caller confirmed.
+    Checkout:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        checkoutUrl:
+          type: string
+          format: uri
+      required:
+      - checkoutUrl
     City:
       type: object
       description: |-
@@ -741,6 +1602,53 @@ components:
       required:
       - defaultCity
       - operatorContact
+    CreateBookingRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        spaceId:
+          type: string
+          format: uuid
+        plate:
+          type: string
+          minLength: 1
+        note:
+          type: string
+          maxLength: 500
+        expectedTotal:
+          type: integer
+          minimum: 0
+          description: The quote's total.
+      required:
+      - end
+      - expectedTotal
+      - plate
+      - spaceId
+      - start
+    DeclineBookingRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     Document:
       type: object
       description: An ownership document. Its URL needs the owner's bearer token.
@@ -781,6 +1689,163 @@ components:
       - code
       - details
       - message
+    FullDayOffer:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        end:
+          type: string
+          format: date-time
+        total:
+          type: integer
+      required:
+      - end
+      - total
+    IncomingBooking:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        spaceId:
+          type: string
+          format: uuid
+        driverId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        space:
+          $ref: '#/components/schemas/BookedSpace'
+        driver:
+          $ref: '#/components/schemas/PublicUser'
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        plate:
+          type: string
+        note:
+          type: string
+        total:
+          type: integer
+        answerDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        paymentDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        viewerRole:
+          enum:
+          - driver
+          - owner
+          type: string
+          description: |-
+            * `driver` - driver
+            * `owner` - owner
+          x-spec-enum-id: 669ac074e4929d09
+          readOnly: true
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - pay
+            - cancel
+            - accept
+            - decline
+            type: string
+          readOnly: true
+        driverCompletedBookingCount:
+          type: integer
+      required:
+      - allowedActions
+      - answerDeadline
+      - createdAt
+      - driver
+      - driverCompletedBookingCount
+      - driverId
+      - end
+      - id
+      - note
+      - owner
+      - ownerId
+      - paymentDeadline
+      - plate
+      - space
+      - spaceId
+      - start
+      - status
+      - total
+      - viewerRole
+    Interval:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - free
+          - taken
+          - closed
+          type: string
+          description: |-
+            * `free` - free
+            * `taken` - taken
+            * `closed` - closed
+          x-spec-enum-id: 0633565e8a6398b6
+      required:
+      - end
+      - start
+      - state
     ListingRequest:
       type: object
       description: Everything that an owner states about a space. Prices are kopecks.
@@ -1104,6 +2169,32 @@ components:
       - revision
       - status
       - title
+    PaginatedBookingSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedIncomingBookingList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IncomingBooking'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedOwnedSpaceSummaryList:
       type: object
       required:
@@ -1195,6 +2286,31 @@ components:
             $ref: '#/components/schemas/Place'
       required:
       - results
+    Price:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        dayCount:
+          type: integer
+        pricePerDay:
+          type: integer
+          nullable: true
+        hourCount:
+          type: integer
+        pricePerHour:
+          type: integer
+        total:
+          type: integer
+      required:
+      - dayCount
+      - hourCount
+      - pricePerDay
+      - pricePerHour
+      - total
     Profile:
       type: object
       description: What users see of their own account.
@@ -1243,6 +2359,21 @@ components:
       - ratingCount
       - role
       - status
+    ProposedAvailabilityRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        availability:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityRuleRequest'
+          maxItems: 28
+      required:
+      - availability
     PublicPhoto:
       type: object
       description: |-
@@ -1305,6 +2436,93 @@ components:
           maxLength: 512
       required:
       - token
+    Quote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        total:
+          type: integer
+        price:
+          $ref: '#/components/schemas/Price'
+        isAvailable:
+          type: boolean
+        freeCancellationDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        fullDayOffer:
+          allOf:
+          - $ref: '#/components/schemas/FullDayOffer'
+          nullable: true
+      required:
+      - freeCancellationDeadline
+      - fullDayOffer
+      - isAvailable
+      - price
+      - total
+    Refund:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+        reason:
+          enum:
+          - cancellation
+          - dispute
+          - unappliedCharge
+          type: string
+          description: |-
+            * `cancellation` - cancellation
+            * `dispute` - dispute
+            * `unappliedCharge` - unappliedCharge
+          x-spec-enum-id: d0d7444dcb05d7d0
+        status:
+          enum:
+          - pending
+          - succeeded
+          type: string
+          description: |-
+            * `pending` - pending
+            * `succeeded` - succeeded
+          x-spec-enum-id: 9e71f8f506e91824
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - createdAt
+      - id
+      - reason
+      - status
+    RequestSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        requestCount:
+          type: integer
+        earliestDeadline:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - earliestDeadline
+      - requestCount
     ReviewState:
       type: object
       description: |-
@@ -1560,6 +2778,20 @@ components:
       - pricePerHour
       - rejectReason
       - status
+    Timeline:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interval'
+      required:
+      - intervals
     Upload:
       type: object
       description: |-

@@ -6,6 +6,7 @@ from django.db import IntegrityError, transaction
 from django.db.models import F
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -16,6 +17,7 @@ from dvorik.bookings.services.transitions import lock_spaces
 from dvorik.common.views import PublicView
 
 
+@extend_schema(exclude=True)
 class PassDeadlineView(PublicView):
     """Moves the answer deadline of a request, or else the payment deadline, to now."""
 
@@ -35,6 +37,7 @@ class PassDeadlineView(PublicView):
         return Response(status=204)
 
 
+@extend_schema(exclude=True)
 class ShiftPeriodView(PublicView):
     """Shifts the whole period so that its `boundary`, "start" or "end", is now."""
 
