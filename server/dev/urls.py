@@ -9,6 +9,7 @@ urlpatterns = [
     *production_urls.urlpatterns,
     path("dev/", include("dev.messaging.urls")),
     path("dev/", include("dev.checkout.urls")),
+    path("dev/", include("dev.seed.urls")),
     *static(settings.MEDIA_URL, document_root=settings.MEDIA_ROOT),
     *staticfiles_urlpatterns(),
 ]

@@ -1,0 +1,8 @@
+from django.urls import path
+
+from dev.seed.views import CreateSpaceView, CreateUserView
+
+urlpatterns = [
+    path("users", CreateUserView.as_view()),
+    path("spaces", CreateSpaceView.as_view()),
+]
