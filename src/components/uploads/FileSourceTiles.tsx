@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { FileSource } from '@/adapters/files/FilesAdapter';
+import { Icon, type IconName, Text, Touchable } from '@/components/common';
+
+const SOURCE_ICONS: Record<FileSource, IconName> = {
+  camera: 'camera-outline',
+  gallery: 'images-outline',
+  files: 'document-attach-outline',
+};
+
+type FileSourceTilesProps = {
+  sources?: FileSource[];
+  isDisabled?: boolean;
+  onSelect: (source: FileSource) => void;
+};
+
+export function FileSourceTiles(props: FileSourceTilesProps) {
+  const { sources = ['camera', 'gallery'], isDisabled } = props;
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row gap-3" style={{ opacity: isDisabled ? 0.5 : 1 }}>
+      {sources.map((source) => (
+        <Touchable
+          key={source}
+          aria-label={t(`uploads.sources.${source}`)}
+          disabled={isDisabled}
+          onPress={() => props.onSelect(source)}
+          className="min-h-[76px] flex-1 items-center justify-center gap-1 rounded-field border border-dashed border-primary bg-surface p-2">
+          <Icon name={SOURCE_ICONS[source]} size={24} color="primary" />
+          <Text
+            variant={sources.length > 2 ? 'label' : 'bodyBold'}
+            color="primary"
+            className="text-center">
+            {t(`uploads.sources.${source}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

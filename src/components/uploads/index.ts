@@ -1,0 +1,4 @@
+export * from './FileSourceTiles';
+export * from './PickerAlerts';
+export * from './UploadPreview';
+export * from './UploadRow';

@@ -1,0 +1,27 @@
+import type { SpaceFormValues } from './formValues';
+
+export const STEP_NAMES = [
+  'address',
+  'details',
+  'prices',
+  'availability',
+  'photos',
+  'documents',
+  'review',
+] as const;
+
+export type StepName = (typeof STEP_NAMES)[number];
+
+export const STEP_FIELDS: Record<StepName, (keyof SpaceFormValues)[]> = {
+  address: ['address', 'position'],
+  details: ['title', 'type', 'evCharging', 'maxHeight', 'length', 'width', 'rules', 'accessInfo'],
+  prices: ['pricePerHour', 'pricePerDay', 'instantBooking'],
+  availability: ['availability'],
+  photos: ['photos'],
+  documents: ['documents'],
+  review: [],
+};
+
+export function getStepNumber(step: StepName): number {
+  return STEP_NAMES.indexOf(step) + 1;
+}
