@@ -1,3 +1,0 @@
-import type { MapAdapter } from '@/adapters/map/MapAdapter';
-
-export const previewMapAdapter: MapAdapter = {};

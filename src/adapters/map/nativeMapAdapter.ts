@@ -1,3 +1,0 @@
-import type { MapAdapter } from './MapAdapter';
-
-export const nativeMapAdapter: MapAdapter = {};

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useAdapters } from '@/adapters/Adapters';
+import type { MapCanvasProps } from '@/adapters/map/MapAdapter';
+import { Text, Touchable } from '@/components/common';
+import { useMapStyleUrl } from '@/hooks/map/useMapStyleUrl';
+import { durationsMs } from '@/theme/theme';
+
+const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+
+/** The themed map with the attribution that its data licences require. It fills its parent. */
+export function MapView(props: Omit<MapCanvasProps, 'styleUrl' | 'cameraDurationMs'>) {
+  const { t } = useTranslation();
+  const { MapCanvas } = useAdapters().map;
+  const styleUrl = useMapStyleUrl();
+  const cameraDurationMs = useReducedMotion() ? 0 : durationsMs.camera;
+
+  return (
+    <View className="flex-1 bg-surfaceVariant">
+      <MapCanvas styleUrl={styleUrl} cameraDurationMs={cameraDurationMs} {...props} />
+      <Touchable
+        role="link"
+        hitSlop={{ top: 30 }}
+        onPress={() => Linking.openURL(COPYRIGHT_URL)}
+        className="absolute bottom-0.5 self-center">
+        <Text variant="micro" color="onSurfaceVariant" maxFontSizeMultiplier={1}>
+          {t('search.attribution')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
