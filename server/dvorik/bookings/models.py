@@ -152,6 +152,7 @@ class Booking(BaseModel):
         indexes = [
             models.Index(fields=["driver", "start"], name="booking_driver_start"),
             models.Index(fields=["owner", "start"], name="booking_owner_start"),
+            models.Index(fields=["plate", "start"], name="booking_plate_start"),
             models.Index(
                 fields=["space", "end"],
                 include=["start", "status", "answer_deadline", "payment_deadline"],

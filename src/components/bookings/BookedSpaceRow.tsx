@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Icon, Photo, Text, Touchable } from '@/components/common';
+import type { Booking } from '@/services/bookingService';
+
+export function BookedSpaceRow({ space }: { space: Booking['space'] }) {
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Space', { spaceId: space.id })}
+      className="flex-row items-center gap-3">
+      <Photo url={space.coverThumbnailUrl} width={56} height={56} />
+      <View className="flex-1">
+        <Text variant="bodyBold">{space.title}</Text>
+        <Text variant="caption">{space.address}</Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="outline" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BookedSpaceRow } from './BookedSpaceRow';
+import { BookingPeriod } from './BookingPeriod';
+import { PriceBreakdown } from './PriceBreakdown';
+
+import { Card, Divider, LicensePlate, Text } from '@/components/common';
+import type { Booking } from '@/services/bookingService';
+
+/** The space, period, vehicle and price of a booking, as either party sees them. */
+export function BookingTermsCard({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card className="gap-3">
+      <BookedSpaceRow space={booking.space} />
+      <Divider />
+      <BookingPeriod booking={booking} />
+      <Divider />
+      <View className="flex-row items-center justify-between gap-3">
+        <Text color="onSurfaceVariant">{t('bookings.vehicle')}</Text>
+        <LicensePlate plate={booking.plate} />
+      </View>
+      <PriceBreakdown price={booking.price} />
+    </Card>
+  );
+}

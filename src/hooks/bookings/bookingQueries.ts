@@ -1,0 +1,22 @@
+import type { Booking, BookingGroup } from '@/services/bookingService';
+import { queryClient } from '@/services/queryClient';
+
+export const bookingKeys = {
+  all: ['bookings'] as const,
+  /** The prefix of every query that lists or counts bookings. */
+  lists: ['bookings', 'lists'] as const,
+  group: (group: BookingGroup) => [...bookingKeys.lists, group] as const,
+  counts: ['bookings', 'lists', 'counts'] as const,
+  detail: (bookingId: string) => [...bookingKeys.all, 'detail', bookingId] as const,
+};
+
+/** Cache the booking that a write returned, and refresh the lists. */
+export function storeBooking(booking: Booking): void {
+  queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
+  void queryClient.invalidateQueries({ queryKey: bookingKeys.lists });
+}
+
+export async function invalidateBooking(bookingId: string): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: bookingKeys.lists });
+  await queryClient.invalidateQueries({ queryKey: bookingKeys.detail(bookingId) });
+}
