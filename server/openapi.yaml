@@ -317,6 +317,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/review:
+    get:
+      operationId: getBookingReview
+      summary: Get the caller's review of their booking, or null
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingReview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createReview
+      summary: Review the caller's completed booking, once
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReviewRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /bookings/counts:
     get:
       operationId: getBookingCounts
@@ -1131,6 +1192,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/rating-distribution:
+    get:
+      operationId: getRatingDistribution
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatingDistribution'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/reviews:
+    get:
+      operationId: listSpaceReviews
+      summary: List a space's reviews, newest first
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AvailabilityRule:
@@ -1429,6 +1551,20 @@ components:
       required:
       - activeCount
       - upcomingCount
+    BookingReview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        review:
+          allOf:
+          - $ref: '#/components/schemas/Review'
+          nullable: true
+      required:
+      - review
     BookingSummary:
       type: object
       description: |-
@@ -1635,6 +1771,23 @@ components:
       - plate
       - spaceId
       - start
+    CreateReviewRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        text:
+          type: string
+          maxLength: 1000
+      required:
+      - rating
     DeclineBookingRequest:
       type: object
       description: |-
@@ -2208,6 +2361,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedReviewList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedUpdateProfileRequest:
       type: object
       description: |-
@@ -2464,6 +2630,35 @@ components:
       - isAvailable
       - price
       - total
+    RatingCount:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        rating:
+          type: integer
+        reviewCount:
+          type: integer
+      required:
+      - rating
+      - reviewCount
+    RatingDistribution:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        ratings:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatingCount'
+      required:
+      - ratings
     Refund:
       type: object
       description: |-
@@ -2523,6 +2718,44 @@ components:
       required:
       - earliestDeadline
       - requestCount
+    Review:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        spaceId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/PublicUser'
+        rating:
+          type: integer
+        text:
+          type: string
+        hidden:
+          type: boolean
+          description: Only its author receives a hidden review.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - authorId
+      - createdAt
+      - hidden
+      - id
+      - rating
+      - spaceId
+      - text
     ReviewState:
       type: object
       description: |-

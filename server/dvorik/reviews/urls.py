@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dvorik.reviews import views
+
+urlpatterns = [
+    path("spaces/<uuid:space_id>/reviews", views.SpaceReviewListView.as_view()),
+    path("spaces/<uuid:space_id>/rating-distribution", views.RatingDistributionView.as_view()),
+    path("bookings/<uuid:booking_id>/review", views.BookingReviewView.as_view()),
+]

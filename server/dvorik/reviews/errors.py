@@ -1,0 +1,9 @@
+from dvorik.bookings.errors import ConflictError
+
+
+class BookingNotCompletedError(ConflictError):
+    code = "booking_not_completed"
+
+
+class AlreadyReviewedError(ConflictError):
+    code = "already_reviewed"
