@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const DOUBLE_TAP_SCALE = 2.5;
+const MAX_SCALE = 5;
+
+/** `cacheKey` identifies an image whose signed `url` changes between requests. */
+export type ViewerPhoto = { url: string; cacheKey?: string };
+
+type ZoomablePhotoProps = {
+  photo: ViewerPhoto;
+  label: string;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+};
+
+export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: ZoomablePhotoProps) {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  const offset = useSharedValue({ x: 0, y: 0 });
+
+  function moveBy(changeX: number, changeY: number) {
+    'worklet';
+    const overflowRatio = (scale.get() - 1) / 2;
+    const { x, y } = offset.get();
+    offset.set({
+      x: clamp(x + changeX, -width * overflowRatio, width * overflowRatio),
+      y: clamp(y + changeY, -height * overflowRatio, height * overflowRatio),
+    });
+  }
+
+  const pinch = Gesture.Pinch()
+    .onChange((event) => {
+      scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE));
+      moveBy(0, 0);
+    })
+    .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
+  const pan = Gesture.Pan()
+    .enabled(isZoomed)
+    .onChange((event) => moveBy(event.changeX, event.changeY));
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(() => {
+      scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
+      offset.set(withTiming({ x: 0, y: 0 }));
+      scheduleOnRN(onZoomChange, !isZoomed);
+    });
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector touchAction="pan-x" gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View collapsable={false} className="flex-1 overflow-hidden">
+        <Animated.View style={[{ flex: 1 }, zoomStyle]}>
+          <Image
+            accessible
+            accessibilityLabel={label}
+            source={{ uri: photo.url, cacheKey: photo.cacheKey }}
+            allowDownscaling={false}
+            contentFit="contain"
+            style={{ flex: 1 }}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

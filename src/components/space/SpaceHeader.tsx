@@ -1,0 +1,49 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconActionButton, Text } from '@/components/common';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { fixedColors } from '@/theme/theme';
+
+type SpaceHeaderProps = { title: string; isOverPhoto: boolean };
+
+/** Floats over the photo, and becomes a titled bar once the photo has scrolled away. */
+export function SpaceHeader({ title, isOverPhoto }: SpaceHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      className="absolute inset-x-0 top-0 flex-row items-center gap-2 px-4 pb-2"
+      style={{ paddingTop: insets.top + 8, pointerEvents: 'box-none' }}>
+      {isOverPhoto ? (
+        <LinearGradient
+          colors={[fixedColors.dark, 'transparent']}
+          style={[StyleSheet.absoluteFill, { opacity: 0.6, pointerEvents: 'none' }]}
+        />
+      ) : (
+        <View className="absolute inset-0 border-b border-outlineVariant bg-surface" />
+      )}
+      {/* While offline, the status bar is over the banner. */}
+      {isOverPhoto && isFocused && isOnline && <StatusBar style="light" />}
+      <IconActionButton
+        icon="chevron-back"
+        label={t('common.back')}
+        variant={isOverPhoto ? 'floating' : 'plain'}
+        onPress={navigation.goBack}
+      />
+      {!isOverPhoto && (
+        <Text variant="subtitle" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
+      )}
+    </View>
+  );
+}

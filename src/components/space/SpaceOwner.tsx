@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Rating, Text } from '@/components/common';
+import type { Space } from '@/services/spaceService';
+
+export function SpaceOwner({ owner }: Pick<Space, 'owner'>) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row items-center gap-3 border-y border-outlineVariant py-3">
+      <Avatar name={owner.name} url={owner.avatarUrl} />
+      <View className="flex-1 items-start">
+        <Text variant="bodyBold">{t('space.owner', { name: owner.name })}</Text>
+        <Rating average={owner.ratingAvg} count={owner.ratingCount} />
+      </View>
+    </View>
+  );
+}
