@@ -378,6 +378,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/thread:
+    post:
+      operationId: openBookingThread
+      summary: Get or create the thread between the booking's driver and owner
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /bookings/counts:
     get:
       operationId: getBookingCounts
@@ -1253,6 +1281,194 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/thread:
+    post:
+      operationId: openSpaceThread
+      summary: Get or create the caller's thread with the space's owner
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /support/thread:
+    post:
+      operationId: openSupportThread
+      summary: Get or create the caller's support thread
+      tags:
+      - support
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads:
+    get:
+      operationId: listThreads
+      summary: List the caller's threads, most recently active first
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThreadSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/{threadId}:
+    get:
+      operationId: getThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/{threadId}/messages:
+    get:
+      operationId: listMessages
+      summary: List a thread's messages, newest first
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/{threadId}/read:
+    post:
+      operationId: markThreadRead
+      summary: Mark the messages up to a sequence number as read
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/unread-count:
+    get:
+      operationId: getUnreadMessageCount
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AvailabilityRule:
@@ -2104,6 +2320,57 @@ components:
       - pricePerHour
       - title
       - type
+    Message:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          description: 1, 2, 3… within the thread, without gaps.
+        clientId:
+          type: string
+        senderId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a reply from staff.
+        text:
+          type: string
+          description: Empty if hidden, or erased with the sender's account.
+        attachmentUrl:
+          type: string
+          format: uri
+          nullable: true
+        attachmentThumbnailUrl:
+          type: string
+          format: uri
+          nullable: true
+        hidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attachmentThumbnailUrl
+      - attachmentUrl
+      - clientId
+      - createdAt
+      - hidden
+      - id
+      - senderId
+      - sequence
+      - text
+      - threadId
     NearestPlace:
       type: object
       description: |-
@@ -2348,6 +2615,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedOwnedSpaceSummaryList:
       type: object
       required:
@@ -2371,6 +2651,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Review'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedThreadSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThreadSummary'
         nextCursor:
           type: string
           nullable: true
@@ -2659,6 +2952,19 @@ components:
             $ref: '#/components/schemas/RatingCount'
       required:
       - ratings
+    ReadMarkRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        sequence:
+          type: integer
+          minimum: 0
+      required:
+      - sequence
     Refund:
       type: object
       description: |-
@@ -3011,6 +3317,237 @@ components:
       - pricePerHour
       - rejectReason
       - status
+    Thread:
+      type: object
+      description: A thread as one member sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - booking
+          - dispute
+          - support
+          type: string
+          description: |-
+            * `booking` - booking
+            * `dispute` - dispute
+            * `support` - support
+          x-spec-enum-id: 8e80d6a9d367ae00
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        counterpart:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          nullable: true
+          description: Null in a thread with staff.
+        space:
+          allOf:
+          - $ref: '#/components/schemas/ThreadSpace'
+          nullable: true
+        spacePhotoUrl:
+          type: string
+          format: uri
+          nullable: true
+        bookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The disputed or latest booking.
+        disputeId:
+          type: string
+          format: uuid
+          nullable: true
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        lastMessageAt:
+          type: string
+          format: date-time
+          nullable: true
+        unreadCount:
+          type: integer
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/ThreadBooking'
+          nullable: true
+          readOnly: true
+        readOnlyReason:
+          enum:
+          - blockedByMe
+          - blockedByOther
+          - userSuspended
+          - userDeleted
+          - closed
+          - null
+          type: string
+          description: |-
+            * `blockedByMe` - blockedByMe
+            * `blockedByOther` - blockedByOther
+            * `userSuspended` - userSuspended
+            * `userDeleted` - userDeleted
+            * `closed` - closed
+          x-spec-enum-id: a0c11c9461110f7b
+          nullable: true
+          readOnly: true
+      required:
+      - booking
+      - bookingId
+      - counterpart
+      - disputeId
+      - id
+      - kind
+      - lastMessage
+      - lastMessageAt
+      - memberIds
+      - readOnlyReason
+      - space
+      - spacePhotoUrl
+      - unreadCount
+    ThreadBooking:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        address:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+      required:
+      - address
+      - end
+      - id
+      - start
+      - status
+      - timeZone
+    ThreadSpace:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        address:
+          type: string
+      required:
+      - address
+      - id
+      - ownerId
+      - title
+    ThreadSummary:
+      type: object
+      description: A thread as one member sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - booking
+          - dispute
+          - support
+          type: string
+          description: |-
+            * `booking` - booking
+            * `dispute` - dispute
+            * `support` - support
+          x-spec-enum-id: 8e80d6a9d367ae00
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        counterpart:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          nullable: true
+          description: Null in a thread with staff.
+        space:
+          allOf:
+          - $ref: '#/components/schemas/ThreadSpace'
+          nullable: true
+        spacePhotoUrl:
+          type: string
+          format: uri
+          nullable: true
+        bookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The disputed or latest booking.
+        disputeId:
+          type: string
+          format: uuid
+          nullable: true
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        lastMessageAt:
+          type: string
+          format: date-time
+          nullable: true
+        unreadCount:
+          type: integer
+      required:
+      - bookingId
+      - counterpart
+      - disputeId
+      - id
+      - kind
+      - lastMessage
+      - lastMessageAt
+      - memberIds
+      - space
+      - spacePhotoUrl
+      - unreadCount
     Timeline:
       type: object
       description: |-
@@ -3025,6 +3562,18 @@ components:
             $ref: '#/components/schemas/Interval'
       required:
       - intervals
+    UnreadCount:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     Upload:
       type: object
       description: |-
