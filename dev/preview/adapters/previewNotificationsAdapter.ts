@@ -1,3 +1,18 @@
 import type { NotificationsAdapter } from '@/adapters/notifications/NotificationsAdapter';
 
-export const previewNotificationsAdapter: NotificationsAdapter = {};
+const PUSH_TOKEN_KEY = 'preview.pushToken';
+
+/** Like a device's token, it outlives sign-out. `GET /dev/pushes` lists what was sent to it. */
+async function getPushToken(): Promise<string> {
+  const token = localStorage.getItem(PUSH_TOKEN_KEY) ?? `preview-${crypto.randomUUID()}`;
+  localStorage.setItem(PUSH_TOKEN_KEY, token);
+  return token;
+}
+
+/** A browser tab has no notification tray, so nothing is shown, tapped or dismissed. */
+export const previewNotificationsAdapter: NotificationsAdapter = {
+  requestPermission: async () => {},
+  getPushToken,
+  subscribeToOpenedLinks: () => () => {},
+  dismissAll: async () => {},
+};

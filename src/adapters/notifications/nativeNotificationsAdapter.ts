@@ -1,3 +1,52 @@
+import * as Notifications from 'expo-notifications';
+
 import type { NotificationsAdapter } from './NotificationsAdapter';
 
-export const nativeNotificationsAdapter: NotificationsAdapter = {};
+// Without a handler, a notification that arrives in the foreground is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+async function requestPermission(): Promise<void> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) {
+    await Notifications.requestPermissionsAsync();
+  }
+}
+
+async function getPushToken(): Promise<string | null> {
+  try {
+    const { data } = await Notifications.getDevicePushTokenAsync();
+    return String(data);
+  } catch {
+    // Android has no token without Firebase configuration, and iOS none without the entitlement.
+    return null;
+  }
+}
+
+function subscribeToOpenedLinks(listener: (link: string) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse | null) {
+    // The library keeps the last response, which the next subscriber would open again.
+    Notifications.clearLastNotificationResponse();
+    const link = response?.notification.request.content.data?.link;
+    if (typeof link === 'string') {
+      listener(link);
+    }
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  handleResponse(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+}
+
+export const nativeNotificationsAdapter: NotificationsAdapter = {
+  requestPermission,
+  getPushToken,
+  subscribeToOpenedLinks,
+  dismissAll: Notifications.dismissAllNotificationsAsync,
+};

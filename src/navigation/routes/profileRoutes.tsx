@@ -1,3 +1,11 @@
-export type ProfileParamList = Record<never, never>;
+import { RootStack } from '../RootStack';
 
-export const profileRoutes = <></>;
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+
+export type ProfileParamList = { EditProfile: undefined };
+
+export const profileRoutes = (
+  <>
+    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+  </>
+);

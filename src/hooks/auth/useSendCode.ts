@@ -1,0 +1,32 @@
+import { useLanguage } from '@/hooks/app/useLanguage';
+import { useApiMutation } from '@/hooks/common/useApiMutation';
+import { type CodePurpose, sendCode } from '@/services/authService';
+import { hasErrorCode } from '@/utils/apiError';
+import { getNow } from '@/utils/clock';
+
+/** `phone` is in E.164 form and `resendAvailableAt` in epoch milliseconds. */
+export type SentCode = { phone: string; resendAvailableAt: number };
+
+export function getResendTime(delaySeconds: unknown): number {
+  return getNow() + Number(delaySeconds) * 1000;
+}
+
+/** Send a code to the phone that `mutate()` is given. */
+export function useSendCode(purpose: CodePurpose) {
+  const language = useLanguage();
+
+  return useApiMutation({
+    mutationFn: async (phone: string): Promise<SentCode> => {
+      try {
+        const { resendAfterSeconds } = await sendCode({ phone, purpose, language });
+        return { phone, resendAvailableAt: getResendTime(resendAfterSeconds) };
+      } catch (error) {
+        // The previous code is still the current one, so the user continues with it.
+        if (hasErrorCode(error, 'resend_too_soon')) {
+          return { phone, resendAvailableAt: getResendTime(error.details.retryAfterSeconds) };
+        }
+        throw error;
+      }
+    },
+  });
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppBar, QueryFallback, Screen, ScreenScrollView } from '@/components/common';
+import { NameForm } from '@/components/profile/NameForm';
+import { useProfile, useUpdateProfile } from '@/hooks/profile/useProfile';
+import type { ScreenProps } from '@/navigation/types';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const { t } = useTranslation();
+  const profileQuery = useProfile();
+  const updateProfile = useUpdateProfile();
+  const profile = profileQuery.data;
+
+  return (
+    <Screen isPlain>
+      <AppBar title={t('profile.edit')} />
+      {profile ? (
+        <ScreenScrollView gap={20}>
+          <NameForm
+            initialName={profile.name}
+            submitLabel={t('common.save')}
+            isBusy={updateProfile.isPending}
+            refusal={updateProfile.refusal}
+            onSubmit={(name) => updateProfile.mutate({ name }, { onSuccess: navigation.goBack })}
+          />
+        </ScreenScrollView>
+      ) : (
+        <QueryFallback query={profileQuery} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Schemas } from './apiTypes';
+import { httpClient } from './httpClient';
+
+export type CodePurpose = NonNullable<Schemas['SendCodeRequest']['purpose']>;
+
+export async function sendCode(request: Schemas['SendCodeRequest']): Promise<Schemas['SentCode']> {
+  const response = await httpClient.post<Schemas['SentCode']>('/auth/code', request);
+  return response.data;
+}
+
+export async function verifyCode(
+  request: Schemas['VerifyCodeRequest']
+): Promise<Schemas['VerifiedCode']> {
+  const response = await httpClient.post<Schemas['VerifiedCode']>('/auth/verify', request);
+  return response.data;
+}
+
+export async function revokeSession(): Promise<void> {
+  await httpClient.post('/auth/sign-out');
+}
