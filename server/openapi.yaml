@@ -1113,6 +1113,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spaces:
+    get:
+      operationId: listMapMarkers
+      summary: List the pins in a bounding box, or grid clusters above 300 spaces
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description: west,south,east,north. west exceeds east across the antimeridian.
+        required: true
+      - in: query
+        name: covered
+        schema:
+          type: boolean
+        description: 'true: covered, underground or garage. false: open air.'
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: evCharging
+        schema:
+          type: boolean
+        description: false does not filter.
+      - in: query
+        name: maxPricePerHour
+        schema:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        description: Kopecks.
+      - in: query
+        name: minHeightCm
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        description: The vehicle's height. Spaces without a stated height pass.
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapMarkers'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /spaces/{spaceId}:
     get:
       operationId: getSpace
@@ -1174,6 +1238,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Timeline'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/card:
+    get:
+      operationId: getSpaceCard
+      summary: Get one search result, with its total whether or not the period is
+        free
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpaceCard'
           description: ''
         default:
           description: Error
@@ -1302,6 +1419,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spaces/search:
+    get:
+      operationId: searchSpaces
+      summary: List the 100 spaces in a bounding box nearest to lat and lon, or to
+        its centre
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description: west,south,east,north. west exceeds east across the antimeridian.
+        required: true
+      - in: query
+        name: covered
+        schema:
+          type: boolean
+        description: 'true: covered, underground or garage. false: open air.'
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: evCharging
+        schema:
+          type: boolean
+        description: false does not filter.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: maxPricePerHour
+        schema:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        description: Kopecks.
+      - in: query
+        name: minHeightCm
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        description: The vehicle's height. Spaces without a stated height pass.
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - distance
+          - total
+          - rating
+          type: string
+          x-spec-enum-id: 18c416da9aadb1ac
+          default: distance
+          minLength: 1
+        description: |-
+          Without a period, `total` sorts by the hourly price.
+
+          * `distance` - distance
+          * `total` - total
+          * `rating` - rating
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpaceCardList'
           description: ''
         default:
           description: Error
@@ -1939,6 +2152,26 @@ components:
       - lat
       - lon
       - name
+    Cluster:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        spaceCount:
+          type: integer
+      required:
+      - lat
+      - lon
+      - spaceCount
     Config:
       type: object
       description: |-
@@ -2320,6 +2553,25 @@ components:
       - pricePerHour
       - title
       - type
+    MapMarkers:
+      type: object
+      description: The pins and clusters of a bounding box.
+      properties:
+        pins:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pin'
+        clusters:
+          type: array
+          items:
+            $ref: '#/components/schemas/Cluster'
+        timeZone:
+          type: string
+          description: The IANA zone at the centre of the box.
+      required:
+      - clusters
+      - pins
+      - timeZone
     Message:
       type: object
       description: |-
@@ -2693,6 +2945,33 @@ components:
           format: uuid
           nullable: true
           description: An `avatar` upload; null removes the avatar.
+    Pin:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        pricePerHour:
+          type: integer
+        evCharging:
+          type: boolean
+      required:
+      - evCharging
+      - id
+      - lat
+      - lon
+      - pricePerHour
     Place:
       type: object
       description: |-
@@ -3271,6 +3550,96 @@ components:
       - type
       - updatedAt
       - widthCm
+    SpaceCard:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        pricePerHour:
+          type: integer
+        evCharging:
+          type: boolean
+        title:
+          type: string
+        address:
+          type: string
+        type:
+          enum:
+          - open
+          - covered
+          - underground
+          - garage
+          type: string
+          description: |-
+            * `open` - open
+            * `covered` - covered
+            * `underground` - underground
+            * `garage` - garage
+          x-spec-enum-id: dfa4915ae28d276d
+        instantBooking:
+          type: boolean
+        pricePerDay:
+          type: integer
+          nullable: true
+        ratingAvg:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+        thumbnailUrl:
+          type: string
+          format: uri
+          nullable: true
+        distanceMeters:
+          type: integer
+          nullable: true
+          description: From lat and lon; null without them.
+        total:
+          type: integer
+          nullable: true
+          description: For the period; null without one.
+      required:
+      - address
+      - distanceMeters
+      - evCharging
+      - id
+      - instantBooking
+      - lat
+      - lon
+      - pricePerDay
+      - pricePerHour
+      - ratingAvg
+      - ratingCount
+      - thumbnailUrl
+      - title
+      - total
+      - type
+    SpaceCardList:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpaceCard'
+      required:
+      - results
     SpaceRevision:
       type: object
       description: |-

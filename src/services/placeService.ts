@@ -4,7 +4,7 @@ import { httpClient } from './httpClient';
 export type Place = Schemas['Place'];
 
 export async function searchPlaces(
-  params: QueryParameters<'search_places'>,
+  params: QueryParameters<'searchPlaces'>,
   signal: AbortSignal
 ): Promise<Place[]> {
   const response = await httpClient.get<Schemas['PlaceList']>('/places', { params, signal });

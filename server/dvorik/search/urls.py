@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dvorik.search.views import MapMarkersView, SpaceCardView, SpaceSearchView
+
+urlpatterns = [
+    path("spaces", MapMarkersView.as_view()),
+    path("spaces/search", SpaceSearchView.as_view()),
+    path("spaces/<uuid:space_id>/card", SpaceCardView.as_view()),
+]

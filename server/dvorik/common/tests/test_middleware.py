@@ -1,0 +1,27 @@
+import pytest
+from django.http import HttpResponse
+from django.test import Client
+from django.urls import path
+
+urlpatterns = [path("page", lambda request: HttpResponse())]
+
+
+@pytest.mark.parametrize("url", ["/config", "/map/styles/light.json"])
+def test_api_request_skips_page_middleware(client, url):
+    response = client.get(url)
+
+    assert response.status_code == 200
+    assert not hasattr(response.wsgi_request, "session")
+
+
+def test_api_response_keeps_security_headers(client):
+    response = client.get("/config")
+
+    assert response.headers["X-Content-Type-Options"] == "nosniff"
+
+
+@pytest.mark.urls(__name__)
+def test_page_requires_csrf_token():
+    response = Client(enforce_csrf_checks=True).post("/page")
+
+    assert response.status_code == 403
