@@ -29,3 +29,28 @@ textarea {
 [role='dialog'] > div {
   overflow: clip !important;
 }
+
+.preview-browser {
+  display: grid;
+  grid-template-rows: 44px 1fr;
+  width: 100vw;
+  max-width: none;
+  height: 100vh;
+  max-height: none;
+  margin: 0;
+  color-scheme: light dark;
+}
+
+.preview-browser,
+.preview-browser > * {
+  padding: 0;
+  border: 0;
+  outline: none;
+}
+
+.preview-browser > * {
+  width: 100%;
+  height: 100%;
+  font: 14px system-ui;
+  cursor: pointer;
+}

@@ -18,6 +18,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       Space: 'spaces/:spaceId',
       BookingDetail: 'bookings/:bookingId',
+      PaymentReturn: 'payment-return',
       OwnedSpace: 'my-spaces/:spaceId',
       Thread: 'chats/:threadId',
     },

@@ -37,6 +37,11 @@ export function formatDate(instant: Instant, timeZone?: string): string {
   return time.format(time.isSame(getNow(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** `May 2027` */
+export function formatMonth(instant: Instant, timeZone?: string): string {
+  return capitalizeFirstLetter(getZonedTime(instant, timeZone).format('MMMM YYYY'));
+}
+
 /** `Fri`. Weekday 0 is Monday. */
 export function formatWeekday(weekday: number): string {
   return capitalizeFirstLetter(

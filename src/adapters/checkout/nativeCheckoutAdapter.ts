@@ -1,3 +1,23 @@
+import { Linking } from 'react-native';
+import { InAppBrowser } from 'react-native-inappbrowser-reborn';
+
 import type { CheckoutAdapter } from './CheckoutAdapter';
 
-export const nativeCheckoutAdapter: CheckoutAdapter = {};
+const RETURN_URL = 'app://payment-return';
+
+export const nativeCheckoutAdapter: CheckoutAdapter = {
+  async openCheckout(checkoutUrl) {
+    // Without a Custom Tabs browser on Android, the return link brings the driver back.
+    if (!(await InAppBrowser.isAvailable())) {
+      await Linking.openURL(checkoutUrl);
+      return;
+    }
+    await InAppBrowser.openAuth(checkoutUrl, RETURN_URL, {
+      // iOS asks for permission to "sign in" before a session that shares Safari's cookies.
+      ephemeralWebSession: true,
+      // Android otherwise destroys the tab when the driver switches to a banking app.
+      showInRecents: true,
+      showTitle: true,
+    });
+  },
+};

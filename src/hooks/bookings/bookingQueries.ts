@@ -16,7 +16,15 @@ export function storeBooking(booking: Booking): void {
   void queryClient.invalidateQueries({ queryKey: bookingKeys.lists });
 }
 
-export async function invalidateBooking(bookingId: string): Promise<void> {
+export function invalidateBooking(bookingId: string): void {
   void queryClient.invalidateQueries({ queryKey: bookingKeys.lists });
-  await queryClient.invalidateQueries({ queryKey: bookingKeys.detail(bookingId) });
+  void queryClient.invalidateQueries({ queryKey: bookingKeys.detail(bookingId) });
+}
+
+/** Reload the booking, unless a request for it is still running. */
+export function refetchBooking(bookingId: string): void {
+  void queryClient.refetchQueries(
+    { queryKey: bookingKeys.detail(bookingId) },
+    { cancelRefetch: false }
+  );
 }

@@ -8,6 +8,6 @@ export function useCancelBooking(bookingId: string) {
   return useApiMutation({
     mutationFn: (cancellation: Cancellation) => cancelBooking(bookingId, cancellation),
     onSuccess: storeBooking,
-    onError: () => void invalidateBooking(bookingId),
+    onError: () => invalidateBooking(bookingId),
   });
 }

@@ -1,3 +1,25 @@
-export type BookingParamList = { BookingDetail: { bookingId: string; startsPayment?: boolean } };
+import { RootStack } from '../RootStack';
 
-export const bookingRoutes = <></>;
+import { BookingDetailScreen } from '@/screens/bookings/BookingDetailScreen';
+import { PaymentReturnScreen } from '@/screens/bookings/PaymentReturnScreen';
+
+export type BookingParamList = {
+  BookingDetail: { bookingId: string; startsPayment?: boolean; checksPayment?: boolean };
+  /** The target of `app://payment-return?booking=ID`. */
+  PaymentReturn: { booking?: string } | undefined;
+};
+
+export const bookingRoutes = (
+  <>
+    <RootStack.Screen
+      name="BookingDetail"
+      component={BookingDetailScreen}
+      getId={({ params }) => params.bookingId}
+    />
+    <RootStack.Screen
+      name="PaymentReturn"
+      component={PaymentReturnScreen}
+      options={{ presentation: 'transparentModal', animation: 'none' }}
+    />
+  </>
+);

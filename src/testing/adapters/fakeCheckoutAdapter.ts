@@ -1,1 +1,2 @@
-export const fakeCheckoutAdapter = {};
+/** A browser that closes as soon as it has opened. */
+export const fakeCheckoutAdapter = { openCheckout: jest.fn(async () => {}) };

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, Button, InlineAlert, RefusalAlert, Text } from '@/components/common';
+import type { Payment } from '@/hooks/bookings/usePayment';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { Booking } from '@/services/bookingService';
+import { formatMoney } from '@/utils/numbers';
+
+type DriverActionBarProps = { booking: Booking; payment: Payment };
+
+const UNFULFILLED_STATUSES: Booking['status'][] = ['declined', 'cancelled', 'expired'];
+
+function PaymentNotice({ booking, payment }: DriverActionBarProps) {
+  const { t } = useTranslation();
+
+  if (payment.refusal) {
+    return <RefusalAlert error={payment.refusal} />;
+  }
+  if (booking.paymentStatus === 'failed') {
+    return <InlineAlert tone="error" message={t('bookings.payment.failed')} />;
+  }
+  if (payment.isUnconfirmed) {
+    return <InlineAlert tone="warning" message={t('bookings.payment.unconfirmed')} />;
+  }
+  return (
+    <Text variant="caption" className="text-center">
+      {t('bookings.payment.hint')}
+    </Text>
+  );
+}
+
+function PayButton({ booking, payment }: DriverActionBarProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const shared = { onPress: payment.openCheckout, isBusy: payment.isOpening };
+
+  if (!isOnline) {
+    const label = t('bookings.payment.offline');
+    return <Button {...shared} label={label} icon="cloud-offline-outline" isDisabled />;
+  }
+  if (payment.isChecking) {
+    return <Button {...shared} label={t('bookings.payment.reopen')} variant="tonal" />;
+  }
+  const label = t('bookings.payment.pay', { amount: formatMoney(booking.total) });
+  return <Button {...shared} label={label} icon="card" />;
+}
+
+/** The driver's next step: pay, or look for another space. */
+export function DriverActionBar({ booking, payment }: DriverActionBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (booking.allowedActions.includes('pay')) {
+    return (
+      <ActionBar>
+        {!payment.isChecking && <PaymentNotice booking={booking} payment={payment} />}
+        <PayButton booking={booking} payment={payment} />
+      </ActionBar>
+    );
+  }
+  if (UNFULFILLED_STATUSES.includes(booking.status)) {
+    return (
+      <ActionBar>
+        <Button
+          label={t('bookings.findParking')}
+          icon="search"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true })}
+        />
+      </ActionBar>
+    );
+  }
+  return null;
+}

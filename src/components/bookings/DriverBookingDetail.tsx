@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { AccessInstructionCard } from './AccessInstruction';
+import { BookingTermsCard } from './BookingTermsCard';
+import { DriverActionBar } from './DriverActionBar';
+import { DriverCancellation } from './DriverCancellation';
+import { DriverStatusCard } from './DriverStatusCard';
+import { OwnerRow } from './OwnerRow';
+import { ParkingPass } from './ParkingPass';
+import { PaymentHistory } from './PaymentHistory';
+import { TextCard } from './TextCard';
+
+import { AppBar, Screen, ScreenScrollView } from '@/components/common';
+import { BookingReviewCard } from '@/components/reviews/BookingReviewCard';
+import { usePayment } from '@/hooks/bookings/usePayment';
+import { usePaymentParams } from '@/hooks/bookings/usePaymentParams';
+import type { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import type { Booking } from '@/services/bookingService';
+
+type DriverBookingDetailProps = { booking: Booking; refresh: ReturnType<typeof usePullToRefresh> };
+
+export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailProps) {
+  const { t } = useTranslation();
+  const payment = usePayment(booking);
+  usePaymentParams(payment);
+  const hasPass = booking.status === 'paid' || booking.status === 'active';
+
+  return (
+    <Screen>
+      <AppBar title={t(hasPass ? 'bookings.pass.title' : 'bookings.title')} />
+      <ScreenScrollView refresh={refresh}>
+        {hasPass ? (
+          <ParkingPass booking={booking} />
+        ) : (
+          <>
+            <DriverStatusCard booking={booking} isCheckingPayment={payment.isChecking} />
+            <TextCard
+              title={t('bookings.reason')}
+              text={booking.declineReason || booking.cancelReason}
+            />
+            {booking.status === 'completed' && (
+              <BookingReviewCard bookingId={booking.id} spaceTitle={booking.space.title} />
+            )}
+            <BookingTermsCard booking={booking} />
+            <AccessInstructionCard booking={booking} />
+          </>
+        )}
+        <PaymentHistory booking={booking} />
+        {hasPass && <OwnerRow owner={booking.owner} />}
+        {hasPass && <TextCard title={t('bookings.rules')} text={booking.rules} />}
+        <TextCard title={t('bookings.note')} text={booking.note} />
+        {booking.allowedActions.includes('cancel') && <DriverCancellation booking={booking} />}
+      </ScreenScrollView>
+      <DriverActionBar booking={booking} payment={payment} />
+    </Screen>
+  );
+}

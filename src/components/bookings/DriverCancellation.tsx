@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CancellationTerms } from './CancellationTerms';
+
+import { Button, ConfirmationSheet, Text } from '@/components/common';
+import { useCancelBooking } from '@/hooks/bookings/useCancelBooking';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { Booking } from '@/services/bookingService';
+import { formatMoney } from '@/utils/numbers';
+
+function getConsequenceKey({ paymentId, freeCancellationDeadline }: Booking) {
+  if (!paymentId) {
+    return 'unpaid';
+  }
+  return freeCancellationDeadline ? 'refundable' : 'late';
+}
+
+function CancellationSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
+  const { t } = useTranslation();
+  const cancellation = useCancelBooking(booking.id);
+  const refund = booking.cancellationRefund ?? 0;
+
+  return (
+    <ConfirmationSheet
+      isOpen
+      title={t('bookings.cancellation.title')}
+      message={t(`bookings.cancellation.${getConsequenceKey(booking)}`, {
+        amount: formatMoney(booking.total),
+      })}
+      confirmLabel={t('bookings.cancellation.confirm')}
+      cancelLabel={t('bookings.cancellation.keep')}
+      isBusy={cancellation.isPending}
+      refusal={cancellation.refusal}
+      onConfirm={() => cancellation.mutate({ expectedRefund: refund })}
+      onClose={onClose}>
+      {booking.paymentId && (
+        <View
+          accessible
+          className="flex-row items-center justify-between gap-3 rounded-field bg-surfaceVariant p-4">
+          <Text variant="bodyBold">{t('bookings.cancellation.refund')}</Text>
+          <Text variant="title" color={refund > 0 ? 'success' : 'error'}>
+            {formatMoney(refund)}
+          </Text>
+        </View>
+      )}
+    </ConfirmationSheet>
+  );
+}
+
+/** The refund terms, the cancel button and its confirmation. Render it while `cancel` is allowed. */
+export function DriverCancellation({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const labelKey = booking.status === 'requested' ? 'cancelRequest' : 'cancelBooking';
+
+  return (
+    <>
+      <CancellationTerms
+        deadline={booking.freeCancellationDeadline}
+        timeZone={booking.space.timeZone}
+      />
+      <Button
+        label={t(`bookings.cancellation.${isOnline ? labelKey : 'offline'}`)}
+        variant="dangerText"
+        size="small"
+        isDisabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <CancellationSheet booking={booking} onClose={() => setIsConfirming(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DriverBookingDetail } from '@/components/bookings/DriverBookingDetail';
+import { AppBar, QueryFallback, Screen, Skeleton } from '@/components/common';
+import { useBooking } from '@/hooks/bookings/useBooking';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import type { ScreenProps } from '@/navigation/types';
+
+function BookingSkeleton() {
+  return (
+    <View className="gap-3 px-5">
+      <Skeleton className="h-32" />
+      <Skeleton className="h-72" />
+      <Skeleton className="h-16" />
+    </View>
+  );
+}
+
+export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
+  const { t } = useTranslation();
+  const bookingQuery = useBooking(route.params.bookingId);
+  const refresh = usePullToRefresh(bookingQuery.refetch);
+  const booking = bookingQuery.data;
+
+  if (!booking) {
+    return (
+      <Screen>
+        <AppBar title={t('bookings.title')} />
+        <QueryFallback
+          query={bookingQuery}
+          skeleton={<BookingSkeleton />}
+          errorTitle={t('bookings.loadFailed')}
+        />
+      </Screen>
+    );
+  }
+  return <DriverBookingDetail booking={booking} refresh={refresh} />;
+}
