@@ -1,5 +1,4 @@
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 
 
@@ -23,12 +22,21 @@ class Place(models.Model):
     name = models.TextField()
     lat = models.FloatField()
     lon = models.FloatField()
-    # Both are derived from `name`, by normalize_name() and build_index_keys().
+    # Derived from `name` by normalize_name().
     words = ArrayField(models.TextField())
-    index_keys = ArrayField(models.TextField())
+
+
+class PlaceKey(models.Model):
+    """One entry of the search index, from build_index_keys()."""
+
+    place = models.ForeignKey(Place, models.DO_NOTHING, related_name="keys")
+    key = models.TextField(db_collation="C")
+    # Copied from the place, so that the index alone ranks candidates.
+    lat = models.FloatField()
+    lon = models.FloatField()
 
     class Meta:
-        indexes = [GinIndex(fields=["index_keys"], name="place_index_keys", fastupdate=False)]
+        indexes = [models.Index(fields=["key"], include=["place", "lat", "lon"], name="place_key")]
 
 
 class Address(models.Model):

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 # Latin and Kazakh letters become Russian ones; letters that sound alike become one letter.
@@ -37,6 +38,7 @@ TOKEN = re.compile(rf"[0-9]+{ORDINAL_MARK}?|[^\W\d_]+")
 MAX_BASE_NUMBER_LENGTH = 6
 
 
+@lru_cache(maxsize=8192)
 def normalize_word(token: str) -> str:
     word = token.removesuffix(ORDINAL_MARK).translate(LETTER_TABLE)
     for pattern, replacement in LETTER_SEQUENCES:
@@ -73,6 +75,7 @@ HOUSE_PARTS = index_synonyms(
 class House(NamedTuple):
     base_number: int
     key: str
+    token_count: int
 
 
 def split_tokens(text: str) -> list[str]:
@@ -89,7 +92,8 @@ def normalize_name(name: str) -> list[str]:
 
 
 def is_house_token(token: str) -> bool:
-    return token.isdecimal() or len(token) == 1 or normalize_word(token) in HOUSE_PARTS
+    """Accept numbers, parts such as "стр", and letters, as in "7А" and "7 сБ"."""
+    return token.isdecimal() or len(token) <= 2 or normalize_word(token) in HOUSE_PARTS
 
 
 def parse_house(tokens: Sequence[str]) -> House | None:
@@ -98,4 +102,4 @@ def parse_house(tokens: Sequence[str]) -> House | None:
         return None
     parts = [HOUSE_PARTS.get(word, word) for word in map(normalize_word, tokens)]
     key = re.sub(r"(?<=\d) (?=\d)", "/", " ".join(parts)).replace(" ", "")
-    return House(base_number=int(tokens[0]), key=key)
+    return House(base_number=int(tokens[0]), key=key, token_count=len(tokens))

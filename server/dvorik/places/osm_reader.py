@@ -59,7 +59,7 @@ def get_point(osm_object: object) -> Point | None:
     points = [Point(location.lat, location.lon) for location in locations if location.valid()]
     if not points:
         return None
-    if points[0] != points[-1]:
+    if len(points) == 1 or points[0] != points[-1]:
         return points[len(points) // 2]
     corners = set(points)
     return Point(fmean(point.lat for point in corners), fmean(point.lon for point in corners))
@@ -67,12 +67,14 @@ def get_point(osm_object: object) -> Point | None:
 
 def list_names(tags: TagList) -> Iterator[tuple[PlaceKind, str, str | None]]:
     """Yield the kind, name and house number of each place that `tags` describe."""
-    street_name = tags.get("addr:street") or tags.get("addr:place")
-    if street_name and "addr:housenumber" in tags:
-        yield PlaceKind.STREET, street_name, tags["addr:housenumber"]
+    house_number = tags.get("addr:housenumber")
+    if house_number and (street_name := tags.get("addr:street") or tags.get("addr:place")):
+        yield PlaceKind.STREET, street_name, house_number
+    if "name" not in tags:
+        return
 
     names = {tags[key] for key in NAME_KEYS if key in tags}
-    if tags.get("highway") in STREET_CLASSES and "name" in tags:
+    if tags.get("highway") in STREET_CLASSES:
         yield PlaceKind.STREET, tags["name"], None
     elif tags.get("railway") in STATION_CLASSES:
         yield from ((PlaceKind.STATION, name, None) for name in names)

@@ -1,6 +1,8 @@
+from itertools import combinations, pairwise
 from typing import NamedTuple
 
 from dvorik.places.normalization import (
+    HOUSE_PARTS,
     House,
     is_house_token,
     normalize_word,
@@ -16,7 +18,6 @@ class Interpretation(NamedTuple):
 
     words: list[str]
     house: House | None = None
-    house_token_count: int = 0
 
 
 def parse_query(query: str) -> list[Interpretation]:
@@ -27,10 +28,15 @@ def parse_query(query: str) -> list[Interpretation]:
     tokens = split_tokens(query)[:MAX_TOKEN_COUNT]
     words = [normalize_word(token) for token in tokens]
     interpretations = [Interpretation(words)]
-    for start in range(len(tokens)):
-        for end in range(start + 1, len(tokens) + 1):
-            house = parse_house(tokens[start:end])
-            if house is None or not is_house_token(tokens[end - 1]):
-                break
-            interpretations.append(Interpretation(words[:start] + words[end:], house, end - start))
+    # A house number neither starts nor ends inside a part such as "стр 2".
+    inner_indexes = {
+        index
+        for index, (previous_word, word) in enumerate(pairwise(words), start=1)
+        if previous_word in HOUSE_PARTS and word.isdecimal()
+    }
+    boundaries = [index for index in range(len(words) + 1) if index not in inner_indexes]
+    for start, end in combinations(boundaries, 2):
+        house = parse_house(tokens[start:end])
+        if house and all(map(is_house_token, tokens[start:end])):
+            interpretations.append(Interpretation(words[:start] + words[end:], house))
     return interpretations

@@ -1,27 +1,29 @@
 from collections.abc import Sequence
+from heapq import nlargest
 from typing import Any, NamedTuple
 
-from django.db.models import Case, Q, Value, When
+from django.db.models import Count, Min
 
 from dvorik.places.geometry import METERS_PER_DEGREE, Point, build_squared_distance
 from dvorik.places.matching import (
     build_lookup_keys,
     score_house,
     score_word,
-    select_distinctive_words,
+    select_lookup_words,
 )
-from dvorik.places.models import Address, Place, PlaceKind, format_address
+from dvorik.places.models import Address, Place, PlaceKey, PlaceKind, format_address
 from dvorik.places.normalization import STREET_TYPES
 from dvorik.places.query_parser import Interpretation, parse_query
 
 SUGGESTION_LIMIT = 8
-CANDIDATE_LIMIT = 60
+CANDIDATE_LIMIT = 40
 HOUSE_LOOKUP_LIMIT = 16
 # Ranks "Тверская улица" above "Тверская Застава" for the query "тверская".
 UNMATCHED_NAME_WORD_PENALTY = 0.15
 # A suggestion is dropped when it matches more than one word less than the best one.
 MAX_SCORE_GAP = 1.0
 NEAREST_RADIUS_METERS = 300
+KIND_ORDER = PlaceKind.values
 
 
 class Suggestion(NamedTuple):
@@ -40,17 +42,18 @@ class NameMatch(NamedTuple):
 
 
 def find_candidate_places(*, words: Sequence[str], origin: Point) -> list[Any]:
-    """Return the places that match the most `words`, as named tuples."""
-    similar = [Q(index_keys__overlap=list(build_lookup_keys(word))) for word in words]
-    exact = [Q(index_keys__contains=[word]) for word in words]
-    match_count = sum((Case(When(match, then=1), default=0) for match in similar + exact), Value(0))
+    """Return the places that share the most keys with `words`, as named tuples."""
+    keys = set(words).union(*map(build_lookup_keys, words))
+    best_place_ids = (
+        PlaceKey.objects.filter(key__in=keys)
+        .values("place")
+        .alias(key_count=Count("*"), squared_distance=Min(build_squared_distance(origin)))
+        .order_by("-key_count", "squared_distance")[:CANDIDATE_LIMIT]
+    )
     return list(
-        Place.objects.filter(Q(*similar, _connector=Q.OR))
+        Place.objects.filter(id__in=best_place_ids)
         .annotate(squared_distance=build_squared_distance(origin))
-        .order_by(match_count.desc(), "squared_distance")
-        .values_list("id", "kind", "name", "words", "lat", "lon", "squared_distance", named=True)[
-            :CANDIDATE_LIMIT
-        ]
+        .values_list("id", "kind", "name", "words", "lat", "lon", "squared_distance", named=True)
     )
 
 
@@ -72,14 +75,14 @@ def score_name(*, query_words: Sequence[str], name_words: Sequence[str]) -> floa
 
 def suggest_addresses(*, matches: Sequence[NameMatch], origin: Point) -> list[Suggestion]:
     """Look up the houses of the most promising street `matches` in one query."""
-    ranked_matches = sorted(
-        matches, key=lambda match: -match.score - match.interpretation.house_token_count
-    )
     lookups = [
         (match, house)
-        for match in ranked_matches
+        for match in matches
         if (house := match.interpretation.house) and match.place.kind == PlaceKind.STREET
-    ][:HOUSE_LOOKUP_LIMIT]
+    ]
+    lookups = nlargest(
+        HOUSE_LOOKUP_LIMIT, lookups, key=lambda lookup: lookup[0].score + lookup[1].token_count
+    )
     addresses = Address.objects.filter(
         street__in={match.place.id for match, _ in lookups},
         base_number__in={house.base_number for _, house in lookups},
@@ -90,8 +93,7 @@ def suggest_addresses(*, matches: Sequence[NameMatch], origin: Point) -> list[Su
             kind=PlaceKind.ADDRESS,
             lat=address.lat,
             lon=address.lon,
-            score=match.score
-            + score_house(house, address.house_key) * match.interpretation.house_token_count,
+            score=match.score + score_house(house, address.house_key),
             squared_distance=address.squared_distance,
         )
         for address in addresses
@@ -101,10 +103,13 @@ def suggest_addresses(*, matches: Sequence[NameMatch], origin: Point) -> list[Su
 
 
 def select_best_suggestions(suggestions: list[Suggestion]) -> list[Suggestion]:
-    kinds = PlaceKind.values
     ranked = sorted(
         suggestions,
-        key=lambda item: (-round(item.score, 2), kinds.index(item.kind), item.squared_distance),
+        key=lambda item: (
+            -round(item.score, 2),
+            KIND_ORDER.index(item.kind),
+            item.squared_distance,
+        ),
     )
     best_by_label: dict[tuple[str, str], Suggestion] = {}
     for suggestion in ranked:
@@ -119,7 +124,7 @@ def search_places(*, query: str, origin: Point) -> list[Suggestion]:
     whole_query = interpretations[0]
     if not whole_query.words:
         return []
-    places = find_candidate_places(words=select_distinctive_words(whole_query.words), origin=origin)
+    places = find_candidate_places(words=select_lookup_words(whole_query.words), origin=origin)
     matches = [
         NameMatch(place, interpretation, score)
         for place in places

@@ -10,6 +10,10 @@ from dvorik.places.osm_reader import PlaceRecord
 
 BATCH_SIZE = 2000
 
+# TRUNCATE would block searches until the commit.
+DELETE_ALL_ROWS = """
+    DELETE FROM places_address; DELETE FROM places_placekey; DELETE FROM places_place
+"""
 CREATE_STAGING_TABLE = """
     CREATE TEMPORARY TABLE staged_place (
         kind text, name text, lat float8, lon float8,
@@ -44,21 +48,26 @@ def stage_records(cursor: CursorWrapper, records: Iterable[PlaceRecord]) -> None
     with cursor.copy("COPY staged_place FROM STDIN") as copy:
         for kind, name, house_number, point in records:
             house = parse_house(split_tokens(house_number)) if house_number else None
-            copy.write_row((kind.value, name, *point, house_number, *(house or (None, None))))
+            house_columns = (house.base_number, house.key) if house else (None, None)
+            copy.write_row((kind.value, name, *point, house_number, *house_columns))
 
 
-def build_place(kind: str, name: str, lat: float, lon: float) -> Place:
-    words = normalize_name(name)
-    return Place(
-        kind=kind, name=name, lat=lat, lon=lon, words=words, index_keys=build_index_keys(words)
-    )
+def insert_place_keys(cursor: CursorWrapper, places: Iterable[Place]) -> None:
+    with cursor.copy("COPY places_placekey (place_id, key, lat, lon) FROM STDIN") as copy:
+        for place in places:
+            for key in build_index_keys(place.words):
+                copy.write_row((place.id, key, place.lat, place.lon))
 
 
-def insert_staged_places() -> None:
-    with connection.chunked_cursor() as cursor:
-        cursor.execute(SELECT_DISTINCT_PLACES)
-        while rows := cursor.fetchmany(BATCH_SIZE):
-            Place.objects.bulk_create(build_place(*row) for row in rows)
+def insert_staged_places(cursor: CursorWrapper) -> None:
+    with connection.chunked_cursor() as staged_places:
+        staged_places.execute(SELECT_DISTINCT_PLACES)
+        while rows := staged_places.fetchmany(BATCH_SIZE):
+            places = Place.objects.bulk_create(
+                Place(kind=kind, name=name, lat=lat, lon=lon, words=normalize_name(name))
+                for kind, name, lat, lon in rows
+            )
+            insert_place_keys(cursor, places)
 
 
 @transaction.atomic
@@ -66,12 +75,12 @@ def replace_places(*, records: Iterable[PlaceRecord]) -> None:
     """Replace all places and addresses. Searches read the previous rows until the commit."""
     with connection.cursor() as cursor:
         # EXCLUSIVE mode makes a concurrent import wait and still permits reads.
-        cursor.execute("LOCK TABLE places_place, places_address IN EXCLUSIVE MODE")
+        cursor.execute("LOCK TABLE places_place IN EXCLUSIVE MODE")
         stage_records(cursor, records)
-        cursor.execute("DELETE FROM places_address; DELETE FROM places_place")
-        insert_staged_places()
+        cursor.execute(DELETE_ALL_ROWS)
+        insert_staged_places(cursor)
         if not Place.objects.exists():
             raise EmptyImportError("The extract has no streets, addresses, stations or landmarks")
         cursor.execute("ANALYZE staged_place, places_place")
         cursor.execute(INSERT_ADDRESSES)
-        cursor.execute("DROP TABLE staged_place; ANALYZE places_address")
+        cursor.execute("DROP TABLE staged_place; ANALYZE places_address, places_placekey")

@@ -10,7 +10,7 @@ from dvorik.places.services import replace_places
 from dvorik.places.tests.factories import CENTER, build_record
 
 HOUSES_BY_STREET = {
-    "Тверская улица": ["7", "7 с2", "7 к2", "7А", "9 c1", "12/2", "70"],
+    "Тверская улица": ["7", "7 с2", "7 к2", "7А", "7 сБ", "9 c1", "12/2", "70"],
     "Тверской бульвар": ["7"],
     "Тверская площадь": ["7"],
     "1-я Тверская-Ямская улица": ["2", "7"],
@@ -72,6 +72,7 @@ def test_typed_name_finds_the_place(city, query, expected_label):
         ("д7 корпус 2", "7 к2"),
         ("7 а", "7А"),
         ("7a", "7А"),
+        ("7 сб", "7 сБ"),
         ("9 строение 1", "9 c1"),
         ("12/2", "12/2"),
         ("12", "12/2"),
@@ -145,6 +146,13 @@ def test_suggestions_are_limited():
     replace_places(records=[build_record(f"{number}-я Парковая улица") for number in range(1, 17)])
 
     assert len(search_labels("парковая")) == SUGGESTION_LIMIT
+
+
+def test_street_number_selects_among_many_streets_of_one_name():
+    streets = [build_record(f"Проектируемый проезд № {number}") for number in range(100, 200)]
+    replace_places(records=streets)
+
+    assert search_labels("проектируемый 187")[0] == "Проектируемый проезд № 187"
 
 
 def test_search_takes_two_queries(city, django_assert_num_queries):
