@@ -8,9 +8,12 @@ from django.utils.translation import gettext_lazy as _
 from dvorik.accounts.authentication import require_active_user
 from dvorik.accounts.locks import lock_users
 from dvorik.accounts.models import User
-from dvorik.notifications.services import create_notification, emit_to_users
+from dvorik.bookings.models import Booking
+from dvorik.bookings.notifications import emit_booking_updated
+from dvorik.bookings.services.cancellation import cancel_unpaid_bookings
+from dvorik.notifications.services import create_notification
 from dvorik.spaces.listing import Listing, Location, read_location
-from dvorik.spaces.models import Space, SpaceRevision
+from dvorik.spaces.models import ReviewStatus, Space, SpaceRevision
 from dvorik.spaces.selectors import lock_owned_space
 from dvorik.spaces.services.editing import create_space, mark_space_removed, update_space
 from dvorik.spaces.services.moderation import apply_revision, lock_pending_item
@@ -30,9 +33,13 @@ def submit_space(*, owner: User, listing: Listing, idempotency_key: UUID | None)
 @transaction.atomic
 def edit_space(*, owner: User, space_id: UUID, listing: Listing) -> Space:
     space = lock_owned_space(owner=owner, space_id=space_id)
-    require_movable_space(space=space, location=listing.terms.location)
-    previous_access_info = space.access_info
+    previous_location, previous_access_info = read_location(space), space.access_info
+    # A move that already awaits approval is checked then, so it does not block other edits.
+    if not is_move_pending(space=space, location=listing.terms.location):
+        require_movable_space(space=space, location=listing.terms.location)
     update_space(space=space, listing=listing)
+    if read_location(space) != previous_location:
+        cancel_space_unpaid_bookings(space=space)
     if space.access_info != previous_access_info:
         notify_drivers_of_access_change(space=space)
     return space
@@ -42,6 +49,8 @@ def edit_space(*, owner: User, space_id: UUID, listing: Listing) -> Space:
 def approve_revision(*, moderator: User, revision_id: UUID) -> SpaceRevision:
     revision = lock_pending_item(SpaceRevision, moderator=moderator, item_id=revision_id)
     require_movable_space(space=revision.space, location=read_location(revision))
+    if read_location(revision) != read_location(revision.space):
+        cancel_space_unpaid_bookings(space=revision.space)
     apply_revision(revision=revision)
     return revision
 
@@ -54,7 +63,16 @@ def remove_space(*, owner: User, space_id: UUID) -> None:
             f"space_id={space_id} has booking_count={booking_count} paid or active bookings",
             details={"bookingCount": booking_count},
         )
+    cancel_space_unpaid_bookings(space=space)
     mark_space_removed(space=space)
+
+
+def is_move_pending(*, space: Space, location: Location) -> bool:
+    return space.revisions.filter(status=ReviewStatus.PENDING, **location._asdict()).exists()
+
+
+def cancel_space_unpaid_bookings(*, space: Space) -> None:
+    cancel_unpaid_bookings(bookings=Booking.objects.filter(space=space))
 
 
 def require_movable_space(*, space: Space, location: Location) -> None:
@@ -70,6 +88,4 @@ def notify_drivers_of_access_change(*, space: Space) -> None:
             body=_("Check your parking pass before you arrive."),
             link=f"dvorik://bookings/{booking.id}",
         )
-        emit_to_users(
-            user_ids=[booking.driver_id], event="booking:updated", data={"bookingId": booking.id}
-        )
+        emit_booking_updated(booking=booking)

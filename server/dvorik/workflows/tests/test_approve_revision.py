@@ -4,6 +4,7 @@ import pytest
 
 from dvorik.accounts.models import UserRole
 from dvorik.accounts.tests.factories import UserFactory
+from dvorik.bookings.models import BookingStatus
 from dvorik.bookings.tests.factories import BookingFactory
 from dvorik.common.tests.concurrency import run_concurrently
 from dvorik.notifications.models import Notification
@@ -70,6 +71,20 @@ def test_booking_paid_after_the_submission_locks_the_address(moderator, space):
 
     with pytest.raises(AddressLockedError):
         approve_revision(moderator=moderator, revision_id=revision.id)
+
+
+@pytest.mark.parametrize(
+    ("terms", "expected_status"),
+    [({"location": BERLIN}, "cancelled"), ({"price_per_hour": 150_00}, "requested")],
+)
+def test_only_a_move_cancels_unpaid_bookings(moderator, space, terms, expected_status):
+    booking = BookingFactory(space=space, status=BookingStatus.REQUESTED)
+    revision = create_revision(space, **terms)
+
+    approve_revision(moderator=moderator, revision_id=revision.id)
+
+    booking.refresh_from_db()
+    assert booking.status == expected_status
 
 
 def test_moderator_cannot_approve_their_own_revision(moderator):

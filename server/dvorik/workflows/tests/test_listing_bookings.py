@@ -55,6 +55,34 @@ def test_space_with_a_finished_booking_is_removed(client, space):
     assert space.status == SpaceStatus.REMOVED
 
 
+def test_pending_move_does_not_block_other_edits(client, space):
+    edit_space(client, space, address="Тверская улица, 9")
+    BookingFactory(space=space)
+
+    response = edit_space(client, space, address="Тверская улица, 9", accessInfo="New code")
+
+    assert response.json()["accessInfo"] == "New code"
+
+
+@pytest.mark.parametrize("status", [BookingStatus.REQUESTED, BookingStatus.AWAITING_PAYMENT])
+def test_removal_cancels_unpaid_bookings(client, space, status):
+    booking = BookingFactory(space=space, status=status)
+
+    client.delete(f"/me/spaces/{space.id}")
+
+    booking.refresh_from_db()
+    assert booking.status == BookingStatus.CANCELLED
+
+
+def test_edited_access_instruction_reaches_existing_passes(client, space):
+    booking = BookingFactory(space=space)
+
+    edit_space(client, space, accessInfo="Gate code 9999")
+
+    response = create_api_client(booking.driver).get(f"/bookings/{booking.id}")
+    assert response.json()["accessInfo"] == "Gate code 9999"
+
+
 def test_edited_access_instruction_is_announced_without_its_text(client, space):
     booking = BookingFactory(space=space)
     BookingFactory(space=space, status=BookingStatus.REQUESTED)
