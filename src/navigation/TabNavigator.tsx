@@ -15,6 +15,7 @@ import { usePushNotifications } from '@/hooks/notifications/usePushNotifications
 import { useOwnerUpdates } from '@/hooks/owner/useOwnerUpdates';
 import { usePendingRequestCount } from '@/hooks/owner/usePendingRequestCount';
 import { useSocketConnection } from '@/hooks/realtime/useSocketConnection';
+import { useStoredFileCleanup } from '@/hooks/uploads/useStoredFileCleanup';
 import { BookingsScreen } from '@/screens/bookings/BookingsScreen';
 import { ChatsScreen } from '@/screens/chat/ChatsScreen';
 import { MySpacesScreen } from '@/screens/owner/MySpacesScreen';
@@ -39,6 +40,7 @@ function useSessionSubscriptions(): void {
   useBookingUpdates();
   useOwnerUpdates();
   useChatUpdates();
+  useStoredFileCleanup();
 }
 
 export function TabNavigator() {

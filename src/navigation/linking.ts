@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       BookingDetail: 'bookings/:bookingId',
       PaymentReturn: 'payment-return',
       OwnedSpace: 'my-spaces/:spaceId',
+      SpaceEditor: 'space-editor',
       Thread: 'chats/:threadId',
     },
   },

@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
+import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -26,6 +27,7 @@ export function useAppReadiness(): boolean {
     void Promise.all([
       useSessionStore.persist.rehydrate(),
       usePreferencesStore.persist.rehydrate(),
+      useSpaceDraftStore.persist.rehydrate(),
     ]).then(() => setAreStoresLoaded(true));
   }, []);
 
