@@ -1,5 +1,6 @@
 import type { Page, Schemas } from './apiTypes';
 import { httpClient } from './httpClient';
+import { buildSpacePath } from './spaceService';
 
 export type Review = Schemas['Review'];
 export type ReviewInput = Schemas['CreateReviewRequest'];
@@ -10,7 +11,7 @@ export async function fetchSpaceReviews(
   cursor: string | undefined,
   signal: AbortSignal
 ): Promise<Page<Review>> {
-  const response = await httpClient.get<Page<Review>>(`/spaces/${spaceId}/reviews`, {
+  const response = await httpClient.get<Page<Review>>(`${buildSpacePath(spaceId)}/reviews`, {
     params: { cursor },
     signal,
   });
@@ -22,7 +23,7 @@ export async function fetchRatingDistribution(
   signal: AbortSignal
 ): Promise<RatingCount[]> {
   const response = await httpClient.get<Schemas['RatingDistribution']>(
-    `/spaces/${spaceId}/rating-distribution`,
+    `${buildSpacePath(spaceId)}/rating-distribution`,
     { signal }
   );
   return response.data.ratings;

@@ -1,17 +1,24 @@
 import { RootStack } from '../RootStack';
 
+import { BookingFormScreen } from '@/screens/bookingForm/BookingFormScreen';
 import { SpaceReviewsScreen } from '@/screens/reviews/SpaceReviewsScreen';
 import { SpaceScreen } from '@/screens/space/SpaceScreen';
+import type { IsoPeriod } from '@/utils/bookingPeriods';
 
 export type SpaceParamList = {
-  Space: { spaceId: string; period?: { start: string; end: string }; distanceMeters?: number };
+  Space: { spaceId: string; period?: IsoPeriod; distanceMeters?: number };
   SpaceReviews: { spaceId: string };
-  BookingForm: { spaceId: string; period?: { start: string; end: string } };
+  BookingForm: { spaceId: string; period?: IsoPeriod };
 };
 
 export const spaceRoutes = (
   <>
     <RootStack.Screen name="Space" component={SpaceScreen} getId={({ params }) => params.spaceId} />
     <RootStack.Screen name="SpaceReviews" component={SpaceReviewsScreen} />
+    <RootStack.Screen
+      name="BookingForm"
+      component={BookingFormScreen}
+      getId={({ params }) => params.spaceId}
+    />
   </>
 );

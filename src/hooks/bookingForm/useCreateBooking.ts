@@ -1,0 +1,57 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef } from 'react';
+
+import { storeBooking } from '@/hooks/bookings/bookingQueries';
+import { useApiMutation } from '@/hooks/common/useApiMutation';
+import { getSpaceKey } from '@/hooks/space/useSpace';
+import { type Booking, type BookingInput, createBooking } from '@/services/bookingService';
+import { hideToast } from '@/stores/toastStore';
+import { isTransientError } from '@/utils/apiError';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+type BookingDraft = Omit<BookingInput, 'expectedTotal'>;
+
+function getFingerprint({ spaceId, start, end, plate, note }: BookingDraft): string {
+  return JSON.stringify([spaceId, start, end, plate, note]);
+}
+
+/** Equal drafts share one Idempotency-Key, so a double tap or a retry creates one booking. */
+export function useCreateBooking(draft: BookingDraft) {
+  const queryClient = useQueryClient();
+  const keysByFingerprint = useRef(new Map<string, string>());
+  const fingerprint = getFingerprint(draft);
+
+  const mutation = useApiMutation({
+    mutationFn: (input: BookingInput) => {
+      const key = keysByFingerprint.current.get(getFingerprint(input)) ?? randomUUID();
+      keysByFingerprint.current.set(getFingerprint(input), key);
+      return createBooking(input, key);
+    },
+    onSuccess: (booking) => {
+      playSuccessHaptic();
+      storeBooking(booking);
+    },
+    onError: async (error) => {
+      // A refusal means that the loaded price, availability or listing may be out of date.
+      if (!isTransientError(error)) {
+        await queryClient.invalidateQueries({ queryKey: getSpaceKey(draft.spaceId) });
+      }
+    },
+  });
+
+  // The retry toast would send a draft that the form no longer shows.
+  useEffect(() => hideToast, [fingerprint]);
+
+  const isDraftSent =
+    mutation.variables !== undefined && getFingerprint(mutation.variables) === fingerprint;
+
+  return {
+    submitDraft: (expectedTotal: number, onSuccess: (booking: Booking) => void) =>
+      mutation.mutate({ ...draft, expectedTotal }, { onSuccess }),
+    isPending: mutation.isPending,
+    refusal: isDraftSent ? mutation.refusal : null,
+    /** The draft was sent and not refused, so the driver's own booking may now take its period. */
+    mayBeCreated: isDraftSent && !mutation.refusal,
+  };
+}
