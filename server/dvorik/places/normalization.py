@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
+YO_SPELLINGS = re.compile("ё|йо|[yj]o")
 # Latin and Kazakh letters become Russian ones; letters that sound alike become one letter.
 LETTER_TABLE = str.maketrans(
     dict(zip("abcdefghijklmnopqrstuvwyz", "абцдефгхииклмнопкрстуввиз", strict=True))
@@ -24,8 +25,8 @@ LETTER_SEQUENCES = [
         ("т[сцз]", "ц"),
         ("и+[ая]", "я"),
         ("и+[ую]", "ю"),
-        ("и+[ео]", "е"),
-        (r"(\D)\1+", r"\1"),
+        ("и+е", "е"),
+        ("ии+", "и"),
     ]
 ]
 
@@ -40,7 +41,7 @@ MAX_BASE_NUMBER_LENGTH = 6
 
 @lru_cache(maxsize=8192)
 def normalize_word(token: str) -> str:
-    word = token.removesuffix(ORDINAL_MARK).translate(LETTER_TABLE)
+    word = YO_SPELLINGS.sub("е", token.removesuffix(ORDINAL_MARK)).translate(LETTER_TABLE)
     for pattern, replacement in LETTER_SEQUENCES:
         word = pattern.sub(replacement, word)
     return word
@@ -79,7 +80,7 @@ class House(NamedTuple):
 
 
 def split_tokens(text: str) -> list[str]:
-    text = unicodedata.normalize("NFC", text).lower().replace("ё", "е")
+    text = unicodedata.normalize("NFC", text).lower()
     text = re.sub(f"['’{ORDINAL_MARK}]", "", text)
     text = HYPHENATED_ABBREVIATION.sub(r"\1\2", text)
     text = HOUSE_PREFIX.sub("", text)

@@ -7,6 +7,7 @@ from django.core.management.base import BaseCommand, CommandError
 from django.db import transaction
 
 from dev.seed.bookings import seed_test_login_bookings
+from dev.seed.reviews import seed_reviews
 from dev.seed.spaces import seed_owner_spaces, seed_resident_spaces
 from dev.seed.users import TEST_LOGINS, seed_users
 from dvorik.places.models import Place
@@ -17,6 +18,7 @@ SEED_STEPS = [
     seed_resident_spaces,
     seed_owner_spaces,
     seed_test_login_bookings,
+    seed_reviews,
 ]
 
 

@@ -12,6 +12,7 @@ from dvorik.bookings.models import Booking, BookingStatus
 from dvorik.places.geometry import Point
 from dvorik.places.services import replace_places
 from dvorik.places.tests.factories import CENTER, build_record
+from dvorik.reviews.models import Review
 from dvorik.spaces.models import Space, SpaceStatus
 
 
@@ -37,7 +38,7 @@ def run_seed():
 
 
 def count_rows():
-    return [model.objects.count() for model in (User, Space, Booking)]
+    return [model.objects.count() for model in (User, Space, Booking, Review)]
 
 
 def get_effective_statuses(**filters):
@@ -86,6 +87,12 @@ def test_later_run_restores_the_statuses_that_have_passed(clock):
     run_seed()
 
     assert get_effective_statuses(driver__phone=DRIVER_PHONE) == set(BookingStatus.values)
+
+
+def test_space_ratings_count_the_seeded_reviews():
+    run_seed()
+
+    assert sum(space.rating_count for space in Space.objects.all()) == Review.objects.count() > 0
 
 
 def test_city_without_addresses_names_the_remedy(settings):
