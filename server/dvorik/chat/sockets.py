@@ -64,10 +64,10 @@ def serialize_message(message: Message, *, request: ASGIRequest) -> dict[str, An
 @register_client_event("join")
 async def handle_join(caller: Caller, thread_id: Any) -> dict[str, Any]:
     fields = parse_input(JoinSerializer, {"threadId": thread_id})
-    await run_in_database_thread(
+    thread = await run_in_database_thread(
         join_thread, user_id=caller.user_id, socket_id=caller.socket_id, **fields
     )
-    return {}
+    return {"lastSequence": thread.last_sequence}
 
 
 @register_client_event("leave")

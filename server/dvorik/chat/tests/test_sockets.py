@@ -102,6 +102,14 @@ def test_members_learn_that_a_message_is_hidden(connect_user, thread):
     assert socket.receive_event() == ("message:hidden", expected_data)
 
 
+def test_join_reports_the_last_sequence_number(connect_user, thread):
+    create_message(thread)
+
+    acknowledgement = call_event(connect_user(thread.owner), "join", str(thread.id))
+
+    assert acknowledgement == {"ok": True, "lastSequence": 1}
+
+
 def test_member_who_joined_on_another_process_gets_no_push(connect_user, thread):
     call_event(connect_user(thread.owner), "join", str(thread.id))
 

@@ -1,0 +1,64 @@
+import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { chatKeys } from './chatKeys';
+
+import { cursorPagination } from '@/hooks/common/pagination';
+import { fetchMessages, type Message } from '@/services/chatService';
+import { useLiveMessageStore } from '@/stores/liveMessageStore';
+import { appendLiveMessages, getLastSequence } from '@/utils/chat';
+
+const NO_MESSAGES: Message[] = [];
+
+export type MessageQuery = ReturnType<typeof useMessageQuery>;
+
+function useMessageQuery(threadId: string) {
+  const queryClient = useQueryClient();
+
+  // A refetch requests every cached page, so only the newest page outlasts the screen.
+  useEffect(
+    () => () => {
+      queryClient.setQueryData<InfiniteData<unknown>>(
+        chatKeys.messages(threadId),
+        (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+      );
+    },
+    [queryClient, threadId]
+  );
+
+  return useInfiniteQuery({
+    queryKey: chatKeys.messages(threadId),
+    queryFn: ({ pageParam, signal }) => fetchMessages(threadId, pageParam, signal),
+    ...cursorPagination,
+    staleTime: 0,
+  });
+}
+
+/** The loaded and live messages, oldest first. Refetches while any up to `serverSequence` is missing. */
+export function useMessageHistory(threadId: string, serverSequence: number) {
+  const query = useMessageQuery(threadId);
+  const { data, refetch } = query;
+  const liveMessages = useLiveMessageStore(
+    (state) => state.messagesByThreadId[threadId] ?? NO_MESSAGES
+  );
+  const hiddenMessageIds = useLiveMessageStore((state) => state.hiddenMessageIds);
+
+  const messages = useMemo(() => {
+    const history = data?.pages.flatMap((page) => page.results).reverse();
+    return (history ? appendLiveMessages(history, liveMessages) : NO_MESSAGES).map((message) =>
+      hiddenMessageIds.includes(message.id) ? { ...message, hidden: true } : message
+    );
+  }, [data, liveMessages, hiddenMessageIds]);
+
+  const expectedSequence = Math.max(serverSequence, getLastSequence(liveMessages));
+  const hasGap = getLastSequence(messages) < expectedSequence;
+  const canRefetch = query.isSuccess && query.fetchStatus === 'idle';
+
+  useEffect(() => {
+    if (hasGap && canRefetch) {
+      void refetch();
+    }
+  }, [hasGap, canRefetch, refetch]);
+
+  return { query, messages, hasGap };
+}
