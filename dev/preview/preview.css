@@ -4,6 +4,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

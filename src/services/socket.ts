@@ -1,18 +1,17 @@
 import { io, type Socket } from 'socket.io-client';
 
 import type { Schemas } from './apiTypes';
+import type { ChatClientEvents, ChatServerEvents } from './chatSocket';
 import { buildServerUrl } from './httpClient';
 
 import { endSession } from '@/stores/sessionStore';
 
-export type ServerEvents = {
+export type ServerEvents = ChatServerEvents & {
   'booking:updated': (data: { bookingId: string }) => void;
   'space:updated': (data: { spaceId: string }) => void;
 };
 
-export type ClientEvents = Record<never, never>;
-
-export type AppSocket = Socket<ServerEvents, ClientEvents>;
+export type AppSocket = Socket<ServerEvents, ChatClientEvents>;
 
 const SESSION_ERROR_CODES = ['invalid_token', 'account_deleted', 'account_suspended'];
 const INITIAL_RECONNECT_DELAY_MS = 1000;

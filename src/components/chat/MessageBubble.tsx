@@ -42,6 +42,11 @@ export function MessageBubble({ message, onPhotoPress }: MessageBubbleProps) {
     </Touchable>
   );
   return (
-    <Bubble isOwn={isOwn} text={message.text} footer={formatTime(message.createdAt)} photo={photo} />
+    <Bubble
+      isOwn={isOwn}
+      text={message.text}
+      footer={formatTime(message.createdAt)}
+      photo={photo}
+    />
   );
 }

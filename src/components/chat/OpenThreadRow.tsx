@@ -5,8 +5,7 @@ import { ListRow } from '@/components/common';
 import { useOpenThread } from '@/hooks/chat/useOpenThread';
 
 type OpenThreadRowProps =
-  | { recipient: 'owner' | 'driver'; bookingId: string }
-  | { recipient: 'support' };
+  { recipient: 'owner' | 'driver'; bookingId: string } | { recipient: 'support' };
 
 /** A row of a `ListGroup` that opens the chat with the booking's other party, or with support. */
 export function OpenThreadRow(props: OpenThreadRowProps) {

@@ -17,7 +17,11 @@ export function ThreadHeader({ thread }: { thread: Thread | undefined }) {
   return (
     <View className="border-b border-outlineVariant bg-surface" style={{ paddingTop: insets.top }}>
       <View className="min-h-14 flex-row items-center gap-1 px-3">
-        <IconActionButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+        <IconActionButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
         {thread && (
           <>
             <ThreadAvatar thread={thread} size={40} />

@@ -59,7 +59,7 @@ export function SpaceDetails({ space, highlightedDay, distanceMeters }: SpaceDet
           </Text>
         </View>
       </View>
-      <SpaceOwner owner={space.owner} />
+      <SpaceOwner space={space} />
       <LatestReviews space={space} />
     </View>
   );

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChatWithOwnerButton } from '@/components/chat/ChatWithOwnerButton';
 import { Avatar, Rating, Text } from '@/components/common';
 import type { Space } from '@/services/spaceService';
 
-export function SpaceOwner({ owner }: Pick<Space, 'owner'>) {
+export function SpaceOwner({ space }: { space: Space }) {
   const { t } = useTranslation();
+  const { owner } = space;
 
   return (
     <View className="flex-row items-center gap-3 border-y border-outlineVariant py-3">
@@ -14,6 +16,7 @@ export function SpaceOwner({ owner }: Pick<Space, 'owner'>) {
         <Text variant="bodyBold">{t('space.owner', { name: owner.name })}</Text>
         <Rating average={owner.ratingAvg} count={owner.ratingCount} />
       </View>
+      <ChatWithOwnerButton spaceId={space.id} ownerId={owner.id} />
     </View>
   );
 }

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMessage, buildThread } from '@/testing/builders/chat';
+import { buildPage, fakeServer } from '@/testing/fakeServer';
+import { emitServerEvent } from '@/testing/fakeSocket';
+import { CURRENT_USER_ID, renderRoute } from '@/testing/render';
+
+function stubThreads(threads) {
+  const unreadCount = threads.reduce((total, thread) => total + thread.unreadCount, 0);
+  fakeServer.onGet('/threads').reply(200, buildPage(threads));
+  fakeServer.onGet('/threads/unread-count').reply(200, { unreadCount });
+}
+
+test('shows the empty state without threads', async () => {
+  stubThreads([]);
+
+  await renderRoute('Chats');
+
+  expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ senderId: CURRENT_USER_ID }, 'You: Text 1'],
+  [{ text: '', attachmentUrl: 'https://api.test/photo' }, 'Photo'],
+  [{ text: '', hidden: true }, 'Hidden by a moderator'],
+  [{ text: '' }, 'Message deleted'],
+])('previews the last message %j as "%s"', async (overrides, expectedPreview) => {
+  stubThreads([buildThread({ lastMessage: buildMessage(1, overrides) })]);
+
+  await renderRoute('Chats');
+
+  expect(await screen.findByText(expectedPreview)).toBeOnTheScreen();
+});
+
+test('names staff as Support', async () => {
+  stubThreads([buildThread({ kind: 'dispute', counterpart: null })]);
+
+  await renderRoute('Chats');
+
+  expect(await screen.findByText('Support')).toBeOnTheScreen();
+});
+
+test('updates the row and the tab badge when a message arrives', async () => {
+  stubThreads([buildThread()]);
+  await renderRoute('Chats');
+  await screen.findByText('Text 1');
+
+  stubThreads([buildThread({ lastMessage: buildMessage(2), unreadCount: 1 })]);
+  await emitServerEvent('message:new', buildMessage(2));
+
+  expect(await screen.findByLabelText('1 unread message')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Chats, 1' })).toBeOnTheScreen();
+});
