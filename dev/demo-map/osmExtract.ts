@@ -1,6 +1,10 @@
-import type { Position } from 'geojson';
-
-import { getCenter, getPositions, type OsmFeature, type OsmTags } from './sourceFeatures';
+import {
+  getCenter,
+  getPositions,
+  type LonLat,
+  type OsmFeature,
+  type OsmTags,
+} from './sourceFeatures';
 
 // OPL writes a reserved character as its hexadecimal code between percent signs.
 function escapeOplText(text: string) {
@@ -19,7 +23,7 @@ export function buildOsmExtract(features: OsmFeature[]): string {
   const nodeLines: string[] = [];
   const wayLines: string[] = [];
 
-  function addNode([lon, lat]: Position, tags: OsmTags = {}) {
+  function addNode([lon, lat]: LonLat, tags: OsmTags = {}) {
     const nodeId = `n${nodeLines.length + 1}`;
     nodeLines.push(`${nodeId} T${formatTags(tags)} x${lon.toFixed(7)} y${lat.toFixed(7)}\n`);
     return nodeId;

@@ -8,7 +8,7 @@ import tokens from '../../src/theme/tokens.json';
 
 export type ThemeName = keyof typeof tokens.mapColors;
 type MapColors = (typeof tokens.mapColors)[ThemeName];
-type WidthsByZoom = Record<number, number>;
+type WidthsByZoom = Partial<Record<number, number>>;
 
 const SOURCE = 'openmaptiles';
 const NAME: ExpressionSpecification = ['get', 'name'];
@@ -35,7 +35,7 @@ function matchClass(...classes: string[]): ExpressionSpecification {
   return ['in', ['get', 'class'], ['literal', classes]];
 }
 
-function interpolateWidth(widths: Partial<WidthsByZoom>): ExpressionSpecification {
+function interpolateWidth(widths: WidthsByZoom): ExpressionSpecification {
   const stops = Object.entries(widths).flat().map(Number);
   return ['interpolate', ['exponential', 1.4], ['zoom'], ...stops];
 }

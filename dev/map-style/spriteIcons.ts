@@ -1,4 +1,5 @@
 import tokens from '../../src/theme/tokens.json';
+
 import type { ThemeName } from './mapStyle';
 
 /** An SVG fragment with its size in points. Stretchable icons also state their text box. */
