@@ -1,8 +1,10 @@
 from django.urls import path
 
+from dev.seed.staff_views import CreateModeratorView
 from dev.seed.views import CreateSpaceView, CreateUserView
 
 urlpatterns = [
     path("users", CreateUserView.as_view()),
+    path("moderators", CreateModeratorView.as_view()),
     path("spaces", CreateSpaceView.as_view()),
 ]

@@ -1,3 +1,47 @@
-from django.urls import URLPattern
+from django.contrib.auth.views import LogoutView
+from django.urls import include, path, re_path
+from django.views.decorators.cache import never_cache
+from django.views.generic import RedirectView
+from django.views.i18n import set_language
 
-urlpatterns: list[URLPattern] = []
+from dvorik.staff.site import site
+from dvorik.staff.views.audit import AuditLogPage
+from dvorik.staff.views.base import NotFoundPage
+from dvorik.staff.views.bookings import BookingPage
+from dvorik.staff.views.documents import serve_document
+from dvorik.staff.views.listings import ContentChangePage, RevisionPage, SpacePage
+from dvorik.staff.views.map import render_map
+from dvorik.staff.views.queues import DashboardPage, QueuePage
+from dvorik.staff.views.search import SearchPage
+from dvorik.staff.views.sign_in import CodePage, CredentialsPage, PasswordChangePage
+from dvorik.staff.views.users import UserPage
+
+# The page of one row is named after its model, which is how the audit log links to it.
+MODERATOR_ROUTES = [
+    ("", DashboardPage.as_view(), "index"),
+    ("queues/<slug:slug>", QueuePage.as_view(), "queue"),
+    ("spaces/<uuid:target_id>", SpacePage.as_view(), "space"),
+    ("revisions/<uuid:target_id>", RevisionPage.as_view(), "spacerevision"),
+    ("content-changes/<uuid:target_id>", ContentChangePage.as_view(), "contentchange"),
+    ("bookings/<uuid:target_id>", BookingPage.as_view(), "booking"),
+    ("users/<uuid:target_id>", UserPage.as_view(), "user"),
+    ("documents/<uuid:upload_id>", serve_document, "document"),
+    ("map", render_map, "map"),
+    ("search", SearchPage.as_view(), "search"),
+    ("audit-log", AuditLogPage.as_view(), "audit_log"),
+    ("password", PasswordChangePage.as_view(), "password_change"),
+]
+
+console_patterns = [
+    path("sign-in", never_cache(CredentialsPage.as_view()), name="login"),
+    path("sign-in/code", never_cache(CodePage.as_view()), name="code"),
+    path("sign-out", LogoutView.as_view(next_page="staff:login"), name="logout"),
+    path("language", set_language, name="language"),
+    *(path(route, site.admin_view(view), name=name) for route, view, name in MODERATOR_ROUTES),
+    re_path("", site.admin_view(NotFoundPage.as_view())),
+]
+
+urlpatterns = [
+    path("staff", RedirectView.as_view(pattern_name="staff:index")),
+    path("staff/", include((console_patterns, "admin"), namespace=site.name)),
+]

@@ -9,6 +9,7 @@ from django.db import transaction
 from dev.seed.bookings import seed_test_login_bookings
 from dev.seed.reviews import seed_reviews
 from dev.seed.spaces import seed_owner_spaces, seed_resident_spaces
+from dev.seed.staff import STAFF_PASSWORD, STAFF_PHONE, seed_moderation
 from dev.seed.users import TEST_LOGINS, seed_users
 from dvorik.places.models import Place
 
@@ -19,6 +20,7 @@ SEED_STEPS = [
     seed_owner_spaces,
     seed_test_login_bookings,
     seed_reviews,
+    seed_moderation,
 ]
 
 
@@ -38,3 +40,4 @@ class Command(BaseCommand):
         self.stdout.write("Test logins (the preview shows each SMS code):")
         for role, phone in TEST_LOGINS.items():
             self.stdout.write(f"  {role:<7}{phone}")
+        self.stdout.write(f"  {'Staff':<7}{STAFF_PHONE}, password {STAFF_PASSWORD}")

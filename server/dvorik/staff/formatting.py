@@ -1,0 +1,19 @@
+from datetime import datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from django.conf import settings
+from django.utils.formats import date_format, number_format
+from tzfpy import get_tz
+
+
+def format_money(kopecks: int) -> str:
+    decimal_count = 2 if kopecks % 100 else 0
+    rubles = number_format(Decimal(kopecks) / 100, decimal_count, force_grouping=True)
+    return f"{rubles}\N{NO-BREAK SPACE}₽"
+
+
+def format_time(instant: datetime, time_zone: str = "") -> str:
+    """Format `instant` in `time_zone`, or else in the zone of the default city."""
+    zone = ZoneInfo(time_zone or get_tz(settings.DEFAULT_CITY["lon"], settings.DEFAULT_CITY["lat"]))
+    return date_format(instant.astimezone(zone), "j M Y, H:i")

@@ -1,0 +1,149 @@
+.form {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  gap: 12px;
+  padding: 20px;
+  border-bottom: 1px solid var(--outline-variant);
+}
+
+.field {
+  > label,
+  legend {
+    display: block;
+    margin-bottom: 6px;
+    font-weight: 600;
+  }
+
+  > :is(input, textarea, select) {
+    display: block;
+    width: 100%;
+    min-height: 42px;
+    padding: 10px 12px;
+    border: 1px solid var(--outline);
+    border-radius: 12px;
+    background: var(--surface);
+  }
+
+  > [aria-invalid='true']:not(fieldset) {
+    border-color: var(--error);
+  }
+
+  fieldset label {
+    display: flex;
+    gap: 10px;
+    padding: 5px 0;
+    cursor: pointer;
+  }
+
+  fieldset input {
+    flex: none;
+    width: 18px;
+    height: 18px;
+    margin-top: 1px;
+    accent-color: var(--primary);
+  }
+
+  .helptext,
+  .errorlist {
+    margin-bottom: 6px;
+    color: var(--on-surface-variant);
+    font-size: 0.8125rem;
+  }
+
+  .errorlist {
+    color: var(--error);
+    font-weight: 600;
+  }
+}
+
+.search {
+  display: flex;
+  flex: 0 1 420px;
+  align-items: center;
+  gap: 8px;
+  padding: 0 16px;
+  border: 1px solid var(--outline-variant);
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--on-surface-variant);
+
+  input {
+    flex: 1;
+    min-width: 0;
+    height: 42px;
+    outline: none;
+    color: var(--on-surface);
+  }
+
+  input::placeholder {
+    color: var(--on-surface-variant);
+  }
+
+  &:focus-within {
+    outline: 2px solid var(--primary);
+  }
+}
+
+.segments {
+  display: flex;
+  padding: 3px;
+  border-radius: 999px;
+  background: var(--outline-variant);
+
+  button {
+    display: grid;
+    place-items: center;
+    width: 38px;
+    height: 32px;
+    border-radius: 999px;
+    color: var(--on-surface-variant);
+    font-size: 0.75rem;
+    font-weight: 700;
+  }
+
+  button:disabled {
+    opacity: 0.4;
+  }
+
+  [aria-pressed='true'] {
+    background: var(--surface);
+    color: var(--primary);
+  }
+}
+
+/* These two are passed to unfold's button as `class`. */
+.gradient-button,
+.danger-button {
+  min-height: 44px;
+  border: 0;
+  border-radius: 999px;
+  font-weight: 700;
+  white-space: normal;
+
+  &:hover {
+    filter: brightness(0.96);
+  }
+
+  &:active {
+    scale: 0.97;
+  }
+}
+
+.gradient-button {
+  background: var(--gradient);
+  color: var(--on-gradient);
+  box-shadow: 0 4px 10px #10a0f740;
+}
+
+.danger-button {
+  background: var(--error-container);
+  color: var(--error);
+  box-shadow: none;
+}

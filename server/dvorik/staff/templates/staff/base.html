@@ -1,0 +1,37 @@
+{% extends "staff/document.html" %}
+{% load i18n staff %}
+
+{% block base %}
+  <a class="skip-link" href="#content">{% translate "Skip to content" %}</a>
+  <div class="console">
+    {% include "staff/partials/sidebar.html" %}
+
+    <div class="min-w-0">
+      <header class="top-bar">
+        <form class="search" role="search" action="{% url 'staff:search' %}">
+          {% render_icon "search" %}
+          <input type="search" name="q" value="{{ query }}" maxlength="100" required
+                 aria-label="{% translate 'Search' %}"
+                 placeholder="{% translate 'Phone, plate or ID' %}">
+        </form>
+        {% include "staff/partials/preferences.html" %}
+      </header>
+
+      <main id="content" class="page">
+        {% include "staff/partials/messages.html" %}
+        <div class="page-heading">
+          <div class="min-w-0">
+            {% if pretitle %}<p class="page-pretitle">{{ pretitle }}</p>{% endif %}
+            <div class="flex flex-wrap gap-3 items-center">
+              <h1>{{ content_title }}</h1>
+              {% block status %}{% endblock %}
+            </div>
+            {% if content_subtitle %}<p class="mt-1 text-subtle">{{ content_subtitle }}</p>{% endif %}
+          </div>
+          {% block page_actions %}{% endblock %}
+        </div>
+        {% block content %}{% endblock %}
+      </main>
+    </div>
+  </div>
+{% endblock %}

@@ -1,0 +1,10 @@
+{% extends "staff/base.html" %}
+{% load i18n %}
+
+{% block content_title %}{% translate "Page not found" %}{% endblock %}
+
+{% block content %}
+  <div class="card">
+    {% include "staff/partials/empty.html" with icon="wrong_location" heading=_("Nothing is at this address") text=_("Check the link, or search by phone, plate or ID.") %}
+  </div>
+{% endblock %}

@@ -1,0 +1,24 @@
+{% extends "staff/base.html" %}
+{% load i18n %}
+
+{% block content_title %}{% translate "Search" %}{% endblock %}
+{% block content_subtitle %}{{ query }}{% endblock %}
+
+{% block content %}
+  <div class="stack">
+    {% for person in results.users %}
+      <div class="card">{% include "staff/partials/person.html" %}</div>
+    {% endfor %}
+    {% if results.spaces %}
+      <div class="card table-card">{% include "staff/partials/space_table.html" with spaces=results.spaces %}</div>
+    {% endif %}
+    {% if results.bookings %}
+      <div class="card table-card">{% include "staff/partials/booking_table.html" with bookings=results.bookings %}</div>
+    {% endif %}
+    {% if not results.users and not results.spaces and not results.bookings %}
+      <div class="card">
+        {% include "staff/partials/empty.html" with icon="search_off" heading=_("Nothing found") text=_("Enter a whole phone number, a whole plate, or at least 8 characters of an ID.") %}
+      </div>
+    {% endif %}
+  </div>
+{% endblock %}

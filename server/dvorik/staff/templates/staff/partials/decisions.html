@@ -1,0 +1,17 @@
+{% load i18n staff %}
+
+<div>
+  <h3>{% translate "Latest staff decisions" %}</h3>
+  <ul class="rows">
+    {% for entry in history.decisions %}
+      {% with url=entry|get_target_url %}
+        <li>
+          {% if url %}<a class="link" href="{{ url }}">{{ entry.get_action_display }}</a>{% else %}{{ entry.get_action_display }}{% endif %}
+          <span class="row-note">{{ entry.created_at|format_time }}</span>
+        </li>
+      {% endwith %}
+    {% empty %}
+      <li class="text-subtle">{% translate "None yet" %}</li>
+    {% endfor %}
+  </ul>
+</div>

@@ -1,0 +1,9 @@
+{% load staff %}
+
+{% for message in messages %}
+  {% if message.level_tag == "error" %}
+    <p class="notice error" role="alert">{% render_icon "error" %} {{ message }}</p>
+  {% else %}
+    <p class="notice success" role="status">{% render_icon "check_circle" %} {{ message }}</p>
+  {% endif %}
+{% endfor %}

@@ -1,0 +1,28 @@
+import pytest
+
+from dvorik.accounts.tests.factories import UserFactory
+from dvorik.bookings.tests.factories import BookingFactory
+
+
+@pytest.mark.parametrize("query", ["+79990000001", "8 999 000-00-01", " (999) 000 00 01 "])
+def test_phone_as_typed_opens_the_user(console, query):
+    user = UserFactory(phone="+79990000001")
+
+    assert console.get("/staff/search", {"q": query}).url == f"/staff/users/{user.id}"
+
+
+@pytest.mark.parametrize("query", ["a 482 km 797", "#3F2504E0", "3f2504e0-4f89-41d3"])
+def test_plate_or_id_prefix_as_typed_finds_the_booking(console, query):
+    booking = BookingFactory(id="3f2504e0-4f89-41d3-9a0c-0305e82c3301", plate="А482КМ797")
+    BookingFactory(plate="Т035ОР177")
+
+    results = console.get("/staff/search", {"q": query}).context["results"]
+
+    assert [str(result.id) for result in results.bookings] == [booking.id]
+
+
+@pytest.mark.parametrize("query", ["", "\x00", "%", "9" * 101, "' OR 1=1"])
+def test_query_that_matches_nothing_explains_what_to_enter(console, query):
+    BookingFactory()
+
+    assert "Nothing found" in console.get("/staff/search", {"q": query}).text

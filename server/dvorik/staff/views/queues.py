@@ -1,0 +1,25 @@
+from typing import Any
+
+from django.http import Http404
+
+from dvorik.staff.pagination import get_page
+from dvorik.staff.queues.registry import QUEUE_CLASSES
+from dvorik.staff.views.base import ConsolePage
+
+QUEUE_CLASSES_BY_SLUG = {queue_class.slug: queue_class for queue_class in QUEUE_CLASSES}
+
+
+class DashboardPage(ConsolePage):
+    template_name = "staff/pages/dashboard.html"
+
+
+class QueuePage(ConsolePage):
+    template_name = "staff/pages/queue.html"
+
+    def get_page_context(self) -> dict[str, Any]:
+        if self.kwargs["slug"] not in QUEUE_CLASSES_BY_SLUG:
+            raise Http404("slug names no queue")
+        queue = QUEUE_CLASSES_BY_SLUG[self.kwargs["slug"]](self.moderator)
+        page = get_page(self.request, queue.get_ordered_items())
+        rows = [queue.build_row(item) for item in page.items]
+        return {"current_queue": queue, "page": page, "rows": rows}
