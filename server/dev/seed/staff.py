@@ -58,11 +58,8 @@ def copy_document(document: Upload, *, owner: User) -> Upload:
 
 def seed_edits(random: Random) -> None:
     published_spaces = Space.objects.filter(owner__in=get_residents(), status=SpaceStatus.APPROVED)
-    repriced_space, moved_space, renamed_space = (
-        published_spaces.exclude(title=CENTRAL_SPACE_TITLE)
-        .filter(bookings=None)
-        .order_by("address")[:3]
-    )
+    editable_spaces = published_spaces.exclude(title=CENTRAL_SPACE_TITLE).order_by("address")
+    repriced_space, moved_space, renamed_space = editable_spaces[:3]
 
     terms = read_terms(repriced_space)
     new_price = terms.price_per_hour + 30_00
