@@ -5,13 +5,13 @@ import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import moment from 'moment-timezone';
 
+import { setLocation } from './fakeLocation';
 import { fakeServer } from './fakeServer';
 
 import { queryClient } from '@/services/queryClient';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { endSession } from '@/stores/sessionStore';
 import { hideToast } from '@/stores/toastStore';
-
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -28,6 +28,7 @@ jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-location', () => jest.requireActual('./fakeLocation'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 );
@@ -55,6 +56,7 @@ afterEach(() => {
   cleanup();
   endSession();
   hideToast();
+  setLocation();
   queryClient.clear();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   onlineManager.setOnline(true);

@@ -19,3 +19,23 @@ export function wrapLongitude(lon: number): number {
 export function convertToCoordinates([lon = 0, lat = 0]: number[]): Coordinates {
   return { lat, lon: wrapLongitude(lon) };
 }
+
+export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
+  const [west, south, , north] = bounds;
+  const degreesFromWest = (((lon - west) % 360) + 360) % 360;
+  return lat >= south && lat <= north && degreesFromWest <= getLongitudeSpan(bounds);
+}
+
+function getLongitudeSpan([west, , east]: Bounds): number {
+  return east < west ? east - west + 360 : east - west;
+}
+
+/** Format `bounds` as the API's `bbox`, to about a metre, so that a resting map keeps one value. */
+export function formatBoundingBox(bounds: Bounds): string {
+  const [west, south, east, north] = bounds;
+  const edges =
+    getLongitudeSpan(bounds) >= 360
+      ? [-180, south, 180, north]
+      : [wrapLongitude(west), south, wrapLongitude(east), north];
+  return edges.map((degrees) => degrees.toFixed(5)).join(',');
+}

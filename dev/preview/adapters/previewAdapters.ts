@@ -1,10 +1,15 @@
 import type { Adapters } from '@/adapters/Adapters';
+import { Linking } from 'react-native';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewCheckoutAdapter } from './previewCheckoutAdapter';
 import { previewFilesAdapter } from './previewFilesAdapter';
 import { previewMapAdapter } from './previewMapAdapter';
 import { previewNotificationsAdapter } from './previewNotificationsAdapter';
+
+// react-native-web has no openSettings(), and a page cannot open the browser's own settings.
+Linking.openSettings = async () =>
+  window.alert("A phone opens the app's settings here. Use the browser's site settings instead.");
 
 export const previewAdapters: Adapters = {
   checkout: previewCheckoutAdapter,

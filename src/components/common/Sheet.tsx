@@ -14,8 +14,7 @@ import { IconActionButton } from './IconActionButton';
 import { Text } from './Text';
 
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
-import { durationsMs, radii, useTheme } from '@/theme/theme';
-
+import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
 
 export type SheetProps = PropsWithChildren<{ isOpen: boolean; title: string; onClose: () => void }>;
 
@@ -46,7 +45,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 function OpenSheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding(20);
 
@@ -71,15 +70,8 @@ function OpenSheet({ title, onClose, children }: SheetProps) {
         // Dragging the content would take the gestures of pickers and text fields.
         enableContentPanningGesture={false}
         topInset={insets.top + 16}
-        animationConfigs={{ duration: durationsMs.sheet }}
         backdropComponent={Backdrop}
-        backgroundStyle={{
-          backgroundColor: colors.surface,
-          borderRadius: radii.sheet,
-          borderBottomLeftRadius: 0,
-          borderBottomRightRadius: 0,
-        }}
-        handleIndicatorStyle={{ width: 40, backgroundColor: colors.outline, opacity: 0.5 }}
+        {...appearance}
         onClose={onClose}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-5" style={{ paddingBottom }}>

@@ -1,12 +1,103 @@
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 
-import { PageHeader, Screen } from '@/components/common';
+import { QueryFallback, Screen, Skeleton } from '@/components/common';
+import { AreaNotice } from '@/components/search/AreaNotice';
+import { LocationNotice } from '@/components/search/LocationNotice';
+import { MapButtons } from '@/components/search/MapButtons';
+import { MapHeader } from '@/components/search/MapHeader';
+import { ResultsSheet } from '@/components/search/ResultsSheet';
+import { SpaceMap } from '@/components/search/SpaceMap';
+import { SpacePreviewCard } from '@/components/search/SpacePreviewCard';
+import { useConfig } from '@/hooks/common/useConfig';
+import { useMapCamera } from '@/hooks/search/useMapCamera';
+import { useMapMarkers } from '@/hooks/search/useMapMarkers';
+import { useSearchOrigin } from '@/hooks/search/useSearchParameters';
+import { useSearchRestoration } from '@/hooks/search/useSearchRestoration';
+import { useSearchStore } from '@/stores/searchStore';
+import type { MapCamera } from '@/utils/geography';
+
+const CITY_ZOOM = 13.5;
 
 export function MapScreen() {
-  const { t } = useTranslation();
+  const isRestored = useSearchRestoration();
+  const configQuery = useConfig();
+  if (!isRestored) {
+    return <Screen />;
+  }
+  const defaultCity = configQuery.data?.defaultCity;
+  const initialCamera =
+    useSearchStore.getState().viewport ?? (defaultCity && { center: defaultCity, zoom: CITY_ZOOM });
+
+  if (!initialCamera) {
+    return (
+      <Screen>
+        <QueryFallback query={configQuery} skeleton={<Skeleton className="m-4 flex-1" />} />
+      </Screen>
+    );
+  }
+  return <SearchMap initialCamera={initialCamera} />;
+}
+
+function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
+  const map = useMapCamera(initialCamera);
+  const { query, markers, spaceCount } = useMapMarkers();
+  const userCoordinates = map.location?.coordinates;
+  const origin = useSearchOrigin(userCoordinates);
+  const [selectedSpaceId, setSelectedSpaceId] = useState<string>();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const closeList = useCallback(() => setIsListOpen(false), []);
+  const selectedPin = markers?.pins.find(({ id }) => id === selectedSpaceId);
+
+  function selectSpace(spaceId: string | undefined) {
+    setSelectedSpaceId(spaceId);
+    closeList();
+  }
+
   return (
-    <Screen>
-      <PageHeader title={t('common.tabs.Map')} />
+    <Screen isEdgeToEdge>
+      <SpaceMap
+        camera={map.camera}
+        markers={markers}
+        selectedPin={selectedPin}
+        userCoordinates={userCoordinates}
+        onViewportChange={map.handleViewportChange}
+        onSelectSpace={selectSpace}
+        onPressCluster={map.zoomToCluster}
+      />
+      <MapHeader>
+        {map.locationProblem && !isListOpen && (
+          <LocationNotice
+            status={map.locationProblem}
+            onRetry={map.moveToUser}
+            onClose={map.dismissLocationProblem}
+          />
+        )}
+      </MapHeader>
+      {isListOpen ? (
+        <ResultsSheet
+          spaceCount={spaceCount ?? 0}
+          origin={origin}
+          onZoomOut={map.zoomOut}
+          onClose={closeList}
+        />
+      ) : (
+        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-5 gap-3">
+          <MapButtons
+            spaceCount={spaceCount}
+            isLoading={query.isLoading}
+            hasLocation={userCoordinates !== undefined}
+            isLocating={map.isLocating}
+            onOpenList={() => setIsListOpen(true)}
+            onLocate={map.moveToUser}
+          />
+          {selectedPin ? (
+            <SpacePreviewCard pin={selectedPin} origin={origin} />
+          ) : (
+            <AreaNotice query={query} onZoomOut={map.zoomOut} />
+          )}
+        </View>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,100 @@
+import { expect, test } from '@playwright/test';
+
+import { callApi, createAccount } from './support/api';
+import { openApp } from './support/app';
+import {
+  expectMapCenter,
+  findPin,
+  moveMapTo,
+  openSpaceFromMap,
+  tapPin,
+  waitForPin,
+} from './support/map';
+
+async function createSpace(fields = {}) {
+  const owner = await createAccount();
+  return callApi('POST', '/dev/spaces', { body: { ownerId: owner.user.id, ...fields } });
+}
+
+test('without location, the map opens on the default city and an address recentres it', async ({
+  page,
+}) => {
+  const account = await createAccount();
+  const { defaultCity } = await callApi('GET', '/config');
+  const { results } = await callApi('GET', '/places?q=kenesary 40', { account });
+  await openApp(page, account);
+  await expect(page.getByText('Search an address')).toBeVisible();
+  await expectMapCenter(page, defaultCity);
+
+  await page.getByRole('button', { name: 'Enter address' }).click();
+  await page.getByRole('textbox', { name: 'Address' }).fill('kenesary 40');
+  await page.getByRole('button', { name: results[0].label }).first().click();
+
+  await expectMapCenter(page, results[0]);
+  await expect(page.getByText('Search an address')).toBeHidden();
+});
+
+test('with location, the map opens on the user', async ({ page, context }) => {
+  const position = { lat: 51.16, lon: 71.44 };
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: position.lat, longitude: position.lon });
+
+  await openApp(page, await createAccount());
+
+  await expectMapCenter(page, position);
+});
+
+test('a pin shows a mini card with the total for the period', async ({ page }) => {
+  const space = await createSpace({ title: 'Bay with a mini card' });
+  await openApp(page, await createAccount());
+  await page.getByRole('button', { name: 'Any time' }).click();
+  await page.getByRole('button', { name: '3 h', exact: true }).click();
+  await page.getByRole('button', { name: /^Show \d+ spaces?$/ }).click();
+
+  await tapPin(page, space);
+
+  await expect(page.getByRole('button', { name: space.title })).toContainText(/300\s₽ for 3 h/);
+});
+
+test('the mini card opens the space', async ({ page }) => {
+  const space = await createSpace({ title: 'Bay to open' });
+  await openApp(page, await createAccount());
+
+  await openSpaceFromMap(page, space);
+
+  await expect(page.getByRole('heading', { name: space.title })).toBeVisible();
+});
+
+test('a filter removes the pins that do not match', async ({ page }) => {
+  const garage = await createSpace({ type: 'garage' });
+  const openBay = await createSpace({ type: 'open', lat: garage.lat + 0.0003, lon: garage.lon });
+  await openApp(page, await createAccount());
+  await moveMapTo(page, garage);
+  await waitForPin(page, openBay);
+
+  await page.getByRole('button', { name: 'Covered' }).click();
+
+  await expect.poll(() => findPin(page, openBay)).toBeNull();
+  await waitForPin(page, garage);
+});
+
+test('the list shows the spaces in view', async ({ page }) => {
+  const space = await createSpace({ title: 'Bay in the list' });
+  await openApp(page, await createAccount());
+  await moveMapTo(page, space);
+
+  await page.getByRole('button', { name: /^List/ }).click();
+
+  await expect(page.getByRole('button', { name: space.title })).toBeVisible();
+});
+
+test('offline, the pins turn grey and booking is disabled', async ({ page, context }) => {
+  const space = await createSpace();
+  await openApp(page, await createAccount());
+  await tapPin(page, space);
+
+  await context.setOffline(true);
+
+  await expect(page.getByRole('button', { name: 'Connect to book' })).toBeDisabled();
+  await expect.poll(() => findPin(page, space)).toMatchObject({ image: 'pin-offline' });
+});

@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { MapNotice } from './MapNotice';
+
+import { Button } from '@/components/common';
+import { useEmptyAreaContent } from '@/hooks/search/useEmptyAreaContent';
+import type { MapMarkers } from '@/services/searchService';
+import { getErrorMessage } from '@/utils/apiError';
+
+type AreaNoticeProps = { query: UseQueryResult<MapMarkers>; onZoomOut: () => void };
+
+/** Says why the area shows no current pins: the request failed or it found nothing. */
+export function AreaNotice({ query, onZoomOut }: AreaNoticeProps) {
+  const { t } = useTranslation();
+  const { title, message, action } = useEmptyAreaContent(onZoomOut);
+
+  if (query.error && !query.isFetching && !query.isPaused) {
+    return (
+      <MapNotice
+        icon="alert-circle"
+        title={t('search.loadFailed')}
+        message={getErrorMessage(query.error)}
+        trailing={
+          <Button label={t('common.retry')} variant="tonal" size="small" onPress={query.refetch} />
+        }
+      />
+    );
+  }
+  if (query.data?.pins.length !== 0 || query.data.clusters.length > 0) {
+    return null;
+  }
+  return (
+    <MapNotice
+      icon="car"
+      title={title}
+      message={message}
+      actions={<Button variant="tonal" size="small" className="grow" {...action} />}
+    />
+  );
+}

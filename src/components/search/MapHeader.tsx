@@ -1,0 +1,53 @@
+import { type PropsWithChildren, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FilterChips } from './FilterChips';
+import { type FilterSection, FilterSheet } from './FilterSheet';
+import { SearchBar } from './SearchBar';
+
+import { IconActionButton, Text } from '@/components/common';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useSearchStore } from '@/stores/searchStore';
+import { countActiveFilters } from '@/utils/search/filters';
+
+/** The search bar and the filters over the map, with `children` below them. */
+export function MapHeader({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const filterCount = useSearchStore((state) => countActiveFilters(state.filters));
+  const [openSection, setOpenSection] = useState<FilterSection | null>(null);
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
+      <View className="bg-background opacity-70" style={{ height: insets.top }} />
+      <View pointerEvents="box-none" className="flex-row items-center gap-2 px-4 pt-2">
+        <SearchBar />
+        <View>
+          <IconActionButton
+            icon="options-outline"
+            label={t('search.filters.title')}
+            variant="floating"
+            size={52}
+            onPress={() => setOpenSection('all')}
+          />
+          {filterCount > 0 && (
+            <View
+              aria-hidden
+              pointerEvents="none"
+              className="absolute right-0 top-0 size-[18px] items-center justify-center rounded-full bg-primary">
+              <Text variant="micro" color="onPrimary" maxFontSizeMultiplier={1}>
+                {filterCount}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      {isOnline && <FilterChips onOpenSection={setOpenSection} />}
+      {children}
+      {openSection && <FilterSheet section={openSection} onClose={() => setOpenSection(null)} />}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FloatingCard } from './FloatingCard';
+
+import { Icon, type IconName, Text } from '@/components/common';
+
+type MapNoticeProps = {
+  icon: IconName;
+  title: string;
+  message: string;
+  trailing?: ReactNode;
+  actions?: ReactNode;
+};
+
+export function MapNotice({ icon, title, message, trailing, actions }: MapNoticeProps) {
+  return (
+    <FloatingCard aria-live="polite" className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="size-11 items-center justify-center rounded-full bg-primaryContainer">
+          <Icon name={icon} color="primary" />
+        </View>
+        <View className="flex-1">
+          <Text variant="bodyBold">{title}</Text>
+          <Text variant="caption">{message}</Text>
+        </View>
+        {trailing}
+      </View>
+      {actions && <View className="flex-row flex-wrap gap-2">{actions}</View>}
+    </FloatingCard>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatusChip } from '@/components/common';
+import type { SpaceCard } from '@/services/searchService';
+
+const TYPE_ICONS = {
+  open: 'sunny',
+  covered: 'umbrella',
+  underground: 'layers',
+  garage: 'lock-closed',
+} as const;
+
+/** One chip for the most notable feature of a space. */
+export function SpaceHighlight({ space }: { space: SpaceCard }) {
+  const { t } = useTranslation();
+
+  if (space.evCharging) {
+    return <StatusChip tone="primary" icon="flash" label={t('search.evCharging')} />;
+  }
+  if (space.instantBooking) {
+    return <StatusChip tone="success" icon="rocket" label={t('search.instant')} />;
+  }
+  return (
+    <StatusChip
+      tone="neutral"
+      icon={TYPE_ICONS[space.type]}
+      label={t(`common.spaceTypes.${space.type}`)}
+    />
+  );
+}
