@@ -7,6 +7,7 @@ from django.core.management.base import BaseCommand, CommandError
 from django.db import transaction
 
 from dev.seed.bookings import seed_test_login_bookings
+from dev.seed.conversations import seed_conversations
 from dev.seed.reviews import seed_reviews
 from dev.seed.spaces import seed_owner_spaces, seed_resident_spaces
 from dev.seed.staff import STAFF_PASSWORD, STAFF_PHONE, seed_moderation
@@ -20,6 +21,7 @@ SEED_STEPS = [
     seed_owner_spaces,
     seed_test_login_bookings,
     seed_reviews,
+    seed_conversations,
     seed_moderation,
 ]
 
