@@ -10,6 +10,8 @@ export function prepareDatabase(): void {
   runPython('-m', 'dev.database', 'create');
   runCommand('tsx', ['dev/demo-map/buildDemoMap.ts']);
   runCommand('tsx', ['dev/seed-photos/buildSeedPhotos.ts']);
+  // The worker and beat would otherwise race to create the broker's tables.
+  runPython('-m', 'celery', '--quiet', '--app', 'config', 'purge', '--force');
   runPython('manage.py', 'migrate', '--verbosity=0');
   runPython('manage.py', 'seed_demo');
 }

@@ -31,6 +31,8 @@ MAP_TILES_FILE = BASE_DIR / env.str("MAP_TILES_FILE", default=DEMO_DIRECTORY / "
 
 OPERATOR_NAME = "Dvorik Demo"
 OPERATOR_CONTACT = "support@dvorik.example"
+PUBLIC_URL = f"http://localhost:{env.int('API_PORT', default=8000)}"
+STAFF_EMAILS = ["staff@dvorik.example"]
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 
 SMS_SENDER = "dev.messaging.sms.FakeSmsSender"

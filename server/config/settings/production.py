@@ -15,3 +15,11 @@ OPERATOR_CONTACT = env.str("OPERATOR_CONTACT")
 SMS_SENDER = env.str("SMS_SENDER")
 PUSH_GATEWAY = env.str("PUSH_GATEWAY")
 PAYMENT_PROVIDER = env.str("PAYMENT_PROVIDER")
+
+PUBLIC_URL = env.str("PUBLIC_URL")
+STAFF_EMAILS = env.list("STAFF_EMAILS")
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+EMAIL_BACKEND = env.str("EMAIL_BACKEND")
+EMAIL_TIMEOUT = 10
+# Anymail's settings for the backend that EMAIL_BACKEND names, as JSON.
+ANYMAIL = env.json("ANYMAIL", default={})

@@ -6,7 +6,6 @@ urlpatterns = [
     path("auth/code", views.SendCodeView.as_view()),
     path("auth/verify", views.VerifyCodeView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
-    path("me", views.ProfileView.as_view()),
     path("me/vehicles", views.VehicleListView.as_view()),
     path("me/vehicles/<uuid:vehicle_id>", views.VehicleDetailView.as_view()),
 ]

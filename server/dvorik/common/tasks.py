@@ -2,6 +2,10 @@ from datetime import timedelta
 
 from dvorik.common.jobs import register_periodic_task
 from dvorik.common.rate_limits import delete_expired_counters
+from dvorik.common.staff_mail import send_staff_mail
+
+# Workers discover only this module, so it imports the mail task to register it.
+__all__ = ["delete_expired_rate_limit_counters", "send_staff_mail"]
 
 
 @register_periodic_task(interval=timedelta(hours=1))

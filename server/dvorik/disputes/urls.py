@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dvorik.disputes.views import BookingDisputesView
+
+urlpatterns = [path("bookings/<uuid:booking_id>/disputes", BookingDisputesView.as_view())]

@@ -1,8 +1,12 @@
 from django.urls import path
 
-from dvorik.workflows.views import owned_spaces
+from dvorik.workflows.views import account, blocks, owned_spaces
 
 urlpatterns = [
+    path("me", account.AccountView.as_view()),
+    path("me/deletion-preview", account.DeletionPreviewView.as_view()),
+    path("me/blocks", blocks.BlockListView.as_view()),
+    path("me/blocks/<uuid:user_id>", blocks.BlockView.as_view()),
     path("me/spaces", owned_spaces.OwnedSpaceListView.as_view()),
     path("me/spaces/<uuid:space_id>", owned_spaces.OwnedSpaceView.as_view()),
     path("me/spaces/<uuid:space_id>/pause", owned_spaces.PauseSpaceView.as_view()),
