@@ -9,6 +9,7 @@ from django.db import transaction
 from dev.seed.bookings import seed_test_login_bookings
 from dev.seed.conversations import seed_conversations
 from dev.seed.reviews import seed_reviews
+from dev.seed.safety import seed_dispute, seed_reports
 from dev.seed.spaces import seed_owner_spaces, seed_resident_spaces
 from dev.seed.staff import STAFF_PASSWORD, STAFF_PHONE, seed_moderation
 from dev.seed.users import TEST_LOGINS, seed_users
@@ -23,6 +24,8 @@ SEED_STEPS = [
     seed_reviews,
     seed_conversations,
     seed_moderation,
+    seed_reports,
+    seed_dispute,
 ]
 
 
