@@ -290,6 +290,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/disputes:
+    get:
+      operationId: getBookingDisputes
+      summary: Get a booking's disputes, newest first, and whether one can be opened
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDisputes'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: openDispute
+      summary: Open a dispute as the booking's driver or owner
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenDisputeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /bookings/{bookingId}/pay:
     post:
       operationId: payBooking
@@ -497,6 +558,119 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAccount
+      summary: Delete the account, with the token of purpose deleteAccount
+      tags:
+      - me
+      security:
+      - deletionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/blocks:
+    get:
+      operationId: listBlocks
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBlockList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: blockUser
+      summary: Block a user and cancel the unpaid bookings with them
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBlockRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/blocks/{userId}:
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion-preview:
+    get:
+      operationId: getDeletionPreview
+      summary: Get what the caller must know before deleting their account
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionPreview'
           description: ''
         default:
           description: Error
@@ -1113,6 +1287,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report a space, review, message or thread that the caller can see,
+        once
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /spaces:
     get:
       operationId: listMapMarkers
@@ -1684,6 +1886,24 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Attachment:
+      type: object
+      description: A chat, dispute or support photo. Its URLs expire, so cache the
+        image by `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        thumbnailUrl:
+          type: string
+          format: uri
+      required:
+      - id
+      - thumbnailUrl
+      - url
     AvailabilityRule:
       type: object
       description: Local hours of one weekday. A rule whose `to` is not after `from`
@@ -1728,6 +1948,46 @@ components:
       - from
       - to
       - weekday
+    Block:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/PublicUser'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - user
+    BlockingBooking:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        end:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+      required:
+      - end
+      - id
+      - timeZone
     BookedSpace:
       type: object
       description: The space of a booking, with the location that it had when the
@@ -1980,6 +2240,23 @@ components:
       required:
       - activeCount
       - upcomingCount
+    BookingDisputes:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        disputes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dispute'
+        canOpen:
+          type: boolean
+      required:
+      - canOpen
+      - disputes
     BookingReview:
       type: object
       description: |-
@@ -2187,6 +2464,19 @@ components:
       required:
       - defaultCity
       - operatorContact
+    CreateBlockRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     CreateBookingRequest:
       type: object
       description: |-
@@ -2220,6 +2510,52 @@ components:
       - plate
       - spaceId
       - start
+    CreateReportRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        targetType:
+          enum:
+          - space
+          - review
+          - message
+          - thread
+          type: string
+          description: |-
+            * `space` - space
+            * `review` - review
+            * `message` - message
+            * `thread` - thread
+          x-spec-enum-id: 4adfbe502243cc2c
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - fraud
+          - offensive
+          - wrongInfo
+          - other
+          type: string
+          description: |-
+            * `spam` - spam
+            * `fraud` - fraud
+            * `offensive` - offensive
+            * `wrongInfo` - wrongInfo
+            * `other` - other
+          x-spec-enum-id: 1fdf95e486ea1bc4
+        comment:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
+      - targetId
+      - targetType
     CreateReviewRequest:
       type: object
       description: |-
@@ -2251,6 +2587,97 @@ components:
           maxLength: 500
       required:
       - reason
+    DeletionPreview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        blockingBooking:
+          allOf:
+          - $ref: '#/components/schemas/BlockingBooking'
+          nullable: true
+      required:
+      - blockingBooking
+    Dispute:
+      type: object
+      description: A dispute as one party sees it. The text and photos go only to
+        the party who opened it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        bookingId:
+          type: string
+          format: uuid
+        openedBy:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - cannotPark
+          - notAsDescribed
+          - damage
+          - overstay
+          - payment
+          - other
+          type: string
+          description: |-
+            * `cannotPark` - cannotPark
+            * `notAsDescribed` - notAsDescribed
+            * `damage` - damage
+            * `overstay` - overstay
+            * `payment` - payment
+            * `other` - other
+          x-spec-enum-id: d590f24e4bc666c8
+        text:
+          type: string
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        isUrgent:
+          type: boolean
+        status:
+          enum:
+          - open
+          - resolved
+          - rejected
+          type: string
+          description: |-
+            * `open` - open
+            * `resolved` - resolved
+            * `rejected` - rejected
+          x-spec-enum-id: e288e15a9037912c
+        resolution:
+          type: string
+        refundAmount:
+          type: integer
+          nullable: true
+        threadId:
+          type: string
+          format: uuid
+          description: The caller's thread with staff.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bookingId
+      - createdAt
+      - id
+      - isUrgent
+      - openedBy
+      - photos
+      - reason
+      - refundAmount
+      - resolution
+      - status
+      - text
+      - threadId
     Document:
       type: object
       description: An ownership document. Its URL needs the owner's bearer token.
@@ -2637,6 +3064,42 @@ components:
           nullable: true
       required:
       - place
+    OpenDisputeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        reason:
+          enum:
+          - cannotPark
+          - notAsDescribed
+          - damage
+          - overstay
+          - payment
+          - other
+          type: string
+          description: |-
+            * `cannotPark` - cannotPark
+            * `notAsDescribed` - notAsDescribed
+            * `damage` - damage
+            * `overstay` - overstay
+            * `payment` - payment
+            * `other` - other
+          x-spec-enum-id: d590f24e4bc666c8
+        text:
+          type: string
+          maxLength: 2000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+      required:
+      - reason
     OwnedSpaceDetail:
       type: object
       description: '`status`, address and prices are the live ones, also while `revision`
@@ -2841,6 +3304,19 @@ components:
       - revision
       - status
       - title
+    PaginatedBlockList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedBookingSummaryList:
       type: object
       required:
@@ -3286,6 +3762,68 @@ components:
       - id
       - reason
       - status
+    Report:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        targetType:
+          enum:
+          - space
+          - review
+          - message
+          - thread
+          type: string
+          description: |-
+            * `space` - space
+            * `review` - review
+            * `message` - message
+            * `thread` - thread
+          x-spec-enum-id: 4adfbe502243cc2c
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - fraud
+          - offensive
+          - wrongInfo
+          - other
+          type: string
+          description: |-
+            * `spam` - spam
+            * `fraud` - fraud
+            * `offensive` - offensive
+            * `wrongInfo` - wrongInfo
+            * `other` - other
+          x-spec-enum-id: 1fdf95e486ea1bc4
+        comment:
+          type: string
+          maxLength: 1000
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - new
+          - actioned
+          - dismissed
+          type: string
+          description: |-
+            * `new` - new
+            * `actioned` - actioned
+            * `dismissed` - dismissed
+          x-spec-enum-id: 138abfa15a85c48b
+      required:
+      - id
+      - reason
+      - status
+      - targetId
+      - targetType
     RequestSummary:
       type: object
       description: |-
@@ -4070,6 +4608,10 @@ components:
       - code
       - phone
   securitySchemes:
+    deletionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
     sessionToken:
       type: http
       scheme: bearer

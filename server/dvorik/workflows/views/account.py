@@ -14,7 +14,8 @@ from dvorik.workflows.services.deletion import delete_account
 
 class AccountView(ProfileView):
     def get_authenticators(self) -> list[BaseAuthentication]:
-        if self.request.method == "DELETE":
+        # drf-spectacular makes its first call without a request.
+        if self.request and self.request.method == "DELETE":
             return [DeletionTokenAuthentication()]
         return super().get_authenticators()
 
