@@ -70,6 +70,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
           leading={!isInternationalInput(text) && <CallingCode />}
           trailing={phone && !error && <Icon name="checkmark-circle" color="success" />}
           textVariant="subtitle"
+          placeholder="900 000-00-00"
           autoComplete="tel"
           inputMode="tel"
           maxLength={32}

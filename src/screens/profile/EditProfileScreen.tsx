@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppBar, QueryFallback, Screen, ScreenScrollView } from '@/components/common';
+import { AvatarEditor } from '@/components/profile/AvatarEditor';
 import { NameForm } from '@/components/profile/NameForm';
 import { useProfile, useUpdateProfile } from '@/hooks/profile/useProfile';
 import type { ScreenProps } from '@/navigation/types';
@@ -16,6 +17,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       <AppBar title={t('profile.edit')} />
       {profile ? (
         <ScreenScrollView gap={20}>
+          <AvatarEditor profile={profile} />
           <NameForm
             initialName={profile.name}
             submitLabel={t('common.save')}

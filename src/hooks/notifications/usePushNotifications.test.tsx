@@ -1,0 +1,67 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { endSession } from '@/stores/sessionStore';
+import { fakeNotificationsAdapter as notifications } from '@/testing/adapters/fakeNotificationsAdapter';
+import { fakeServer, getRequestBodies } from '@/testing/fakeServer';
+import { advanceTime, renderRoute } from '@/testing/render';
+
+async function tapPush(link) {
+  const [listener] = notifications.subscribeToOpenedLinks.mock.lastCall;
+  await act(async () => listener(link));
+}
+
+test('registers the device token', async () => {
+  notifications.getPushToken.mockResolvedValueOnce('device-token');
+
+  await renderRoute('Profile');
+  await advanceTime(0);
+
+  expect(getRequestBodies('put', '/me/push-token')).toEqual([{ token: 'device-token' }]);
+});
+
+test('registers nothing on a device without a token', async () => {
+  await renderRoute('Profile');
+
+  expect(fakeServer.history.put).toEqual([]);
+});
+
+test('opens the link of a tapped push', async () => {
+  await renderRoute('Profile');
+
+  await tapPush('dvorik://chats');
+
+  expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('opens the link of the push that launched the app', async () => {
+  notifications.subscribeToOpenedLinks.mockImplementationOnce((listener) => {
+    listener('dvorik://chats');
+    return () => {};
+  });
+
+  await renderRoute('Profile');
+
+  expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('ignores a link that this version does not know', async () => {
+  await renderRoute('Profile');
+
+  await tapPush('dvorik://unknown/1');
+
+  expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+});
+
+test('does not ask for permission at launch', async () => {
+  await renderRoute('Profile');
+
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('clears the tray on sign-out', async () => {
+  await renderRoute('Profile');
+
+  await act(async () => endSession());
+
+  expect(notifications.dismissAll).toHaveBeenCalled();
+});
