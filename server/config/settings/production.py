@@ -8,6 +8,8 @@ SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = build_database_settings(env.str("DATABASE_URL"))
 CELERY_BROKER_URL = env.str("CELERY_BROKER_URL")
+# By default, queueing a task blocks its request for 6 s while Redis is down.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
 
 OPERATOR_NAME = env.str("OPERATOR_NAME")
 OPERATOR_CONTACT = env.str("OPERATOR_CONTACT")

@@ -9,7 +9,7 @@ import Logo from '@assets/logo.svg';
 
 // The height that the form under the illustration needs at the default font size.
 const FORM_HEIGHT = 460;
-const MIN_ILLUSTRATION_HEIGHT = 150;
+const MIN_ILLUSTRATION_HEIGHT = 170;
 // Extends the illustration's sky upwards, so that the status bar does not cover the roof.
 const SKY_STYLE = { height: 48, marginBottom: -1, backgroundColor: '#BFE4FA' };
 
@@ -27,7 +27,7 @@ export function SignInHero() {
       {/* The sky is light in both schemes. While offline, the banner is under the status bar. */}
       {isFocused && isOnline && <StatusBar style="dark" />}
       <View style={SKY_STYLE} />
-      <CourtyardIllustration width="100%" height={height} preserveAspectRatio="xMidYMid slice" />
+      <CourtyardIllustration width="100%" height={height} preserveAspectRatio="xMidYMin slice" />
       <View className="-mt-6 h-11 rounded-t-sheet" style={{ backgroundColor }} />
       <View className="absolute bottom-0 left-4 rounded-[22px] p-1" style={{ backgroundColor }}>
         <View className="overflow-hidden rounded-[18px]">
