@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { OpenThreadRow } from '@/components/chat/OpenThreadRow';
 import { ListGroup, PageHeader, Screen, ScreenScrollView } from '@/components/common';
 import { AccountSection } from '@/components/profile/AccountSection';
 import { AppearanceRow, LanguageRow } from '@/components/profile/PreferenceRows';
@@ -17,6 +18,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
         <ListGroup>
           <LanguageRow />
           <AppearanceRow />
+          <OpenThreadRow recipient="support" />
         </ListGroup>
         <ListGroup>
           <SignOutRow />
