@@ -5,7 +5,7 @@ import { BookingTermsCard } from './BookingTermsCard';
 import { DriverActionBar } from './DriverActionBar';
 import { DriverCancellation } from './DriverCancellation';
 import { DriverStatusCard } from './DriverStatusCard';
-import { OwnerRow } from './OwnerRow';
+import { OwnerCard } from './OwnerCard';
 import { ParkingPass } from './ParkingPass';
 import { PaymentHistory } from './PaymentHistory';
 import { TextCard } from './TextCard';
@@ -46,7 +46,7 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
           </>
         )}
         <PaymentHistory booking={booking} />
-        {hasPass && <OwnerRow owner={booking.owner} />}
+        <OwnerCard booking={booking} />
         {hasPass && <TextCard title={t('bookings.rules')} text={booking.rules} />}
         <TextCard title={t('bookings.note')} text={booking.note} />
         {booking.allowedActions.includes('cancel') && <DriverCancellation booking={booking} />}
