@@ -17,12 +17,12 @@ function createBrowserDialog(checkoutUrl: URL): HTMLDialogElement {
 /** Shows the checkout in a frame. Like the iOS browser, it closes itself at the return link. */
 export const previewCheckoutAdapter: CheckoutAdapter = {
   openCheckout(checkoutUrl) {
-    // With `framed`, the fake provider posts the return link instead of redirecting to it.
-    const framedUrl = new URL('?framed', checkoutUrl);
-    const dialog = createBrowserDialog(framedUrl);
+    const pageUrl = new URL(checkoutUrl);
+    const dialog = createBrowserDialog(pageUrl);
 
+    // In a frame, the fake provider's page posts the return link instead of following it.
     function closeAtReturnLink({ origin, data }: MessageEvent<{ returnUrl?: string }>) {
-      if (origin === framedUrl.origin && data.returnUrl) {
+      if (origin === pageUrl.origin && data.returnUrl) {
         dialog.close();
       }
     }

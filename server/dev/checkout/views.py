@@ -53,10 +53,6 @@ class CheckoutPageView(View):
         )
         if payable_checkouts.update(status=outcome):
             send_webhook(checkout=checkout, port=int(request.META["SERVER_PORT"]))
-
-        # A desktop browser cannot follow app://, so a framed page posts the link to its parent.
-        if "framed" in request.GET:
-            return render(request, "checkout/return_to_frame_parent.html", {"checkout": checkout})
         return AppRedirect(checkout.return_url)
 
 

@@ -1,3 +1,4 @@
+from base64 import b64encode
 from datetime import timedelta
 
 import pytest
@@ -146,3 +147,9 @@ def test_counts_follow_the_effective_status():
     response = create_api_client(driver).get("/bookings/counts")
 
     assert response.json() == {"upcomingCount": 2, "activeCount": 1}
+
+
+def test_list_refuses_a_cursor_whose_position_is_not_a_time():
+    response = create_api_client(UserFactory()).get("/bookings", {"cursor": b64encode(b"p=abc")})
+
+    assert response.status_code == 404

@@ -68,5 +68,17 @@
       </form>
     {% endif %}
   </main>
+  <script>
+    // A desktop browser cannot follow app://, so a framed page posts the link to its parent.
+    // Submitting without a navigation also keeps the frame out of the parent's history.
+    if (parent !== window) {
+      document.forms[0].onsubmit = async (event) => {
+        event.preventDefault();
+        const body = new URLSearchParams({ outcome: event.submitter.value });
+        await fetch(location.href, { method: "POST", body, redirect: "manual" });
+        parent.postMessage({ returnUrl: "{{ checkout.return_url|escapejs }}" }, "*");
+      };
+    }
+  </script>
 </body>
 </html>
