@@ -1,7 +1,9 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 
 
@@ -10,6 +12,13 @@ class CursorPagination(pagination.CursorPagination):
 
     ordering: str | tuple[str, ...] = ("-created_at", "-id")
     page_size = 30
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        # DRF checks a cursor's encoding, but not that its position suits the ordering field.
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except ValidationError as error:
+            raise NotFound(self.invalid_cursor_message) from error
 
     def get_paginated_response(self, data: Any) -> Response:
         next_link = self.get_next_link()
