@@ -32,3 +32,12 @@ export async function setSpacePaused(spaceId: string, isPaused: boolean): Promis
 export async function removeSpace(spaceId: string): Promise<void> {
   await httpClient.delete(`/me/spaces/${spaceId}`);
 }
+
+export async function findBookingConflicts(
+  spaceId: string,
+  availability: Schemas['AvailabilityRuleRequest'][],
+  signal: AbortSignal
+): Promise<Schemas['BookingSummary'][]> {
+  const path = `/owner/spaces/${spaceId}/conflicts`;
+  return (await httpClient.post(path, { availability }, { signal })).data.bookings;
+}

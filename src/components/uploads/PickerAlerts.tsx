@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { Button, InlineAlert } from '@/components/common';
 import type { Uploads } from '@/hooks/uploads/useUploads';
 
-/** Says why the last pick added no file, or fewer files than the user chose. */
+/** Shows that picked files are being prepared, then why any of them was not added. */
 export function PickerAlerts({ uploads }: { uploads: Uploads }) {
   const { t } = useTranslation();
 
   return (
     <>
+      {uploads.isPicking && <ActivityIndicator aria-label={t('common.loading')} />}
       {uploads.isCameraDenied && (
         <InlineAlert
           tone="warning"

@@ -40,7 +40,6 @@ export function useOwnedSpace(spaceId: string) {
   return useQuery({
     queryKey: buildOwnedSpaceKey(spaceId),
     queryFn: ({ signal }) => fetchOwnedSpace(spaceId, signal),
-    // The editor submits the whole listing, so it must start from the current one.
     staleTime: 0,
   });
 }

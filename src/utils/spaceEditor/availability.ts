@@ -1,3 +1,5 @@
+import i18next from 'i18next';
+
 import type { Schemas } from '@/services/apiTypes';
 
 export type AvailabilityRule = Schemas['AvailabilityRule'];
@@ -33,12 +35,10 @@ function serializeRules(rules: AvailabilityRule[]): string {
     .join();
 }
 
-export function areRulesEqual(first: AvailabilityRule[], second: AvailabilityRule[]): boolean {
-  return serializeRules(first) === serializeRules(second);
-}
-
 export function findPreset(rules: AvailabilityRule[]): AvailabilityPreset | undefined {
-  return PRESET_NAMES.find((name) => areRulesEqual(AVAILABILITY_PRESETS[name], rules));
+  return PRESET_NAMES.find(
+    (name) => serializeRules(AVAILABILITY_PRESETS[name]) === serializeRules(rules)
+  );
 }
 
 export function isAllDay({ from, to }: Hours): boolean {
@@ -89,4 +89,10 @@ export function countWeeklyMinutes(rules: AvailabilityRule[]): number {
     }
   }
   return openMinutes.size;
+}
+
+/** `83 h a week` */
+export function formatWeeklyHours(rules: AvailabilityRule[]): string {
+  const hours = Math.round(countWeeklyMinutes(rules) / 60);
+  return i18next.t('spaceEditor.availability.weeklyHours', { hours });
 }

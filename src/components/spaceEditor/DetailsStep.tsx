@@ -1,0 +1,103 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormSwitchRow } from './FormSwitchRow';
+
+import { FormTextField, Icon, Text, Touchable } from '@/components/common';
+import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
+import { useTheme } from '@/theme/theme';
+import { LIMITS } from '@/utils/spaceEditor/formSchema';
+
+const SPACE_TYPES = [
+  { type: 'open', icon: 'sunny-outline' },
+  { type: 'covered', icon: 'umbrella-outline' },
+  { type: 'underground', icon: 'layers-outline' },
+  { type: 'garage', icon: 'home-outline' },
+] as const;
+
+const DIMENSIONS = ['length', 'width', 'maxHeight'] as const;
+
+function SpaceTypeField({ form }: { form: SpaceForm }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { value, onChange } = useController({ control: form.control, name: 'type' }).field;
+
+  return (
+    <View role="radiogroup" className="flex-row flex-wrap gap-2">
+      {SPACE_TYPES.map(({ type, icon }) => {
+        const isChecked = type === value;
+        const contentColor = isChecked ? 'primary' : 'onSurface';
+        return (
+          <Touchable
+            key={type}
+            role="radio"
+            aria-checked={isChecked}
+            onPress={() => onChange(type)}
+            className="min-h-[52px] grow basis-2/5 flex-row items-center gap-2 rounded-field border px-3.5"
+            style={{
+              backgroundColor: isChecked ? colors.primaryContainer : colors.surface,
+              borderColor: isChecked ? colors.primary : colors.outlineVariant,
+            }}>
+            <Icon name={icon} color={contentColor} />
+            <Text variant="bodyBold" color={contentColor} className="flex-1">
+              {t(`common.spaceTypes.${type}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function DetailsStep({ form }: { form: SpaceForm }) {
+  const { t } = useTranslation();
+  const { control } = form;
+
+  return (
+    <>
+      <SpaceTypeField form={form} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('spaceEditor.fields.title')}
+        placeholder={t('spaceEditor.placeholders.title')}
+        maxLength={LIMITS.title}
+      />
+      <FormTextField
+        control={control}
+        name="accessInfo"
+        label={t('spaceEditor.fields.accessInfo')}
+        placeholder={t('spaceEditor.placeholders.accessInfo')}
+        hint={t('spaceEditor.hints.accessInfo')}
+        maxLength={LIMITS.text}
+        multiline
+      />
+      <FormSwitchRow form={form} name="evCharging" icon="flash-outline" />
+      <View className="gap-1.5">
+        <View className="flex-row gap-2">
+          {DIMENSIONS.map((name) => (
+            <FormTextField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`spaceEditor.fields.${name}`)}
+              inputMode="decimal"
+              maxLength={6}
+              className="flex-1"
+            />
+          ))}
+        </View>
+        <Text variant="caption">{t('spaceEditor.hints.dimensions')}</Text>
+      </View>
+      <FormTextField
+        control={control}
+        name="rules"
+        label={t('spaceEditor.fields.rules')}
+        placeholder={t('spaceEditor.placeholders.rules')}
+        maxLength={LIMITS.text}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InlineAlert, Text } from '@/components/common';
+import type { OwnedSpace } from '@/services/ownedSpaceService';
+import { isPublished, MODERATED_STEPS } from '@/utils/spaceEditor/moderation';
+import type { StepName } from '@/utils/spaceEditor/steps';
+
+/** The step's question, the moderator's last objection, and whether a change needs approval. */
+export function StepHeading({ step, space }: { step: StepName; space: OwnedSpace | undefined }) {
+  const { t } = useTranslation();
+  const reason = space?.rejectReason || space?.revision?.rejectReason;
+  const moderatedStep = MODERATED_STEPS.find((name) => name === step);
+  const isAddressLocked = step === 'address' && Boolean(space?.confirmedBookingCount);
+
+  return (
+    <>
+      <View className="gap-1 pt-1">
+        <Text role="heading" variant="title">
+          {t(`spaceEditor.steps.${step}.title`)}
+        </Text>
+        <Text color="onSurfaceVariant">{t(`spaceEditor.steps.${step}.description`)}</Text>
+      </View>
+      {reason ? <InlineAlert tone="error" message={t('spaceEditor.rejected', { reason })} /> : null}
+      {isAddressLocked && (
+        <InlineAlert
+          tone="warning"
+          icon="lock-closed"
+          message={t('spaceEditor.errors.address_locked')}
+        />
+      )}
+      {isPublished(space) && moderatedStep && !isAddressLocked && (
+        <InlineAlert
+          tone="tertiary"
+          icon="hourglass"
+          message={t(`spaceEditor.steps.${moderatedStep}.moderation`)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppBar, ConfirmationSheet, IconActionButton } from '@/components/common';
+import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
+import { discardSpaceDraft, useSpaceDraftStore } from '@/stores/spaceDraftStore';
+import { getStepNumber, STEP_NAMES, type StepName } from '@/utils/spaceEditor/steps';
+
+function useProgressLabel(step: StepName): string {
+  const { t } = useTranslation();
+  return t('spaceEditor.progress', { number: getStepNumber(step), total: STEP_NAMES.length });
+}
+
+/** Closing keeps the draft, so only deleting it needs a confirmation. */
+export function DraftAppBar({ step }: { step: StepName }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const progress = useProgressLabel(step);
+  const hasDraft = useSpaceDraftStore((state) => state.draft !== null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteDraft() {
+    setIsConfirming(false);
+    navigation.goBack();
+    discardSpaceDraft();
+  }
+
+  return (
+    <>
+      <AppBar
+        title={t('spaceEditor.newTitle')}
+        subtitle={hasDraft ? t('spaceEditor.draftSaved', { progress }) : progress}
+        leadingAction="close"
+        trailing={
+          hasDraft && (
+            <IconActionButton
+              icon="trash-outline"
+              label={t('spaceEditor.deleteDraft.action')}
+              color="onSurfaceVariant"
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title={t('spaceEditor.deleteDraft.title')}
+        message={t('spaceEditor.deleteDraft.message')}
+        confirmLabel={t('spaceEditor.deleteDraft.confirm')}
+        onConfirm={deleteDraft}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+type EditAppBarProps = { form: SpaceForm; step: StepName; onReview: () => void };
+
+/** An edit is not stored on the phone, so leaving with changes needs a confirmation. */
+export function EditAppBar({ form, step, onReview }: EditAppBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const progress = useProgressLabel(step);
+  const { isDirty } = useFormState({ control: form.control });
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) => setLeaveAction(data.action));
+
+  function discardChanges(action: NavigationAction) {
+    setLeaveAction(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    <>
+      <AppBar
+        title={t('spaceEditor.editTitle')}
+        subtitle={progress}
+        leadingAction="close"
+        trailing={
+          step !== 'review' && (
+            <IconActionButton
+              icon="checkmark-done"
+              label={t('spaceEditor.reviewChanges')}
+              color="primary"
+              onPress={onReview}
+            />
+          )
+        }
+      />
+      <ConfirmationSheet
+        isOpen={leaveAction !== null}
+        title={t('spaceEditor.discardChanges.title')}
+        message={t('spaceEditor.discardChanges.message')}
+        confirmLabel={t('spaceEditor.discardChanges.confirm')}
+        cancelLabel={t('spaceEditor.discardChanges.cancel')}
+        onConfirm={() => leaveAction && discardChanges(leaveAction)}
+        onClose={() => setLeaveAction(null)}
+      />
+    </>
+  );
+}

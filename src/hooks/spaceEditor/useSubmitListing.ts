@@ -1,0 +1,50 @@
+import { storeOwnedSpace } from './useOwnedSpaces';
+import { AS_USER_INPUT, type SpaceForm } from './useSpaceForm';
+
+import { useApiMutation } from '@/hooks/common/useApiMutation';
+import {
+  editSpace,
+  type Listing,
+  type OwnedSpace,
+  submitSpace,
+} from '@/services/ownedSpaceService';
+import { discardSpaceDraft } from '@/stores/spaceDraftStore';
+import { hasErrorCode } from '@/utils/apiError';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+type SubmitOptions = {
+  form: SpaceForm;
+  spaceId: string | undefined;
+  idempotencyKey: string;
+  onSubmitted: (space: OwnedSpace) => void;
+};
+
+/** The server deletes uploads that stay unattached. A file without `uploadId` is sent again. */
+function forgetUploadIds(form: SpaceForm, missingIds: (string | null)[]): void {
+  for (const name of ['photos', 'documents'] as const) {
+    const files = form
+      .getValues(name)
+      .map((file) => (missingIds.includes(file.uploadId) ? { ...file, uploadId: null } : file));
+    form.setValue(name, files, AS_USER_INPUT);
+  }
+}
+
+export function useSubmitListing({ form, spaceId, idempotencyKey, onSubmitted }: SubmitOptions) {
+  return useApiMutation({
+    mutationFn: (listing: Listing) =>
+      spaceId ? editSpace(spaceId, listing) : submitSpace(listing, idempotencyKey),
+    onSuccess: (space) => {
+      playSuccessHaptic();
+      onSubmitted(space);
+      if (!spaceId) {
+        discardSpaceDraft();
+      }
+      void storeOwnedSpace(space);
+    },
+    onError: (error) => {
+      if (hasErrorCode(error, 'upload_not_found')) {
+        forgetUploadIds(form, error.details.uploadIds as string[]);
+      }
+    },
+  });
+}
