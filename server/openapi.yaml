@@ -74,7 +74,8 @@ paths:
   /auth/verify:
     post:
       operationId: verifyCode
-      description: An endpoint that needs no token and ignores one.
+      description: Adds the preview to a deletion token, which does not permit requesting
+        it.
       tags:
       - auth
       requestBody:
@@ -88,7 +89,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/VerifiedCode'
+                $ref: '#/components/schemas/Verification'
           description: ''
         default:
           description: Error
@@ -4548,7 +4549,7 @@ components:
       - id
       - label
       - plate
-    VerifiedCode:
+    Verification:
       type: object
       description: |-
         Declares fields in snake_case and exposes them in camelCase.
@@ -4561,6 +4562,8 @@ components:
           description: A session token, or a 5-minute deletion token for purpose `deleteAccount`.
         user:
           $ref: '#/components/schemas/Profile'
+        deletionPreview:
+          $ref: '#/components/schemas/DeletionPreview'
       required:
       - token
       - user

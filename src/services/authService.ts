@@ -10,8 +10,8 @@ export async function sendCode(request: Schemas['SendCodeRequest']): Promise<Sch
 
 export async function verifyCode(
   request: Schemas['VerifyCodeRequest']
-): Promise<Schemas['VerifiedCode']> {
-  const response = await httpClient.post<Schemas['VerifiedCode']>('/auth/verify', request);
+): Promise<Schemas['Verification']> {
+  const response = await httpClient.post<Schemas['Verification']>('/auth/verify', request);
   return response.data;
 }
 

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dvorik.public_pages.views import render_page
+
+urlpatterns = [
+    path("delete-account", render_page, {"template_name": "delete_account.html"}),
+    path("privacy", render_page, {"template_name": "{language}/privacy.html"}),
+    path("terms", render_page, {"template_name": "{language}/terms.html"}),
+]

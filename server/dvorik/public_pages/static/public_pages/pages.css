@@ -1,0 +1,227 @@
+@font-face {
+  font-family: Nunito;
+  font-weight: 600;
+  font-display: swap;
+  src: url('nunito-600.woff2');
+}
+@font-face {
+  font-family: Nunito;
+  font-weight: 800;
+  font-display: swap;
+  src: url('nunito-800.woff2');
+}
+
+/* The colours are the app's tokens. */
+:root {
+  color-scheme: light dark;
+  --background: #f5f8fb;
+  --surface: #fff;
+  --surface-variant: #ecf1f6;
+  --text: #0f172a;
+  --muted: #536175;
+  --outline: #7c8a9e;
+  --divider: #e0e7ef;
+  --primary: #0868b2;
+  --primary-container: #e0f2fe;
+  --error: #bb2030;
+  --error-container: #fde8e9;
+  --on-error: #fff;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0f172a;
+    --surface: #1e293b;
+    --surface-variant: #2a374c;
+    --text: #f1f5f9;
+    --muted: #a9b7ca;
+    --outline: #7c8ca3;
+    --divider: #334155;
+    --primary: #62c6ff;
+    --primary-container: #123a5a;
+    --error: #fda0a0;
+    --error-container: #4c222e;
+    --on-error: #06263a;
+  }
+}
+
+* {
+  box-sizing: border-box;
+}
+
+[hidden] {
+  display: none !important;
+}
+
+body {
+  max-width: 720px;
+  margin: 0 auto;
+  padding: 0 16px;
+  background: var(--background);
+  color: var(--text);
+  font:
+    600 1rem/1.55 Nunito,
+    system-ui,
+    sans-serif;
+  overflow-wrap: break-word;
+}
+
+header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  padding: 16px 0;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  font-size: 1.375rem;
+  font-weight: 800;
+}
+
+a {
+  color: var(--primary);
+  font-weight: 800;
+}
+
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
+
+nav a {
+  padding: 10px 12px;
+  border-radius: 22px;
+  text-decoration: none;
+}
+
+nav a[aria-current] {
+  background: var(--primary-container);
+}
+
+main {
+  padding: clamp(20px, 6vw, 40px);
+  border: 1px solid var(--divider);
+  border-radius: 24px;
+  background: var(--surface);
+}
+
+h1 {
+  margin: 0 0 12px;
+  font-size: clamp(1.375rem, 6.5vw, 2rem);
+  font-weight: 800;
+  line-height: 1.2;
+}
+
+h2 {
+  margin: 28px 0 8px;
+  outline: none;
+  font-size: 1.125rem;
+  font-weight: 800;
+}
+
+strong {
+  font-weight: 800;
+}
+
+ul {
+  margin: 0;
+  padding-left: 20px;
+}
+
+li + li {
+  margin-top: 8px;
+}
+
+form {
+  display: grid;
+  gap: 12px;
+}
+
+form p,
+form h2 {
+  margin: 0;
+}
+
+label {
+  margin: 8px 0 -6px;
+  font-size: 0.875rem;
+  font-weight: 800;
+}
+
+input {
+  width: 100%;
+  min-height: 56px;
+  padding: 0 14px;
+  border: 1px solid var(--outline);
+  border-radius: 14px;
+  background: none;
+  color: inherit;
+  font:
+    800 1.125rem Nunito,
+    sans-serif;
+}
+
+input::placeholder {
+  color: var(--muted);
+  font-weight: 600;
+}
+
+:is(a, button, input):focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 1px;
+}
+
+button,
+.button {
+  display: grid;
+  place-items: center;
+  min-height: 52px;
+  border: 0;
+  border-radius: 26px;
+  background: var(--surface-variant);
+  color: var(--text);
+  font:
+    800 1.0625rem Nunito,
+    sans-serif;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+button:disabled {
+  opacity: 0.6;
+  cursor: progress;
+}
+
+.primary {
+  margin-top: 8px;
+  background: linear-gradient(90deg, #10a0f7, #01e8ad);
+  color: #06263a;
+}
+
+.danger {
+  margin-top: 8px;
+  background: var(--error);
+  color: var(--on-error);
+}
+
+.notice {
+  margin: 16px 0 0;
+  padding: 12px 14px;
+  border-radius: 14px;
+  background: var(--error-container);
+  color: var(--error);
+  font-weight: 800;
+}
+
+footer {
+  padding: 16px 0;
+  color: var(--muted);
+  font-size: 0.875rem;
+  text-align: center;
+}
