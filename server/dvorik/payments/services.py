@@ -5,6 +5,7 @@ from django.db import transaction
 from django.db.models import Sum
 from django.utils import timezone
 
+from dvorik.common.staff_mail import queue_staff_mail
 from dvorik.payments.errors import InvalidRefundAmountError, ProviderUnavailableError
 from dvorik.payments.models import Payment, PaymentStatus, Refund, RefundReason, RefundStatus
 from dvorik.payments.provider import get_payment_provider
@@ -40,6 +41,11 @@ def send_refund(*, refund: Refund) -> bool:
         )
     except ProviderUnavailableError:
         logger.exception("refund_id=%s failed at attempt %s", refund.id, refund.attempt_count + 1)
+        if refund.attempt_count == 0:
+            queue_staff_mail(
+                subject="Refund failed",
+                body=f"Refund {refund.id} of booking {refund.payment.booking_id} will be retried.",
+            )
         return False
     complete_refund(refund=refund)
     return True

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Photo, Text, Touchable } from '@/components/common';
 import type { Booking } from '@/services/bookingService';
 
 export function BookedSpaceRow({ space }: { space: Booking['space'] }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
@@ -13,7 +15,7 @@ export function BookedSpaceRow({ space }: { space: Booking['space'] }) {
       className="flex-row items-center gap-3">
       <Photo url={space.coverThumbnailUrl} width={56} height={56} />
       <View className="flex-1">
-        <Text variant="bodyBold">{space.title}</Text>
+        <Text variant="bodyBold">{space.title || t('bookings.deletedSpace')}</Text>
         <Text variant="caption">{space.address}</Text>
       </View>
       <Icon name="chevron-forward" size={18} color="outline" />

@@ -78,6 +78,7 @@ function TimeLeftFooter({ booking }: BookingProps) {
 }
 
 export function BookingListItem({ booking }: BookingProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { space, status } = booking;
 
@@ -93,7 +94,7 @@ export function BookingListItem({ booking }: BookingProps) {
             <Text variant="bodyBold">{formatMoney(booking.total)}</Text>
           </View>
           <Text variant="bodyBold" numberOfLines={1}>
-            {space.title}
+            {space.title || t('bookings.deletedSpace')}
           </Text>
           <Text variant="caption">{formatPeriod(booking, space.timeZone)}</Text>
         </View>

@@ -20,7 +20,7 @@ export function BookingTermsCard({ booking }: { booking: Booking }) {
       <Divider />
       <View className="flex-row items-center justify-between gap-3">
         <Text color="onSurfaceVariant">{t('bookings.vehicle')}</Text>
-        <LicensePlate plate={booking.plate} />
+        {booking.plate ? <LicensePlate plate={booking.plate} /> : <Text>—</Text>}
       </View>
       <PriceBreakdown price={booking.price} />
     </Card>

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
@@ -56,3 +57,14 @@ def test_failed_refund_is_retried_with_its_id_as_the_idempotency_key(
     send_pending_refunds()
 
     assert FakeRefund.objects.values_list("idempotency_key", "amount").get() == (refund.id, 200_00)
+
+
+def test_staff_get_one_mail_for_a_refund_that_keeps_failing(booking, provider_outage, clock):
+    refund_booking(booking_id=booking.id, amount=200_00)
+
+    with patch("dvorik.payments.services.queue_staff_mail") as queue_staff_mail:
+        send_pending_refunds()
+        clock.shift(timedelta(minutes=1))
+        send_pending_refunds()
+
+    assert (Refund.objects.get().attempt_count, queue_staff_mail.call_count) == (2, 1)
