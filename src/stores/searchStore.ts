@@ -49,6 +49,14 @@ export function selectPlace(place: Place): void {
   });
 }
 
+export function subscribeToPlaceSelection(listener: (place: Place) => void): () => void {
+  return useSearchStore.subscribe(({ place }, previousState) => {
+    if (place && place !== previousState.place) {
+      listener(place);
+    }
+  });
+}
+
 export function clearPlace(): void {
   useSearchStore.setState({ place: null });
 }

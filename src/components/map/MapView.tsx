@@ -6,13 +6,14 @@ import { useAdapters } from '@/adapters/Adapters';
 import type { MapCanvasProps } from '@/adapters/map/MapAdapter';
 import { Text, Touchable } from '@/components/common';
 import { useMapStyleUrl } from '@/hooks/map/useMapStyleUrl';
-import { durationsMs } from '@/theme/theme';
+import { durationsMs, useTheme } from '@/theme/theme';
 
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** The themed map with the attribution that its data licences require. It fills its parent. */
 export function MapView(props: Omit<MapCanvasProps, 'styleUrl' | 'cameraDurationMs'>) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { MapCanvas } = useAdapters().map;
   const styleUrl = useMapStyleUrl();
   const cameraDurationMs = useReducedMotion() ? 0 : durationsMs.camera;
@@ -24,7 +25,8 @@ export function MapView(props: Omit<MapCanvasProps, 'styleUrl' | 'cameraDuration
         role="link"
         hitSlop={{ top: 30 }}
         onPress={() => Linking.openURL(COPYRIGHT_URL)}
-        className="absolute bottom-0.5 self-center">
+        className="absolute bottom-0 self-center rounded-t-small px-2 py-px"
+        style={{ backgroundColor: `${colors.surface}E6` }}>
         <Text variant="micro" color="onSurfaceVariant" maxFontSizeMultiplier={1}>
           {t('search.attribution')}
         </Text>

@@ -77,7 +77,7 @@ test('shows the period in the time zone of the area', async () => {
 
   await renderMap(buildMapMarkers({ timeZone: 'Asia/Yekaterinburg' }));
 
-  expect(await screen.findByRole('button', { name: /^Fri 10:00–13:00/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Fri 10:00–13:00 (UTC+5)' })).toBeOnTheScreen();
 });
 
 test('moves a period forward once its start has passed', async () => {

@@ -1,6 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterChips } from './FilterChips';
@@ -10,11 +11,16 @@ import { SearchBar } from './SearchBar';
 import { IconActionButton, Text } from '@/components/common';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useSearchStore } from '@/stores/searchStore';
+import { useTheme } from '@/theme/theme';
 import { countActiveFilters } from '@/utils/search/filters';
+
+// Fades the map behind the controls, where price pins would read as filter chips.
+const SCRIM_HEIGHT = 132;
 
 /** The search bar and the filters over the map, with `children` below them. */
 export function MapHeader({ children }: PropsWithChildren) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const filterCount = useSearchStore((state) => countActiveFilters(state.filters));
@@ -22,8 +28,16 @@ export function MapHeader({ children }: PropsWithChildren) {
 
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
-      <View className="bg-background opacity-70" style={{ height: insets.top }} />
-      <View pointerEvents="box-none" className="flex-row items-center gap-2 px-4 pt-2">
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${colors.background}F2`, `${colors.background}B3`, `${colors.background}00`]}
+        locations={[0, 0.7, 1]}
+        style={[StyleSheet.absoluteFill, { height: insets.top + SCRIM_HEIGHT }]}
+      />
+      <View
+        pointerEvents="box-none"
+        className="flex-row items-center gap-2 px-4"
+        style={{ paddingTop: insets.top + 8 }}>
         <SearchBar />
         <View>
           <IconActionButton

@@ -1,89 +1,58 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { useUserLocation } from './useUserLocation';
-
 import { MAX_ZOOM, MIN_ZOOM } from '@/adapters/map/MapAdapter';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
-import type { UserLocation } from '@/services/locationService';
-import { clearPlace, setViewport, useSearchStore } from '@/stores/searchStore';
+import { setViewport, subscribeToPlaceSelection, useSearchStore } from '@/stores/searchStore';
 import { clampNumber } from '@/utils/bookingPeriods';
 import type { Coordinates, MapCamera, Viewport } from '@/utils/geography';
 
 const STREET_ZOOM = 15;
 const ZOOM_STEP = 2;
+// The mini card and the buttons above it cover about this part of the map's height.
+const COVERED_HEIGHT_FRACTION = 0.32;
 
-/**
- * Where the map looks. From `initialCamera` it moves to the user's location or, without one, to the
- * last searched place, and afterwards to each place that the user selects.
- */
+function isCoveredByCard({ lat }: Coordinates, { bounds: [, south, , north] }: Viewport): boolean {
+  return lat < south + (north - south) * COVERED_HEIGHT_FRACTION;
+}
+
+/** Where the map looks. It moves to each place that the user selects. */
 export function useMapCamera(initialCamera: MapCamera) {
-  const isOnline = useIsOnline();
   const [camera, setCamera] = useState(initialCamera);
-  const [isProblemDismissed, setIsProblemDismissed] = useState(false);
-  const hasUserMovedMap = useRef(false);
-  const { location, isLocating, locateUser } = useUserLocation(moveToInitialLocation);
+  const hasMoved = useRef(false);
 
-  function moveToUserCoordinates(center: Coordinates) {
-    clearPlace();
-    setCamera({ center, zoom: STREET_ZOOM });
-  }
-
-  function moveToInitialLocation({ coordinates }: UserLocation) {
-    // Offline, only the last viewport has pins.
-    if (hasUserMovedMap.current || !onlineManager.isOnline()) {
-      return;
-    }
-    const [lastPlace] = useSearchStore.getState().recentPlaces;
-    if (coordinates) {
-      moveToUserCoordinates(coordinates);
-    } else if (lastPlace) {
-      setCamera({ center: lastPlace, zoom: STREET_ZOOM });
-    }
+  function moveCamera(newCamera: MapCamera) {
+    hasMoved.current = true;
+    setCamera(newCamera);
   }
 
   useEffect(
-    () =>
-      useSearchStore.subscribe(({ place }, previousState) => {
-        if (place && place !== previousState.place) {
-          hasUserMovedMap.current = true;
-          setIsProblemDismissed(true);
-          setCamera({ center: place, zoom: STREET_ZOOM });
-        }
-      }),
+    () => subscribeToPlaceSelection((place) => moveCamera({ center: place, zoom: STREET_ZOOM })),
     []
   );
 
   function handleViewportChange(viewport: Viewport, cause: 'gesture' | 'camera') {
-    hasUserMovedMap.current ||= cause === 'gesture';
+    hasMoved.current ||= cause === 'gesture';
     setViewport(viewport);
-  }
-
-  async function moveToUser() {
-    const { coordinates } = await locateUser();
-    if (coordinates) {
-      moveToUserCoordinates(coordinates);
-    } else {
-      setIsProblemDismissed(false);
-    }
   }
 
   function changeZoom(step: number, center?: Coordinates) {
     const current = useSearchStore.getState().viewport ?? camera;
     const zoom = clampNumber(current.zoom + step, MIN_ZOOM, MAX_ZOOM);
-    hasUserMovedMap.current = true;
-    setCamera({ center: center ?? current.center, zoom });
+    moveCamera({ center: center ?? current.center, zoom });
   }
 
-  const showsProblem = isOnline && !isProblemDismissed;
+  function revealAboveCard(point: Coordinates) {
+    const { viewport } = useSearchStore.getState();
+    if (viewport && isCoveredByCard(point, viewport)) {
+      moveCamera({ center: { ...viewport.center, lat: point.lat }, zoom: viewport.zoom });
+    }
+  }
+
   return {
     camera,
-    location,
-    isLocating,
-    locationProblem: showsProblem && location?.status !== 'granted' ? location?.status : undefined,
-    dismissLocationProblem: () => setIsProblemDismissed(true),
     handleViewportChange,
-    moveToUser,
+    revealAboveCard,
+    isAtInitialCamera: () => !hasMoved.current,
+    moveTo: (center: Coordinates) => moveCamera({ center, zoom: STREET_ZOOM }),
     zoomToCluster: (center: Coordinates) => changeZoom(ZOOM_STEP, center),
     zoomOut: () => changeZoom(-ZOOM_STEP),
   };

@@ -200,6 +200,15 @@ describe('mini card', () => {
     expect(screen.getByText(buildSpace().rules)).toBeOnTheScreen();
   });
 
+  test('moves a pin out from under the card', async () => {
+    const lat = DEFAULT_CITY.lat - 0.009;
+    const user = await renderMap(buildMapMarkers({ pins: [buildPin({ lat })] }));
+
+    await user.press(await findPin());
+
+    expect(getMapProps().camera.center.lat).toBe(lat);
+  });
+
   test('disables booking offline', async () => {
     const user = await renderMap();
     setOnline(false);

@@ -10,6 +10,7 @@ import { ResultsSheet } from '@/components/search/ResultsSheet';
 import { SpaceMap } from '@/components/search/SpaceMap';
 import { SpacePreviewCard } from '@/components/search/SpacePreviewCard';
 import { useConfig } from '@/hooks/common/useConfig';
+import { useLocationTracking } from '@/hooks/search/useLocationTracking';
 import { useMapCamera } from '@/hooks/search/useMapCamera';
 import { useMapMarkers } from '@/hooks/search/useMapMarkers';
 import { useSearchOrigin } from '@/hooks/search/useSearchParameters';
@@ -17,7 +18,7 @@ import { useSearchRestoration } from '@/hooks/search/useSearchRestoration';
 import { useSearchStore } from '@/stores/searchStore';
 import type { MapCamera } from '@/utils/geography';
 
-const CITY_ZOOM = 13.5;
+const CITY_ZOOM = 14;
 
 export function MapScreen() {
   const isRestored = useSearchRestoration();
@@ -42,8 +43,8 @@ export function MapScreen() {
 function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
   const map = useMapCamera(initialCamera);
   const { query, markers, spaceCount } = useMapMarkers();
-  const userCoordinates = map.location?.coordinates;
-  const origin = useSearchOrigin(userCoordinates);
+  const location = useLocationTracking(map);
+  const origin = useSearchOrigin(location.coordinates);
   const [selectedSpaceId, setSelectedSpaceId] = useState<string>();
   const [isListOpen, setIsListOpen] = useState(false);
   const closeList = useCallback(() => setIsListOpen(false), []);
@@ -52,6 +53,10 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
   function selectSpace(spaceId: string | undefined) {
     setSelectedSpaceId(spaceId);
     closeList();
+    const pin = markers?.pins.find(({ id }) => id === spaceId);
+    if (pin) {
+      map.revealAboveCard(pin);
+    }
   }
 
   return (
@@ -60,17 +65,17 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
         camera={map.camera}
         markers={markers}
         selectedPin={selectedPin}
-        userCoordinates={userCoordinates}
+        userCoordinates={location.coordinates}
         onViewportChange={map.handleViewportChange}
         onSelectSpace={selectSpace}
         onPressCluster={map.zoomToCluster}
       />
       <MapHeader>
-        {map.locationProblem && !isListOpen && (
+        {location.problem && !isListOpen && (
           <LocationNotice
-            status={map.locationProblem}
-            onRetry={map.moveToUser}
-            onClose={map.dismissLocationProblem}
+            status={location.problem}
+            onRetry={location.moveToUser}
+            onClose={location.dismissProblem}
           />
         )}
       </MapHeader>
@@ -82,14 +87,14 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
           onClose={closeList}
         />
       ) : (
-        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-5 gap-3">
+        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-6 gap-3">
           <MapButtons
             spaceCount={spaceCount}
             isLoading={query.isLoading}
-            hasLocation={userCoordinates !== undefined}
-            isLocating={map.isLocating}
+            hasLocation={location.coordinates !== undefined}
+            isLocating={location.isLocating}
             onOpenList={() => setIsListOpen(true)}
-            onLocate={map.moveToUser}
+            onLocate={location.moveToUser}
           />
           {selectedPin ? (
             <SpacePreviewCard pin={selectedPin} origin={origin} />

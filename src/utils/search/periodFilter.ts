@@ -5,7 +5,14 @@ import {
   movePeriod,
   type Period,
 } from '../bookingPeriods';
-import { DAY_MS, formatDate, formatTime, formatWeekday, getZonedTime } from '../time';
+import {
+  DAY_MS,
+  formatDate,
+  formatTime,
+  formatTimeZoneLabel,
+  formatWeekday,
+  getZonedTime,
+} from '../time';
 
 const MAX_DAYS_NAMED_BY_WEEKDAY = 6;
 
@@ -31,5 +38,7 @@ export function formatShortPeriod(period: Period, timeZone: string, now: number)
     start - now < MAX_DAYS_NAMED_BY_WEEKDAY * DAY_MS
       ? formatWeekday(getZonedTime(start, timeZone).isoWeekday() - 1)
       : formatDate(start, timeZone);
-  return `${day} ${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`;
+  const text = `${day} ${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`;
+  const zoneLabel = formatTimeZoneLabel(start, timeZone);
+  return zoneLabel ? `${text} (${zoneLabel})` : text;
 }
