@@ -136,6 +136,12 @@ export function findNearestFreePeriod(period: Period, { intervals, now }: Schedu
   return start === undefined ? null : { start, end: start + duration };
 }
 
+/** Return the part of `period` before its first `conflict`, if that is long enough to book. */
+export function shortenBeforeConflict(period: Period, conflict: Interval): Period | null {
+  const shortenedPeriod = { start: period.start, end: conflict.start };
+  return getDuration(shortenedPeriod) >= MIN_DURATION_MS ? shortenedPeriod : null;
+}
+
 /** Return the searched period, or else the next free two hours, or one where two do not fit. */
 export function getInitialPeriod(schedule: Schedule, searchedPeriod?: IsoPeriod): Period {
   if (searchedPeriod) {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
@@ -6,7 +6,6 @@ import { DateCell } from './DateCell';
 
 import { Text } from '@/components/common';
 import {
-  clampNumber,
   getLocalDay,
   listBookableDays,
   listOpenIntervals,
@@ -23,7 +22,7 @@ const MIN_CELL_STRIDE = 50;
 
 type DateSelectorProps = { schedule: Schedule; start: number; onSelect: (day: Period) => void };
 
-export function DateSelector({ schedule, start, onSelect }: DateSelectorProps) {
+function DateSelectorView({ schedule, start, onSelect }: DateSelectorProps) {
   const { timeZone, now } = schedule;
   const { t } = useTranslation();
   const listRef = useRef<FlatList<Period>>(null);
@@ -32,25 +31,29 @@ export function DateSelector({ schedule, start, onSelect }: DateSelectorProps) {
   const todayEnd = getLocalDay(now, timeZone).end;
   const days = useMemo(() => listBookableDays(todayEnd - 1, timeZone), [todayEnd, timeZone]);
   const selectedIndex = days.findIndex((day) => day.start <= start && start < day.end);
-  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
-  const middleDay = days[clampNumber(firstVisibleIndex + MIDDLE_DAY_OFFSET, 0, days.length - 1)];
+  const firstVisibleIndex = useRef(0);
+  const [middleDayIndex, setMiddleDayIndex] = useState(MIDDLE_DAY_OFFSET);
   const zone = formatTimeZoneLabel(start, timeZone);
 
-  function revealSelectedDay() {
-    const offsetInRow = selectedIndex - firstVisibleIndex;
+  const revealSelectedDay = useCallback(() => {
+    const offsetInRow = selectedIndex - firstVisibleIndex.current;
     if (offsetInRow < 0 || offsetInRow >= Math.round(rowWidth / stride)) {
       const offset = Math.max(0, selectedIndex - MIDDLE_DAY_OFFSET) * stride;
       listRef.current?.scrollToOffset({ offset, animated: false });
     }
+  }, [rowWidth, selectedIndex, stride]);
+  useEffect(revealSelectedDay, [revealSelectedDay]);
+
+  function trackScrollOffset(offset: number) {
+    firstVisibleIndex.current = Math.max(0, Math.round(offset / stride));
+    setMiddleDayIndex(firstVisibleIndex.current + MIDDLE_DAY_OFFSET);
   }
-  const handleSelectionChange = useEffectEvent(revealSelectedDay);
-  useEffect(() => handleSelectionChange(), [selectedIndex]);
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 pt-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="label" className="capitalize">
-          {getZonedTime(middleDay?.start ?? start, timeZone).format('MMMM YYYY')}
+          {getZonedTime(days[middleDayIndex]?.start ?? start, timeZone).format('MMMM YYYY')}
         </Text>
         {zone && <Text variant="caption">{t('space.localTime', { zone })}</Text>}
       </View>
@@ -69,9 +72,7 @@ export function DateSelector({ schedule, start, onSelect }: DateSelectorProps) {
           offset: SCREEN_MARGIN + stride * index,
         })}
         onLayout={revealSelectedDay}
-        onScroll={(event) =>
-          setFirstVisibleIndex(Math.round(event.nativeEvent.contentOffset.x / stride))
-        }
+        onScroll={(event) => trackScrollOffset(event.nativeEvent.contentOffset.x)}
         renderItem={({ item: day, index }) => (
           <View style={{ width: stride, paddingRight: CELL_GAP }}>
             <DateCell
@@ -88,3 +89,6 @@ export function DateSelector({ schedule, start, onSelect }: DateSelectorProps) {
     </View>
   );
 }
+
+/** Memoized, since its parent renders on each step of a drag and each character of the note. */
+export const DateSelector = memo(DateSelectorView);

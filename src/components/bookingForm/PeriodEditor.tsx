@@ -1,19 +1,14 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { DateSelector } from './DateSelector';
 import { DayTimeline } from './DayTimeline';
 import { DurationChips } from './DurationChips';
-import { PeriodField } from './PeriodField';
+import { PeriodFields } from './PeriodFields';
 import { PeriodProblemAlert } from './PeriodProblemAlert';
 
 import {
   findPeriodProblem,
-  getEarliestStart,
-  MAX_DURATION_MS,
-  MAX_LEAD_TIME_MS,
-  MIN_DURATION_MS,
-  movePeriod,
   movePeriodToDay,
   type Period,
   type PeriodProblem,
@@ -28,18 +23,17 @@ type PeriodEditorProps = {
 };
 
 export function PeriodEditor({ schedule, period, problem, onChange }: PeriodEditorProps) {
-  const { timeZone, now } = schedule;
   const [draggedPeriod, setDraggedPeriod] = useState<Period | null>(null);
   const shownPeriod = draggedPeriod ?? period;
   const shownProblem = draggedPeriod ? findPeriodProblem(draggedPeriod, schedule) : problem;
+  const selectDay = useCallback(
+    (day: Period) => onChange(movePeriodToDay(period, day, schedule)),
+    [onChange, period, schedule]
+  );
 
   return (
     <View className="gap-3">
-      <DateSelector
-        schedule={schedule}
-        start={period.start}
-        onSelect={(day) => onChange(movePeriodToDay(period, day, schedule))}
-      />
+      <DateSelector schedule={schedule} start={period.start} onSelect={selectDay} />
       <DayTimeline
         schedule={schedule}
         period={period}
@@ -48,27 +42,12 @@ export function PeriodEditor({ schedule, period, problem, onChange }: PeriodEdit
         onDrag={setDraggedPeriod}
         onChange={onChange}
       />
-      <View className="flex-row gap-2">
-        <PeriodField
-          edge="start"
-          value={shownPeriod.start}
-          allowedRange={{ start: getEarliestStart(now), end: now + MAX_LEAD_TIME_MS }}
-          timeZone={timeZone}
-          isInvalid={shownProblem?.field === 'start'}
-          onChange={(start) => onChange(movePeriod(period, start))}
-        />
-        <PeriodField
-          edge="end"
-          value={shownPeriod.end}
-          allowedRange={{
-            start: period.start + MIN_DURATION_MS,
-            end: period.start + MAX_DURATION_MS,
-          }}
-          timeZone={timeZone}
-          isInvalid={shownProblem?.field === 'end'}
-          onChange={(end) => onChange({ start: period.start, end })}
-        />
-      </View>
+      <PeriodFields
+        period={shownPeriod}
+        schedule={schedule}
+        problem={shownProblem}
+        onChange={onChange}
+      />
       {problem && (
         <PeriodProblemAlert
           problem={problem}

@@ -6,7 +6,7 @@ import { Button, InlineAlert } from '@/components/common';
 import {
   findNearestFreePeriod,
   type Interval,
-  MIN_DURATION_MS,
+  shortenBeforeConflict,
   type Period,
   type PeriodProblem,
   type Schedule,
@@ -32,7 +32,7 @@ function describeConflict(
     return t(`bookingForm.conflicts.${state}Until`, times);
   }
   const cause = t(`bookingForm.conflicts.${state}`, times);
-  const canEndEarlier = conflict.start - period.start >= MIN_DURATION_MS;
+  const canEndEarlier = shortenBeforeConflict(period, conflict) !== null;
   return canEndEarlier ? `${cause} ${t('bookingForm.conflicts.endEarlier', times)}` : cause;
 }
 
@@ -51,7 +51,9 @@ export function PeriodProblemAlert({
   onChange,
 }: PeriodProblemAlertProps) {
   const { t } = useTranslation();
-  const freePeriod = findNearestFreePeriod(period, schedule);
+  const freePeriod =
+    findNearestFreePeriod(period, schedule) ??
+    (problem.conflict && shortenBeforeConflict(period, problem.conflict));
   const sentences = [
     t(`bookingForm.errors.${problem.code}`),
     problem.conflict && describeConflict(problem.conflict, period, schedule.timeZone, t),

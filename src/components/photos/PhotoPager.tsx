@@ -19,10 +19,11 @@ export function PhotoPager<Item>(props: PhotoPagerProps<Item>) {
   const { photos, renderPhoto, counterOffset, initialIndex = 0, isScrollEnabled } = props;
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const [pageIndex, setPageIndex] = useState(initialIndex);
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <FlatList
         horizontal
         pagingEnabled
@@ -33,11 +34,10 @@ export function PhotoPager<Item>(props: PhotoPagerProps<Item>) {
         windowSize={3}
         scrollEnabled={isScrollEnabled}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ height: '100%' }}
         getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
         onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
         renderItem={({ item, index }) => (
-          <View style={{ width, height: '100%' }}>{renderPhoto(item, index)}</View>
+          <View style={{ width, height }}>{renderPhoto(item, index)}</View>
         )}
       />
       {photos.length > 1 && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useCreateBooking } from './useCreateBooking';
 import { useQuote } from './useQuote';
@@ -29,7 +29,11 @@ export type BookingFormState = ReturnType<typeof useBookingForm>;
 
 export function useBookingForm({ space, intervals, vehicles, searchedPeriod }: BookingFormSource) {
   const now = useNow(CLOCK_INTERVAL_MS);
-  const schedule: Schedule = { intervals, timeZone: space.timeZone, now };
+  const { timeZone } = space;
+  const schedule: Schedule = useMemo(
+    () => ({ intervals, timeZone, now }),
+    [intervals, timeZone, now]
+  );
   const [period, setPeriod] = useState(() => getInitialPeriod(schedule, searchedPeriod));
   const [note, setNote] = useState('');
   const lastVehicleId = useLastVehicleStore((state) => state.vehicleId);

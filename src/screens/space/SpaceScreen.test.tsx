@@ -1,0 +1,112 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { queryClient } from '@/services/queryClient';
+import { buildReview } from '@/testing/builders/reviews';
+import { buildSpace } from '@/testing/builders/space';
+import { buildErrorBody, buildPage, fakeServer } from '@/testing/fakeServer';
+import { CURRENT_USER_ID, renderRoute, setOnline } from '@/testing/render';
+
+async function renderSpace(overrides = {}, params = {}) {
+  fakeServer.onGet('/spaces/space-1').reply(200, buildSpace(overrides));
+  const user = await renderRoute('Space', { spaceId: 'space-1', ...params });
+  await screen.findByRole('heading', { name: 'Courtyard by Chistye Prudy' });
+  return user;
+}
+
+test.each([
+  '150 ₽/h',
+  '1,200 ₽/day',
+  'Instant',
+  'Charging',
+  'Up to 2.4 m',
+  'Up to 5.5 m',
+  'Maxim, owner',
+])('shows %s', async (text) => {
+  await renderSpace({ evCharging: true, maxHeightCm: 240, lengthCm: 550 });
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('shows the distance when it is known', async () => {
+  await renderSpace({}, { distanceMeters: 348 });
+
+  expect(screen.getByText('Chaplygina St, 15 · 350 m away')).toBeOnTheScreen();
+});
+
+test.each([
+  [[], 'Mon: Closed'],
+  [[['00:00', '00:00']], 'Mon: 24 h'],
+  [[['20:00', '08:00']], 'Mon: 20–8*'],
+  [
+    [
+      ['00:00', '09:30'],
+      ['18:00', '00:00'],
+    ],
+    'Mon: 0–9:30, 18–24',
+  ],
+])('shows the rules %j as "%s"', async (hours, expectedLabel) => {
+  await renderSpace({ availability: hours.map(([from, to]) => ({ weekday: 0, from, to })) });
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("labels a time zone that differs from the phone's", async () => {
+  await renderSpace({ timeZone: 'Asia/Yekaterinburg' });
+
+  expect(screen.getByText('Local time, UTC+5')).toBeOnTheScreen();
+});
+
+test('opens a photo in the viewer', async () => {
+  const user = await renderSpace();
+
+  await user.press(screen.getByRole('button', { name: 'Photo 1 of 2' }));
+
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
+test("previews the user's own space without Book", async () => {
+  await renderSpace({ ownerId: CURRENT_USER_ID });
+
+  expect(screen.getByText('How drivers see it')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Book' })).not.toBeOnTheScreen();
+});
+
+test('says why booking is disabled while offline', async () => {
+  await renderSpace();
+
+  setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Connect to book' })).toBeDisabled();
+});
+
+test('replaces a saved space that is no longer listed', async () => {
+  await renderSpace();
+  fakeServer.onGet('/spaces/space-1').reply(404, buildErrorBody('not_found'));
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText('This space isn’t available')).toBeOnTheScreen();
+});
+
+test('names the author of a review by a deleted account', async () => {
+  const review = buildReview({ author: { name: '', avatarUrl: null } });
+  fakeServer.onGet('/spaces/space-1/reviews').reply(200, buildPage([review]));
+
+  await renderSpace();
+
+  expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
+});
+
+test('"See all" opens the reviews with their distribution', async () => {
+  const ratings = [
+    { rating: 5, reviewCount: 47 },
+    { rating: 4, reviewCount: 1 },
+  ];
+  fakeServer.onGet('/spaces/space-1/reviews').reply(200, buildPage([buildReview()]));
+  fakeServer.onGet('/spaces/space-1/rating-distribution').reply(200, { ratings });
+  const user = await renderSpace();
+
+  await user.press(screen.getByRole('button', { name: 'See all 48' }));
+
+  expect(await screen.findByLabelText('5 stars: 47 reviews')).toBeOnTheScreen();
+});
