@@ -36,8 +36,9 @@ function usePreviewText({ lastMessage }: ThreadSummary): string {
   if (!lastMessage) {
     return t('chat.noMessages');
   }
-  const text = getRemovalNotice(lastMessage) ?? (lastMessage.text || t('chat.photo'));
-  return lastMessage.senderId === userId ? `${t('chat.you')}: ${text}` : text;
+  const content = lastMessage.text || t('chat.photo');
+  const prefix = lastMessage.senderId === userId ? `${t('chat.you')}: ` : '';
+  return getRemovalNotice(lastMessage) ?? prefix + content;
 }
 
 export function ThreadRow({ thread, onPress }: { thread: ThreadSummary; onPress: () => void }) {

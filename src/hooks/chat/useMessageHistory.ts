@@ -7,8 +7,11 @@ import { cursorPagination } from '@/hooks/common/pagination';
 import { fetchMessages, type Message } from '@/services/chatService';
 import { useLiveMessageStore } from '@/stores/liveMessageStore';
 import { appendLiveMessages, getLastSequence } from '@/utils/chat';
+import { MINUTE_MS } from '@/utils/time';
 
 const NO_MESSAGES: Message[] = [];
+// Signed photo URLs expire after an hour.
+const PHOTO_URL_RENEWAL_MS = 45 * MINUTE_MS;
 
 export type MessageQuery = ReturnType<typeof useMessageQuery>;
 
@@ -31,10 +34,11 @@ function useMessageQuery(threadId: string) {
     queryFn: ({ pageParam, signal }) => fetchMessages(threadId, pageParam, signal),
     ...cursorPagination,
     staleTime: 0,
+    refetchInterval: PHOTO_URL_RENEWAL_MS,
   });
 }
 
-/** The loaded and live messages, oldest first. Refetches while any up to `serverSequence` is missing. */
+/** The loaded and live messages, oldest first. Refetches if one up to `serverSequence` is missing. */
 export function useMessageHistory(threadId: string, serverSequence: number) {
   const query = useMessageQuery(threadId);
   const { data, refetch } = query;
