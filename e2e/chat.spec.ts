@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { callApi, createAccount } from './support/api';
 import { openApp } from './support/app';
+import { arrangeBooking } from './support/bookings';
 import {
   createConversation,
   getMessageField,
@@ -19,7 +20,10 @@ const test = baseTest.extend({
   },
 });
 
-test('a driver asks from the space card and the owner answers live', async ({ page, ownerPage }) => {
+test('a driver asks from the space card and the owner answers live', async ({
+  page,
+  ownerPage,
+}) => {
   const { driver, owner, space } = await createConversation();
   await openApp(ownerPage, owner, '/chats');
   await expect(ownerPage.getByText('No chats yet')).toBeVisible();
@@ -119,4 +123,14 @@ test('a question to support is listed in Chats', async ({ page }) => {
   await page.getByRole('tab', { name: 'Chats' }).click();
 
   await expect(page.getByText('You: Where is my receipt?')).toBeVisible();
+});
+
+test('the strip of a booking chat leads back to the booking', async ({ page }) => {
+  const { driver, booking } = await arrangeBooking();
+  await openApp(page, driver, `/bookings/${booking.id}`);
+
+  await page.getByRole('button', { name: 'Chat with owner' }).click();
+  await page.getByRole('button', { name: /Awaiting payment/ }).click();
+
+  await expect(page).toHaveURL(`/bookings/${booking.id}`);
 });
