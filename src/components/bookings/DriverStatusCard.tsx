@@ -7,29 +7,7 @@ import { StatusCard } from './StatusCard';
 
 import type { Booking } from '@/services/bookingService';
 import { useTheme } from '@/theme/theme';
-
-const CANCELLED_STATES_BY_ACTOR = {
-  driver: 'cancelledByDriver',
-  owner: 'cancelledByOwner',
-  staff: 'cancelledByStaff',
-  system: 'cancelledBySystem',
-} as const;
-
-function getStateKey({ status, closedBy, paymentDeadline }: Booking) {
-  switch (status) {
-    case 'requested':
-    case 'awaitingPayment':
-      return status;
-    case 'declined':
-      return closedBy === 'system' ? 'declinedAsTaken' : 'declinedByOwner';
-    case 'cancelled':
-      return CANCELLED_STATES_BY_ACTOR[closedBy || 'system'];
-    case 'expired':
-      return paymentDeadline ? 'unpaid' : 'unanswered';
-    default:
-      return 'completed';
-  }
-}
+import { getBookingState } from '@/utils/bookingStates';
 
 function PaymentSpinner() {
   const { colors } = useTheme();
@@ -45,7 +23,10 @@ type DriverStatusCardProps = { booking: Booking; isCheckingPayment: boolean };
 /** Explains the status of a booking that has no parking pass. */
 export function DriverStatusCard({ booking, isCheckingPayment }: DriverStatusCardProps) {
   const { t } = useTranslation();
-  const stateKey = isCheckingPayment ? 'checkingPayment' : getStateKey(booking);
+  const stateKey = isCheckingPayment ? 'checkingPayment' : getBookingState(booking);
+  if (stateKey === 'paid' || stateKey === 'active') {
+    return null;
+  }
 
   return (
     <StatusCard

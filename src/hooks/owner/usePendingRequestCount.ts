@@ -1,3 +1,5 @@
+import { useRequestSummary } from './useOwnerRequests';
+
 export function usePendingRequestCount(): number {
-  return 0;
+  return useRequestSummary().data?.requestCount ?? 0;
 }

@@ -1,3 +1,21 @@
-export type OwnerParamList = { OwnedSpace: { spaceId: string } };
+import { RootStack } from '../RootStack';
 
-export const ownerRoutes = <></>;
+import { OwnedSpaceScreen } from '@/screens/owner/OwnedSpaceScreen';
+import { OwnerRequestsScreen } from '@/screens/owner/OwnerRequestsScreen';
+
+export type OwnerParamList = {
+  OwnedSpace: { spaceId: string };
+  /** Without `spaceId`, the requests and calendar of all the user's spaces. */
+  OwnerRequests: { spaceId?: string };
+};
+
+export const ownerRoutes = (
+  <>
+    <RootStack.Screen
+      name="OwnedSpace"
+      component={OwnedSpaceScreen}
+      getId={({ params }) => params.spaceId}
+    />
+    <RootStack.Screen name="OwnerRequests" component={OwnerRequestsScreen} />
+  </>
+);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DriverBookingDetail } from '@/components/bookings/DriverBookingDetail';
 import { AppBar, QueryFallback, Screen, Skeleton } from '@/components/common';
+import { OwnerBookingDetail } from '@/components/owner/OwnerBookingDetail';
 import { useBooking } from '@/hooks/bookings/useBooking';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
@@ -35,5 +36,6 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
       </Screen>
     );
   }
-  return <DriverBookingDetail booking={booking} refresh={refresh} />;
+  const Detail = booking.viewerRole === 'owner' ? OwnerBookingDetail : DriverBookingDetail;
+  return <Detail booking={booking} refresh={refresh} />;
 }

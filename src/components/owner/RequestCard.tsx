@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RequestActions } from './RequestActions';
+
+import { Avatar, Card, Icon, LicensePlate, StatusChip, Text, Touchable } from '@/components/common';
+import { useNow } from '@/hooks/common/useNow';
+import type { IncomingBooking } from '@/services/ownerBookingService';
+import { formatMoney } from '@/utils/numbers';
+import { formatTimeToAnswer } from '@/utils/ownerRequests';
+import { formatDuration, formatPeriod, HOUR_MS } from '@/utils/time';
+
+const REFRESH_INTERVAL_MS = 10_000;
+const URGENT_TIME_LEFT_MS = 6 * HOUR_MS;
+
+type RequestProps = { request: IncomingBooking };
+
+function DeadlineChip({ request, isCompact }: RequestProps & { isCompact?: boolean }) {
+  const { t } = useTranslation();
+  const now = useNow(REFRESH_INTERVAL_MS);
+  const deadline = request.answerDeadline ?? request.start;
+  const duration = formatTimeToAnswer(deadline, now);
+
+  return (
+    <StatusChip
+      tone={Date.parse(deadline) - now < URGENT_TIME_LEFT_MS ? 'warning' : 'neutral'}
+      icon="time"
+      label={isCompact ? duration : t('owner.requests.timeToAnswer', { duration })}
+    />
+  );
+}
+
+export function RequestCard({ request }: RequestProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { driver, space, driverCompletedBookingCount: count } = request;
+  const duration = formatDuration(Date.parse(request.end) - Date.parse(request.start));
+
+  return (
+    <Card className="gap-3">
+      <Touchable
+        onPress={() => navigation.navigate('BookingDetail', { bookingId: request.id })}
+        className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <Avatar name={driver.name} url={driver.avatarUrl} />
+          <View className="flex-1">
+            <View className="flex-row items-center justify-between gap-2">
+              <Text variant="bodyBold" numberOfLines={1} className="flex-1">
+                {driver.name}
+              </Text>
+              <DeadlineChip request={request} />
+            </View>
+            <Text variant="caption">
+              {count > 0
+                ? t('owner.requests.completedBookings', { count })
+                : t('owner.requests.firstBooking')}
+            </Text>
+          </View>
+        </View>
+        <View>
+          <Text variant="bodyBold">{formatPeriod(request, space.timeZone)}</Text>
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text variant="caption">{`${duration} · ${formatMoney(request.total)}`}</Text>
+              <Text variant="caption" numberOfLines={1}>
+                {space.title}
+              </Text>
+            </View>
+            <LicensePlate plate={request.plate} />
+          </View>
+        </View>
+        {request.note ? (
+          <View className="rounded-field bg-surfaceVariant px-3 py-2">
+            <Text numberOfLines={3}>{request.note}</Text>
+          </View>
+        ) : null}
+      </Touchable>
+      <RequestActions booking={request} size="small" />
+    </Card>
+  );
+}
+
+export function CollapsedRequestCard({
+  request,
+  onExpand,
+}: RequestProps & { onExpand: () => void }) {
+  const { driver, space } = request;
+
+  return (
+    <Touchable aria-expanded={false} onPress={onExpand}>
+      <Card padding="compact" className="flex-row items-center gap-3 px-4">
+        <Avatar name={driver.name} url={driver.avatarUrl} size={36} />
+        <View className="flex-1">
+          <Text variant="bodyBold" numberOfLines={1}>
+            {`${driver.name} · ${formatMoney(request.total)}`}
+          </Text>
+          <Text variant="caption">{formatPeriod(request, space.timeZone)}</Text>
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          <DeadlineChip request={request} isCompact />
+          <Icon name="chevron-down" size={18} color="outline" />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}

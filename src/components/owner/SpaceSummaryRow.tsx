@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, ListingStatusChip, Photo, Text, Touchable } from '@/components/common';
+
+type SpaceSummaryRowProps = {
+  status: ComponentProps<typeof ListingStatusChip>['status'];
+  title: string;
+  caption: string;
+  coverUrl: string | null;
+  /** A control that replaces the chevron. */
+  trailing?: ReactNode;
+  onPress: () => void;
+};
+
+export function SpaceSummaryRow(props: SpaceSummaryRowProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Touchable onPress={props.onPress} className="flex-1 flex-row items-center gap-3">
+        <Photo url={props.coverUrl} width={68} height={68} />
+        <View className="flex-1 gap-0.5">
+          <ListingStatusChip status={props.status} />
+          <Text variant="bodyBold" numberOfLines={1}>
+            {props.title}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {props.caption}
+          </Text>
+        </View>
+        {!props.trailing && <Icon name="chevron-forward" size={18} color="outline" />}
+      </Touchable>
+      {props.trailing}
+    </View>
+  );
+}

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AccessInstruction } from '@/components/bookings/AccessInstruction';
+import {
+  ActionBar,
+  AppBar,
+  Button,
+  Card,
+  InlineAlert,
+  ListGroup,
+  ListingStatusChip,
+  ListRow,
+  Photo,
+  QueryFallback,
+  Rating,
+  Screen,
+  ScreenScrollView,
+  Skeleton,
+  Text,
+} from '@/components/common';
+import { ModerationNotices } from '@/components/owner/ModerationNotices';
+import { PauseSwitch } from '@/components/owner/PauseSwitch';
+import { SpaceRemoval } from '@/components/owner/SpaceRemoval';
+import { SpaceTerms } from '@/components/owner/SpaceTerms';
+import { WeekAvailability } from '@/components/space/WeekAvailability';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useOwnedSpace } from '@/hooks/spaceEditor/useOwnedSpaces';
+import type { ScreenProps } from '@/navigation/types';
+import type { OwnedSpace } from '@/services/ownedSpaceService';
+import { radii } from '@/theme/theme';
+import { getNow } from '@/utils/clock';
+import { getDisplayedStatus, isPublished } from '@/utils/listingStatus';
+
+function SpaceSkeleton() {
+  return (
+    <View className="gap-3 px-5">
+      <Skeleton className="h-44" />
+      <Skeleton className="h-14 w-3/4" />
+      <Skeleton className="h-40" />
+    </View>
+  );
+}
+
+function SpaceHeading({ space }: { space: OwnedSpace }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Photo url={space.photos[0]?.url} width="100%" height={176} borderRadius={radii.card} />
+      <View className="gap-1.5">
+        <View className="flex-row items-center justify-between gap-3">
+          <ListingStatusChip status={getDisplayedStatus(space)} />
+          {isPublished(space) && <Rating average={space.ratingAvg} count={space.ratingCount} />}
+        </View>
+        <Text role="heading" variant="title">
+          {space.title}
+        </Text>
+      </View>
+      {space.status === 'pending' && (
+        <InlineAlert tone="tertiary" message={t('owner.moderation.pending')} />
+      )}
+      <ModerationNotices space={space} />
+    </>
+  );
+}
+
+function SpaceActions({ space }: { space: OwnedSpace }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListGroup>
+      {isPublished(space) && (
+        <ListRow
+          icon="map-outline"
+          title={t('owner.space.listed')}
+          trailing={<PauseSwitch space={space} />}
+        />
+      )}
+      {isPublished(space) && (
+        <ListRow
+          icon="calendar-outline"
+          title={t('owner.requests.open')}
+          onPress={() => navigation.navigate('OwnerRequests', { spaceId: space.id })}
+        />
+      )}
+      <ListRow
+        icon="eye-outline"
+        title={t('owner.space.preview')}
+        onPress={() => navigation.navigate('Space', { spaceId: space.id })}
+      />
+    </ListGroup>
+  );
+}
+
+export function OwnedSpaceScreen({ navigation, route }: ScreenProps<'OwnedSpace'>) {
+  const { t } = useTranslation();
+  const query = useOwnedSpace(route.params.spaceId);
+  const refresh = usePullToRefresh(query.refetch);
+  const space = query.data;
+
+  return (
+    <Screen>
+      <AppBar title={t('owner.space.title')} />
+      {space ? (
+        <>
+          <ScreenScrollView refresh={refresh}>
+            <SpaceHeading space={space} />
+            <SpaceActions space={space} />
+            <SpaceTerms space={space} />
+            <WeekAvailability space={space} highlightedDay={getNow()} />
+            <Card padding="compact">
+              <AccessInstruction text={space.accessInfo} />
+            </Card>
+            <SpaceRemoval spaceId={space.id} />
+          </ScreenScrollView>
+          <ActionBar>
+            <Button
+              label={t('owner.space.edit')}
+              icon="create-outline"
+              onPress={() => navigation.navigate('SpaceEditor', { spaceId: space.id })}
+            />
+          </ActionBar>
+        </>
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={<SpaceSkeleton />}
+          errorTitle={t('owner.space.loadFailed')}
+        />
+      )}
+    </Screen>
+  );
+}

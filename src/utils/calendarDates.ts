@@ -1,0 +1,68 @@
+/** Dates (`2027-05-14`) and months (`2027-05`) without a time zone. Both sort as strings. */
+import moment from 'moment-timezone';
+
+import { getNow } from './clock';
+import { formatDay, formatMonth, type Instant } from './time';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const MONTH_FORMAT = 'YYYY-MM';
+
+type ZonedPeriod = { start: string; end: string; space: { timeZone: string } };
+
+function getLocalDate(instant: Instant, timeZone: string): string {
+  return moment.tz(moment(instant), timeZone).format(DATE_FORMAT);
+}
+
+export function getToday(): string {
+  return getLocalDate(getNow(), moment.tz.guess());
+}
+
+export function getMonth(date: string): string {
+  return date.slice(0, MONTH_FORMAT.length);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return moment.utc(month).add(monthCount, 'months').format(MONTH_FORMAT);
+}
+
+/** Return a period that contains `month` in every time zone. */
+export function getMonthWindow(month: string): { start: string; end: string } {
+  return {
+    start: moment.utc(month).subtract(1, 'day').toISOString(),
+    end: moment.utc(month).add(1, 'month').add(1, 'day').toISOString(),
+  };
+}
+
+/** Return `firstDate`, `lastDate` and every date between them. */
+function listDates(firstDate: string, lastDate: string): string[] {
+  const dateCount = moment.utc(lastDate).diff(moment.utc(firstDate), 'days') + 1;
+  return Array.from({ length: dateCount }, (_, index) =>
+    moment.utc(firstDate).add(index, 'days').format(DATE_FORMAT)
+  );
+}
+
+/** Put each booking under every date that it covers in the time zone of its space. */
+export function groupBookingsByDate<Booking extends ZonedPeriod>(
+  bookings: Booking[]
+): Record<string, Booking[]> {
+  const bookingsByDate: Record<string, Booking[]> = {};
+  for (const booking of bookings) {
+    const firstDate = getLocalDate(booking.start, booking.space.timeZone);
+    // The end is exclusive, so a booking until midnight does not cover the next date.
+    const lastDate = getLocalDate(Date.parse(booking.end) - 1, booking.space.timeZone);
+    for (const date of listDates(firstDate, lastDate)) {
+      (bookingsByDate[date] ??= []).push(booking);
+    }
+  }
+  return bookingsByDate;
+}
+
+/** `Fri 14 May` */
+export function formatCalendarDate(date: string): string {
+  return formatDay(moment.utc(date), 'UTC');
+}
+
+/** `May 2027` */
+export function formatCalendarMonth(month: string): string {
+  return formatMonth(moment.utc(month), 'UTC');
+}
