@@ -8,6 +8,8 @@ from dev.seed.space_builder import build_space_sample, save_space_samples
 from dev.seed.spaces import CENTRAL_SPACE_TITLE, choose_locations
 from dev.seed.users import get_residents
 from dvorik.accounts.models import User
+from dvorik.bookings.models import Booking, BookingStatus
+from dvorik.bookings.services.cancellation import refund_booking
 from dvorik.spaces.listing import read_content, read_terms
 from dvorik.spaces.models import Space, SpaceStatus
 from dvorik.spaces.services.review_items import change_published_content, propose_terms
@@ -22,13 +24,14 @@ PENDING_LISTING_AGES = [timedelta(hours=26), timedelta(hours=5), timedelta(minut
 
 
 def seed_moderation() -> None:
-    """Create the test moderator and fill the three listing queues."""
+    """Create the test moderator and fill the queues of listings, edits and failed refunds."""
     if User.objects.filter(phone=STAFF_PHONE).exists():
         return
     create_moderator(phone=STAFF_PHONE, name="Вера", password=STAFF_PASSWORD)
     random = Random("moderation")
     seed_pending_listings(random)
     seed_edits(random)
+    seed_failed_refund()
 
 
 def seed_pending_listings(random: Random) -> None:
@@ -78,3 +81,14 @@ def seed_edits(random: Random) -> None:
 
     for space in (repriced_space, moved_space, renamed_space):
         space.save()
+
+
+def seed_failed_refund() -> None:
+    bookings = Booking.objects.filter(driver__in=get_residents(), status=BookingStatus.COMPLETED)
+    booking = bookings.latest("end")
+    refund = refund_booking(booking_id=booking.id, amount=booking.total)
+    refund.attempt_count = 4
+    refund.created_at -= timedelta(minutes=15)
+    # The fake provider confirms every refund, so this one waits for a moderator's retry.
+    refund.next_attempt_at += timedelta(days=7)
+    refund.save()

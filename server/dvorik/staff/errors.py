@@ -20,6 +20,8 @@ MESSAGES_BY_ERROR_CODE = {
     "review_outdated": _("Nothing was saved: this was decided or edited after you opened it."),
     "address_locked": _("The address can't change while the space has paid or active bookings."),
     "invalid_transition": _("Nothing was saved: the booking's status has changed."),
+    "invalid_refund_amount": _("The refund amount has changed. Check it and confirm again."),
+    "thread_read_only": _("This conversation is read-only."),
     "refund_changed": _("The refund amount has changed. Check it and confirm again."),
 }
 DEFAULT_ERROR_MESSAGE = _("Nothing was saved. Check the page and try again.")

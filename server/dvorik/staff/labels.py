@@ -7,7 +7,9 @@ from django.utils.translation import pgettext_lazy
 
 from dvorik.accounts.models import UserStatus
 from dvorik.bookings.models import BookingActor, BookingStatus
+from dvorik.disputes.models import DisputeReason, DisputeStatus
 from dvorik.payments.models import PaymentStatus, RefundReason, RefundStatus
+from dvorik.reports.models import ReportReason, ReportStatus, ReportTargetType
 from dvorik.spaces.models import ReviewStatus, SpaceStatus, SpaceType
 
 if TYPE_CHECKING:
@@ -76,4 +78,45 @@ LABELS_BY_ENUM: dict[str, dict[str, Label]] = {
         RefundReason.DISPUTE: Label(_("Refund after a dispute")),
         RefundReason.UNAPPLIED_CHARGE: Label(_("Refund of a late or duplicate charge")),
     },
+    "dispute_status": {
+        DisputeStatus.OPEN: Label(pgettext_lazy("dispute", "Open"), "warning"),
+        DisputeStatus.RESOLVED: Label(pgettext_lazy("dispute", "Resolved"), "success"),
+        DisputeStatus.REJECTED: Label(pgettext_lazy("dispute", "Rejected")),
+    },
+    "dispute_reason": {
+        DisputeReason.CANNOT_PARK: Label(_("The driver can't park")),
+        DisputeReason.NOT_AS_DESCRIBED: Label(_("Not as described")),
+        DisputeReason.DAMAGE: Label(_("Damage")),
+        DisputeReason.OVERSTAY: Label(_("The car stayed too long")),
+        DisputeReason.PAYMENT: Label(_("Payment problem")),
+        DisputeReason.OTHER: Label(_("Other reason")),
+    },
+    "report_status": {
+        ReportStatus.NEW: Label(pgettext_lazy("report", "New"), "warning"),
+        ReportStatus.ACTIONED: Label(pgettext_lazy("report", "Upheld"), "success"),
+        ReportStatus.DISMISSED: Label(pgettext_lazy("report", "Dismissed")),
+    },
+    "report_reason": {
+        ReportReason.SPAM: Label(_("Spam")),
+        ReportReason.FRAUD: Label(_("Fraud")),
+        ReportReason.OFFENSIVE: Label(_("Offensive content")),
+        ReportReason.WRONG_INFO: Label(_("Wrong information")),
+        ReportReason.OTHER: Label(_("Other reason")),
+    },
+    "report_target": {
+        ReportTargetType.SPACE: Label(_("Space")),
+        ReportTargetType.REVIEW: Label(_("Review")),
+        ReportTargetType.MESSAGE: Label(_("Message")),
+        ReportTargetType.THREAD: Label(_("Conversation")),
+    },
+    "hiding_effect": {
+        ReportTargetType.SPACE: Label(_("The owner can fix a hidden listing and resubmit it.")),
+        ReportTargetType.REVIEW: Label(_("A hidden review no longer counts in the rating.")),
+        ReportTargetType.MESSAGE: Label(_("A hidden message disappears for both people.")),
+        ReportTargetType.THREAD: Label(_("Hiding removes all of the author's messages here.")),
+    },
 }
+
+
+def get_label(value: str, enum_name: str) -> str:
+    return str(LABELS_BY_ENUM[enum_name][value].text)

@@ -21,10 +21,12 @@ class AuditAction(models.TextChoices):
     CANCEL_BOOKING = "cancel_booking", _("Booking cancelled")
     RETRY_REFUNDS = "retry_refunds", _("Refund retry scheduled")
     SEND_MESSAGE = "send_message", _("Reply sent")
+    OPEN_SUPPORT_THREAD = "open_support_thread", _("Support chat opened")
+    MARK_ANSWERED = "mark_answered", _("Marked as answered")
     HIDE_CONTENT = "hide_content", _("Reported content hidden")
     DISMISS_REPORTS = "dismiss_reports", _("Reports dismissed")
     SUSPEND_USER = "suspend_user", _("User suspended")
-    UNSUSPEND_USER = "unsuspend_user", _("Suspension lifted")
+    LIFT_SUSPENSION = "lift_suspension", _("Suspension lifted")
     RESOLVE_DISPUTE = "resolve_dispute", _("Dispute resolved")
     REJECT_DISPUTE = "reject_dispute", _("Dispute rejected")
 

@@ -4,16 +4,19 @@ from django.views.decorators.cache import never_cache
 from django.views.generic import RedirectView
 from django.views.i18n import set_language
 
-from dvorik.staff.site import site
+from dvorik.staff.site import require_moderator, site
 from dvorik.staff.views.audit import AuditLogPage
 from dvorik.staff.views.base import NotFoundPage
 from dvorik.staff.views.bookings import BookingPage
+from dvorik.staff.views.disputes import DisputePage
 from dvorik.staff.views.documents import serve_document
 from dvorik.staff.views.listings import ContentChangePage, RevisionPage, SpacePage
 from dvorik.staff.views.map import render_map
 from dvorik.staff.views.queues import DashboardPage, QueuePage
+from dvorik.staff.views.reports import ReportPage
 from dvorik.staff.views.search import SearchPage
 from dvorik.staff.views.sign_in import CodePage, CredentialsPage, PasswordChangePage
+from dvorik.staff.views.threads import ThreadPage, render_earlier_messages, render_new_messages
 from dvorik.staff.views.users import UserPage
 
 # The page of one row is named after its model, which is how the audit log links to it.
@@ -23,6 +26,11 @@ MODERATOR_ROUTES = [
     ("spaces/<uuid:target_id>", SpacePage.as_view(), "space"),
     ("revisions/<uuid:target_id>", RevisionPage.as_view(), "spacerevision"),
     ("content-changes/<uuid:target_id>", ContentChangePage.as_view(), "contentchange"),
+    ("disputes/<uuid:target_id>", DisputePage.as_view(), "dispute"),
+    ("reports/<uuid:target_id>", ReportPage.as_view(), "report"),
+    ("threads/<uuid:target_id>", ThreadPage.as_view(), "thread"),
+    ("threads/<uuid:thread_id>/new-messages", render_new_messages, "new_messages"),
+    ("threads/<uuid:thread_id>/earlier-messages", render_earlier_messages, "earlier_messages"),
     ("bookings/<uuid:target_id>", BookingPage.as_view(), "booking"),
     ("users/<uuid:target_id>", UserPage.as_view(), "user"),
     ("documents/<uuid:upload_id>", serve_document, "document"),
@@ -37,8 +45,8 @@ console_patterns = [
     path("sign-in/code", never_cache(CodePage.as_view()), name="code"),
     path("sign-out", LogoutView.as_view(next_page="staff:login"), name="logout"),
     path("language", set_language, name="language"),
-    *(path(route, site.admin_view(view), name=name) for route, view, name in MODERATOR_ROUTES),
-    re_path("", site.admin_view(NotFoundPage.as_view())),
+    *(path(route, require_moderator(view), name=name) for route, view, name in MODERATOR_ROUTES),
+    re_path("", require_moderator(NotFoundPage.as_view())),
 ]
 
 urlpatterns = [

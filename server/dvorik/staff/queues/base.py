@@ -1,4 +1,5 @@
 from abc import ABC, abstractmethod
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import TYPE_CHECKING, Generic, TypeVar
@@ -24,9 +25,10 @@ class QueueRow:
     url: str
     title: str
     detail: str
-    user: User
+    # None stands for Support.
+    user: User | None
     waiting_since: datetime
-    label: Label | None = None
+    labels: Sequence[Label] = ()
 
 
 class Queue(ABC, Generic[ItemT]):
@@ -52,6 +54,10 @@ class Queue(ABC, Generic[ItemT]):
     def get_ordered_items(self) -> QuerySet[ItemT]:
         return self.get_items().order_by(self.time_field)
 
+    def get_finished_items(self) -> QuerySet[ItemT] | None:
+        """Return the items of the list's second tab, or None if it has no such tab."""
+        return None
+
     def get_url(self) -> str:
         return reverse("staff:queue", args=[self.slug])
 
@@ -59,8 +65,8 @@ class Queue(ABC, Generic[ItemT]):
         """Return the queue's size, or `MAX_COUNTED_SIZE + 1` if it is larger."""
         return self.get_items().order_by().values("id")[: MAX_COUNTED_SIZE + 1].count()
 
-    def get_oldest_row(self) -> QueueRow | None:
-        item = self.get_items().order_by(self.time_field).first()
+    def get_first_row(self) -> QueueRow | None:
+        item = self.get_ordered_items().first()
         return self.build_row(item) if item else None
 
     def get_next_url(self, item: ItemT) -> str:

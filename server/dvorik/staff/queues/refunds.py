@@ -4,7 +4,7 @@ from django.utils.translation import gettext_lazy as _
 
 from dvorik.payments.models import Refund
 from dvorik.staff.formatting import format_money
-from dvorik.staff.labels import LABELS_BY_ENUM, Label
+from dvorik.staff.labels import Label, get_label
 from dvorik.staff.queues.base import Queue, QueueRow
 from dvorik.staff.selectors.bookings import get_failed_refunds
 
@@ -24,8 +24,8 @@ class FailedRefundQueue(Queue[Refund]):
         return QueueRow(
             url=reverse("staff:booking", args=[item.payment.booking_id]),
             title=format_money(item.amount),
-            detail=str(LABELS_BY_ENUM["refund_reason"][item.reason].text),
+            detail=get_label(item.reason, "refund_reason"),
             user=item.payment.booking.driver,
             waiting_since=item.created_at,
-            label=Label(_("Attempts: %(count)s") % {"count": item.attempt_count}, "error"),
+            labels=[Label(_("Attempts: %(count)s") % {"count": item.attempt_count}, "error")],
         )

@@ -7,6 +7,12 @@ from dvorik.spaces.models import Space
 from dvorik.staff.models import AuditAction, AuditEntry
 
 HISTORY_LENGTH = 5
+ROUTINE_ACTIONS = [
+    AuditAction.DOWNLOAD_DOCUMENT,
+    AuditAction.OPEN_SUPPORT_THREAD,
+    AuditAction.SEND_MESSAGE,
+    AuditAction.MARK_ANSWERED,
+]
 
 
 class UserHistory(NamedTuple):
@@ -25,10 +31,8 @@ def get_audit_entries() -> QuerySet[AuditEntry]:
 
 def get_user_history(*, user: User) -> UserHistory:
     """Return the user's latest spaces and the latest staff decisions that affected them."""
-    decisions = get_audit_entries().filter(affected_user_id=user.id)
-    decisions = decisions.exclude(
-        action__in=[AuditAction.DOWNLOAD_DOCUMENT, AuditAction.SEND_MESSAGE]
-    )
+    entries = get_audit_entries().filter(affected_user_id=user.id)
+    decisions = entries.exclude(action__in=ROUTINE_ACTIONS)
     return UserHistory(
         user=user,
         spaces=get_user_spaces(user=user)[:HISTORY_LENGTH],

@@ -3,8 +3,7 @@ from uuid import UUID
 
 import phonenumbers
 from django import template
-from django.core.files.storage import default_storage
-from django.urls import reverse
+from django.urls import NoReverseMatch, reverse
 from django.utils.dates import WEEKDAYS_ABBR
 from django.utils.html import format_html
 from django.utils.timesince import timesince
@@ -12,16 +11,16 @@ from django.utils.translation import gettext as _
 
 from dvorik.accounts.models import User
 from dvorik.staff.formatting import format_money, format_time
-from dvorik.staff.labels import LABELS_BY_ENUM
+from dvorik.staff.labels import LABELS_BY_ENUM, get_label
 from dvorik.staff.models import AuditEntry
 from dvorik.staff.queues.base import MAX_COUNTED_SIZE
-
-# Targets of other types have no page of their own.
-TARGET_TYPES_WITH_PAGE = {"user", "space", "spacerevision", "contentchange", "booking"}
+from dvorik.uploads.downloads import build_attachment_path
+from dvorik.uploads.models import PUBLIC_PURPOSES, Upload
 
 register = template.Library()
 register.filter(format_money)
 register.filter(format_time)
+register.filter(get_label)
 
 
 @register.filter
@@ -51,24 +50,34 @@ def shorten_id(row_id: UUID) -> str:
 
 
 @register.filter
-def get_display_name(user: User) -> str:
+def get_display_name(user: User | None) -> str:
+    if user is None:
+        return _("Support")
     return user.name or _("Deleted user")
 
 
 @register.filter
-def get_public_url(file_key: str) -> str:
-    return default_storage.url(file_key)
+def get_photo_url(photo: Upload) -> str:
+    return build_file_url(photo, photo.file_key)
+
+
+@register.filter
+def get_thumbnail_url(photo: Upload) -> str:
+    return build_file_url(photo, photo.thumbnail_key)
+
+
+def build_file_url(photo: Upload, key: str) -> str:
+    is_public = photo.purpose in PUBLIC_PURPOSES
+    return photo.storage.url(key) if is_public else build_attachment_path(key)
 
 
 @register.filter
 def get_target_url(entry: AuditEntry) -> str:
-    has_page = entry.target_type in TARGET_TYPES_WITH_PAGE
-    return reverse(f"staff:{entry.target_type}", args=[entry.target_id]) if has_page else ""
-
-
-@register.filter
-def get_label(value: str, enum_name: str) -> str:
-    return str(LABELS_BY_ENUM[enum_name][value].text)
+    """Return the page of the entry's target, or an empty string if its model has none."""
+    try:
+        return reverse(f"staff:{entry.target_type}", args=[entry.target_id])
+    except NoReverseMatch:
+        return ""
 
 
 @register.filter

@@ -38,6 +38,7 @@ class BookingPage(ActionPage[Booking]):
         return {
             "booking": booking,
             "payments": get_payments(booking=booking),
+            "disputes": booking.disputes.order_by("created_at"),
             "failed_refund": get_failed_refunds().filter(payment__booking=booking).first(),
             "is_involved": is_booking_party(user=self.moderator, booking=booking),
             "is_cancellable": is_event_permitted(

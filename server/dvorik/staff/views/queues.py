@@ -20,6 +20,14 @@ class QueuePage(ConsolePage):
         if self.kwargs["slug"] not in QUEUE_CLASSES_BY_SLUG:
             raise Http404("slug names no queue")
         queue = QUEUE_CLASSES_BY_SLUG[self.kwargs["slug"]](self.moderator)
-        page = get_page(self.request, queue.get_ordered_items())
-        rows = [queue.build_row(item) for item in page.items]
-        return {"current_queue": queue, "page": page, "rows": rows}
+        items, finished_items = queue.get_ordered_items(), queue.get_finished_items()
+        if finished_items is not None and self.request.GET.get("tab") == "finished":
+            items = finished_items
+        page = get_page(self.request, items)
+        return {
+            "current_queue": queue,
+            "has_tabs": finished_items is not None,
+            "is_finished_tab": items is finished_items,
+            "page": page,
+            "rows": [queue.build_row(item) for item in page.items],
+        }

@@ -3,13 +3,18 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.http import Http404
+from django.urls import reverse
 from django.utils.translation import gettext_lazy as _
 
 from dvorik.accounts.models import User
+from dvorik.chat.services.threads import open_support_thread
+from dvorik.staff.forms.base import ConsoleForm
+from dvorik.staff.models import AuditAction
 from dvorik.staff.pagination import get_page
 from dvorik.staff.selectors.bookings import get_bookings
 from dvorik.staff.selectors.users import get_user_history, get_user_spaces
 from dvorik.staff.views.base import ActionPage
+from dvorik.workflows.services.suspension import lift_suspension, suspend_user
 
 TAB_TITLES = {
     "driver": _("Bookings as driver"),
@@ -20,7 +25,11 @@ TAB_TITLES = {
 
 class UserPage(ActionPage[User]):
     template_name = "staff/pages/user.html"
-    form_classes = {}
+    form_classes = {
+        AuditAction.OPEN_SUPPORT_THREAD: ConsoleForm,
+        AuditAction.SUSPEND_USER: ConsoleForm,
+        AuditAction.LIFT_SUSPENSION: ConsoleForm,
+    }
 
     def get_queryset(self) -> QuerySet[User]:
         return User.objects.all()
@@ -45,3 +54,17 @@ class UserPage(ActionPage[User]):
             "current_tab": tab,
             "page": get_page(self.request, rows_by_tab[tab]),
         }
+
+    def get_success_url(self, action: AuditAction) -> str:
+        if action == AuditAction.OPEN_SUPPORT_THREAD:
+            return reverse("staff:thread", args=[self.support_thread.id])
+        return super().get_success_url(action)
+
+    def open_support_thread(self, form: ConsoleForm) -> None:
+        self.support_thread = open_support_thread(user=self.target)
+
+    def suspend_user(self, form: ConsoleForm) -> None:
+        suspend_user(moderator=self.moderator, user_id=self.target.id)
+
+    def lift_suspension(self, form: ConsoleForm) -> None:
+        lift_suspension(moderator=self.moderator, user_id=self.target.id)

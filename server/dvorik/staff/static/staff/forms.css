@@ -35,6 +35,10 @@
     border-color: var(--error);
   }
 
+  ::placeholder {
+    color: var(--on-surface-variant);
+  }
+
   fieldset label {
     display: flex;
     gap: 10px;
@@ -118,8 +122,14 @@
   }
 }
 
-/* These two are passed to unfold's button as `class`. */
+/* The amount applies to a partial refund only. */
+.form:not(:has([value='partial']:checked)) .field:has([name='amount']) {
+  display: none;
+}
+
+/* These three are passed to unfold's button as `class`. */
 .gradient-button,
+.neutral-button,
 .danger-button {
   min-height: 44px;
   border: 0;
@@ -140,6 +150,11 @@
   background: var(--gradient);
   color: var(--on-gradient);
   box-shadow: 0 4px 10px #10a0f740;
+}
+
+.neutral-button {
+  background: var(--outline-variant);
+  box-shadow: none;
 }
 
 .danger-button {

@@ -93,10 +93,11 @@
   max-width: 1320px;
   margin: 0 auto;
   padding: 8px 32px 48px;
+}
 
-  > .notice {
-    margin-bottom: 20px;
-  }
+#messages .notice,
+.connection-notice {
+  margin-bottom: 20px;
 }
 
 .page-heading {

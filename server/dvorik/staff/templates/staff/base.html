@@ -18,7 +18,12 @@
       </header>
 
       <main id="content" class="page">
-        {% include "staff/partials/messages.html" %}
+        <p class="notice error connection-notice" role="alert" x-data="{ hasFailed: false }" x-show="hasFailed"
+           x-on:htmx:after-request.window="hasFailed = !$event.detail.successful">
+          {% render_icon "cloud_off" %}
+          {% translate "The page can't update: the connection is down or your session has ended. Your text is kept." %}
+        </p>
+        <div id="messages">{% include "staff/partials/messages.html" %}</div>
         <div class="page-heading">
           <div class="min-w-0">
             {% if pretitle %}<p class="page-pretitle">{{ pretitle }}</p>{% endif %}

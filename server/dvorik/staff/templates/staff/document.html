@@ -9,4 +9,5 @@
   <link href="{% static 'staff/components.css' %}" rel="stylesheet">
   <link href="{% static 'staff/forms.css' %}" rel="stylesheet">
   <link href="{% static 'staff/review.css' %}" rel="stylesheet">
+  <link href="{% static 'staff/conversation.css' %}" rel="stylesheet">
 {% endblock %}

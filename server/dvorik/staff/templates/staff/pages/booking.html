@@ -11,6 +11,19 @@
     {% include "staff/partials/booking_facts.html" %}
   </section>
   {% include "staff/partials/payments.html" %}
+  {% if disputes %}
+    <section class="card">
+      <h2>{% translate "Disputes" %}</h2>
+      <ul class="rows">
+        {% for dispute in disputes %}
+          <li>
+            <a class="link" href="{% url 'staff:dispute' dispute.id %}">{{ dispute.reason|get_label:"dispute_reason" }}</a>
+            {{ dispute.status|render_chip:"dispute_status" }}
+          </li>
+        {% endfor %}
+      </ul>
+    </section>
+  {% endif %}
 {% endblock %}
 
 {% block secondary %}

@@ -7,7 +7,7 @@
 {% block content %}
   <div class="queue-cards">
     {% for queue, size in queue_sizes %}
-      {% with row=queue.get_oldest_row %}
+      {% with row=queue.get_first_row %}
         <section class="card queue-card" aria-labelledby="{{ queue.slug }}-title">
           <div class="flex gap-3 items-center">
             <span class="icon-tile {{ row|yesno:'primary,neutral' }}">{% render_icon queue.icon %}</span>
@@ -21,6 +21,7 @@
                 <span class="row-note">{% blocktranslate with age=row.waiting_since|format_age %}Oldest · {{ age }}{% endblocktranslate %}</span>
                 <strong class="block truncate">{{ row.title }}</strong>
               </span>
+              {% if row.labels %}<span class="chip {{ row.labels.0.color }}">{{ row.labels.0.text }}</span>{% endif %}
               {% render_icon "arrow_forward" %}
             </a>
           {% else %}

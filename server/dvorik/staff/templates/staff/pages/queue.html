@@ -7,19 +7,28 @@
 {% block content %}
   {# The list refreshes itself. It pauses while it has the focus, which a swap would remove. #}
   <div hx-get="{{ request.get_full_path }}" hx-select="#queue"
-       hx-trigger="every 10s [!document.hidden && !this.matches(':focus-within')]">
+       hx-trigger="every 5s [!document.hidden && !this.matches(':focus-within')]">
     <div id="queue" class="card table-card">
+      {% if has_tabs %}
+        <nav class="tabs" aria-label="{{ current_queue.title }}">
+          <a href="{{ current_queue.get_url }}" {% if not is_finished_tab %}aria-current="page"{% endif %}>{% translate "Waiting for you" %}</a>
+          <a href="?tab=finished" {% if is_finished_tab %}aria-current="page"{% endif %}>{% translate "Done" %}</a>
+        </nav>
+      {% endif %}
       {% if rows %}
         <table class="data-table">
           <thead>
-            <tr><th>{% translate "Subject" %}</th><th>{% translate "User" %}</th><th>{% translate "Waiting" %}</th></tr>
+            <tr>
+              <th>{% translate "Subject" %}</th><th>{% translate "User" %}</th>
+              <th>{% if is_finished_tab %}{% translate "Time" %}{% else %}{% translate "Waiting" %}{% endif %}</th>
+            </tr>
           </thead>
           <tbody>
             {% for row in rows %}
               <tr>
                 <td>
                   <a class="row-link" href="{{ row.url }}">{{ row.title }}</a>
-                  {% if row.label %}<span class="chip {{ row.label.color }} ml-2">{{ row.label.text }}</span>{% endif %}
+                  {% for text, color in row.labels %}<span class="chip {{ color }} ml-2">{{ text }}</span>{% endfor %}
                   <p class="text-subtle">{{ row.detail|truncatechars:120 }}</p>
                 </td>
                 <td>{{ row.user|get_display_name }}</td>

@@ -5,7 +5,6 @@
 {% block content_title %}{{ space.title|default:"—" }}{% endblock %}
 {% block content_subtitle %}{{ space.address }}{% endblock %}
 {% block status %}{{ space.status|render_chip:"space_status" }}{% endblock %}
-{% block page_actions %}{% if current_queue %}{{ block.super }}{% endif %}{% endblock %}
 
 {% block primary %}
   {% include "staff/partials/duplicate_notices.html" %}

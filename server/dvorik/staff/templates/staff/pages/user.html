@@ -34,4 +34,12 @@
     {% include "staff/partials/decisions.html" %}
     <a class="link" href="{% url 'staff:audit_log' %}?affected_user_id={{ account.id }}">{% translate "All entries in the audit log" %}</a>
   </section>
+  {% if account != user and account.status != "deleted" %}
+    {% include "staff/partials/action_form.html" with action="open_support_thread" label=_("Open support chat") variant="neutral-button" %}
+    {% if account.is_active %}
+      {% include "staff/partials/suspension.html" %}
+    {% else %}
+      {% include "staff/partials/action_form.html" with action="lift_suspension" label=_("Lift the suspension") variant="gradient-button" %}
+    {% endif %}
+  {% endif %}
 {% endblock %}

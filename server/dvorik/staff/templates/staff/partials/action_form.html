@@ -1,7 +1,7 @@
-{# Parameters: `action`, `form`, `label` and `variant` of the button, and an optional hidden value. #}
+{# Parameters: `action`, `label`, `variant`, and optionally `form`, `hidden_name` and `hidden_value`. #}
 {% load l10n unfold %}
 
-<form class="form" method="post">
+<form id="{{ action }}" class="form" method="post">
   {% csrf_token %}
   <input type="hidden" name="action" value="{{ action }}">
   {% if hidden_name %}<input type="hidden" name="{{ hidden_name }}" value="{{ hidden_value|unlocalize }}">{% endif %}

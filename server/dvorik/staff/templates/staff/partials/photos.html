@@ -4,8 +4,8 @@
 <ul class="photos">
   {% for photo in photos %}
     <li>
-      <a href="{{ photo.file_key|get_public_url }}" target="_blank">
-        <img src="{{ photo.thumbnail_key|get_public_url }}"
+      <a href="{{ photo|get_photo_url }}" target="_blank">
+        <img src="{{ photo|get_thumbnail_url }}"
              alt="{% blocktranslate with number=forloop.counter %}Photo {{ number }}{% endblocktranslate %}">
       </a>
       {% if difference_label and photo not in other_photos %}

@@ -1,0 +1,114 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as baseTest, expect } from '@playwright/test';
+
+import { API_URL, callApi, createAccount } from './support/api';
+import { openApp } from './support/app';
+import { arrangeBooking, createOwnedSpace, payBooking } from './support/bookings';
+import { sendMessage } from './support/chat';
+import { CONSOLE_URL, openConsole } from './support/staff';
+
+// `page` is the user's phone.
+const test = baseTest.extend({
+  consolePage: async ({ browser }, provide) => {
+    const consolePage = await openConsole(browser);
+    await provide(consolePage);
+    await consolePage.close();
+  },
+});
+
+async function openSupportChat(consolePage, account) {
+  await consolePage.getByRole('searchbox').fill(account.user.phone.replace('+7', '8 '));
+  await consolePage.keyboard.press('Enter');
+  await consolePage.getByRole('button', { name: 'Open support chat' }).click();
+  await expect(consolePage.getByRole('log')).toBeVisible();
+}
+
+/** Open the page of a new dispute about a paid booking of 200 rubles. */
+async function openDispute(consolePage) {
+  const { driver, booking } = await arrangeBooking();
+  await payBooking(driver, booking);
+  const body = { reason: 'notAsDescribed', text: 'The bay is too narrow.' };
+  await callApi('POST', `/bookings/${booking.id}/disputes`, { account: driver, body });
+  await consolePage.goto(`${CONSOLE_URL}/bookings/${booking.id}`);
+  await consolePage.getByRole('link', { name: 'Not as described' }).click();
+  return { driver, booking };
+}
+
+test('a user and support talk without either reloading', async ({ page, consolePage }) => {
+  const account = await createAccount();
+  const thread = await callApi('POST', '/support/thread', { account });
+  await openSupportChat(consolePage, account);
+  await openApp(page, account, `/chats/${thread.id}`);
+
+  await sendMessage(page, '<b>Where</b> is my receipt?');
+  await expect(consolePage.getByText('<b>Where</b> is my receipt?')).toBeVisible();
+  await consolePage.getByRole('textbox', { name: /^Reply/ }).fill('It is on the booking.');
+  await consolePage.keyboard.press('Control+Enter');
+
+  await expect(page.getByText('It is on the booking.')).toBeVisible();
+  await expect(consolePage.getByRole('log').getByText('It is on the booking.')).toHaveCount(1);
+});
+
+test('a reply stays in its field when the session has ended', async ({ consolePage }) => {
+  await openSupportChat(consolePage, await createAccount());
+  const replyField = consolePage.getByRole('textbox', { name: /^Reply/ });
+  await replyField.fill('A long answer');
+
+  await consolePage.context().clearCookies({ name: 'sessionid' });
+  await consolePage.getByRole('button', { name: 'Send' }).click();
+
+  await expect(consolePage.getByRole('alert')).toContainText('your session has ended');
+  await expect(replyField).toHaveValue('A long answer');
+});
+
+test('a reply in a dispute keeps the typed explanation', async ({ consolePage }) => {
+  await openDispute(consolePage);
+  const explanationField = consolePage.getByRole('textbox', { name: 'Explanation' });
+  await explanationField.fill('Half is returned.');
+
+  await consolePage.getByRole('textbox', { name: /^Reply/ }).first().fill('Please send a photo.');
+  await consolePage.keyboard.press('Control+Enter');
+
+  await expect(consolePage.getByRole('log').first()).toContainText('Please send a photo.');
+  await expect(explanationField).toHaveValue('Half is returned.');
+});
+
+test('a dispute is resolved with a partial refund', async ({ consolePage }) => {
+  const { booking } = await openDispute(consolePage);
+
+  await consolePage.getByLabel('Partial refund').check();
+  await consolePage.getByLabel('Amount, ₽').fill('99,5');
+  await consolePage.getByRole('textbox', { name: 'Explanation' }).fill('Half is returned.');
+  await consolePage.getByRole('button', { name: 'Resolve the dispute' }).click();
+
+  await expect(consolePage.getByRole('status')).toContainText('Dispute resolved');
+  await consolePage.goto(`${CONSOLE_URL}/bookings/${booking.id}`);
+  await expect(consolePage.getByText('−99.50 ₽')).toBeVisible();
+});
+
+test('a listing shows its map without a request to another host', async ({ consolePage }) => {
+  const { space } = await createOwnedSpace({ lat: 51.1605, lon: 71.43 });
+  const urls = [];
+  consolePage.on('request', (request) => urls.push(request.url()));
+
+  await consolePage.goto(`${CONSOLE_URL}/spaces/${space.id}`);
+  await consolePage.getByRole('button', { name: 'Zoom out' }).click();
+
+  await expect(consolePage.locator('.zoom-15 .map-building').first()).toBeVisible();
+  expect(urls.filter((url) => url.startsWith('http') && !url.startsWith(API_URL))).toEqual([]);
+});
+
+for (const theme of ['Light', 'Dark']) {
+  test(`pages have no accessibility violations in the ${theme} theme`, async ({ consolePage }) => {
+    const { booking } = await openDispute(consolePage);
+    await consolePage.getByRole('button', { name: `${theme} theme` }).click();
+    const paths = ['/', '/queues/disputes', `/spaces/${booking.space.id}`, '/audit-log'];
+
+    for (const url of [consolePage.url(), ...paths.map((path) => CONSOLE_URL + path)]) {
+      await consolePage.goto(url);
+      // The frames hold the browser's own PDF viewer.
+      const { violations } = await new AxeBuilder({ page: consolePage }).exclude('iframe').analyze();
+      expect(violations, url).toEqual([]);
+    }
+  });
+}
