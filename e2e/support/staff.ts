@@ -7,7 +7,8 @@ export const CONSOLE_URL = `${API_URL}/staff`;
 /** Return a page in its own browser context, signed in to the console as a new moderator. */
 export async function openConsole(browser) {
   const { phone, password } = await callApi('POST', '/dev/moderators');
-  const page = await browser.newPage({ viewport: { width: 1440, height: 900 }, locale: 'en-US' });
+  const context = await browser.newContext({ viewport: { width: 1440, height: 900 } });
+  const page = await context.newPage();
   await page.goto(`${CONSOLE_URL}/`);
   await page.getByLabel('Phone number').fill(phone);
   await page.getByLabel('Password').fill(password);

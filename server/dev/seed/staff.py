@@ -84,8 +84,8 @@ def seed_edits(random: Random) -> None:
 
 
 def seed_failed_refund() -> None:
-    bookings = Booking.objects.filter(driver__in=get_residents(), status=BookingStatus.COMPLETED)
-    booking = bookings.latest("end")
+    bookings = Booking.objects.filter(driver__in=get_residents(), owner__in=get_residents())
+    booking = bookings.filter(status=BookingStatus.COMPLETED).latest("end")
     refund = refund_booking(booking_id=booking.id, amount=booking.total)
     refund.attempt_count = 4
     refund.created_at -= timedelta(minutes=15)

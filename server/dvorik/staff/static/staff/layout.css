@@ -122,6 +122,10 @@
   min-width: 0;
 }
 
+.narrow {
+  max-width: 480px;
+}
+
 .detail {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 360px;

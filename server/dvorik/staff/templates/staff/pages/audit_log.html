@@ -26,12 +26,12 @@
               <td class="whitespace-nowrap">{{ entry.created_at|format_time }}</td>
               <td>{{ entry.moderator|get_display_name }}</td>
               <td class="font-semibold">{{ entry.get_action_display }}</td>
-              <td class="font-mono" title="{{ entry.target_id }}">
+              <td title="{{ entry.target_id }}">
                 {% with url=entry|get_target_url %}
                   {% if url %}<a class="link" href="{{ url }}">#{{ entry.target_id|shorten_id }}</a>{% else %}#{{ entry.target_id|shorten_id }}{% endif %}
                 {% endwith %}
               </td>
-              <td class="font-mono">
+              <td>
                 {% if entry.affected_user_id %}
                   <a class="link" href="{% url 'staff:user' entry.affected_user_id %}">#{{ entry.affected_user_id|shorten_id }}</a>
                 {% endif %}
