@@ -80,4 +80,9 @@ class Refund(BaseModel):
                 condition=models.Q(status=RefundStatus.PENDING),
                 name="refund_pending_next_attempt",
             ),
+            models.Index(
+                fields=["created_at"],
+                condition=models.Q(status=RefundStatus.PENDING),
+                name="refund_staff_queue",
+            ),
         ]

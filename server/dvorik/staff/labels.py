@@ -11,6 +11,7 @@ from dvorik.disputes.models import DisputeReason, DisputeStatus
 from dvorik.payments.models import PaymentStatus, RefundReason, RefundStatus
 from dvorik.reports.models import ReportReason, ReportStatus, ReportTargetType
 from dvorik.spaces.models import ReviewStatus, SpaceStatus, SpaceType
+from dvorik.staff.models import AuditAction
 
 if TYPE_CHECKING:
     from django_stubs_ext import StrOrPromise
@@ -22,6 +23,7 @@ class Label(NamedTuple):
 
 
 LABELS_BY_ENUM: dict[str, dict[str, Label]] = {
+    "audit_action": {action: Label(action.label) for action in AuditAction},
     "user_status": {
         UserStatus.ACTIVE: Label(pgettext_lazy("user", "Active"), "success"),
         UserStatus.SUSPENDED: Label(pgettext_lazy("user", "Suspended"), "error"),

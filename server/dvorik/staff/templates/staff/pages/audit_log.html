@@ -25,7 +25,7 @@
             <tr>
               <td class="whitespace-nowrap">{{ entry.created_at|format_time }}</td>
               <td>{{ entry.moderator|get_display_name }}</td>
-              <td class="font-semibold">{{ entry.get_action_display }}</td>
+              <td class="font-semibold">{{ entry.action|get_label:"audit_action" }}</td>
               <td title="{{ entry.target_id }}">
                 {% with url=entry|get_target_url %}
                   {% if url %}<a class="link" href="{{ url }}">#{{ entry.target_id|shorten_id }}</a>{% else %}#{{ entry.target_id|shorten_id }}{% endif %}

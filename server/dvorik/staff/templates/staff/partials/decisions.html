@@ -6,7 +6,7 @@
     {% for entry in history.decisions %}
       {% with url=entry|get_target_url %}
         <li>
-          {% if url %}<a class="link" href="{{ url }}">{{ entry.get_action_display }}</a>{% else %}{{ entry.get_action_display }}{% endif %}
+          {% if url %}<a class="link" href="{{ url }}">{{ entry.action|get_label:"audit_action" }}</a>{% else %}{{ entry.action|get_label:"audit_action" }}{% endif %}
           <span class="row-note">{{ entry.created_at|format_time }}</span>
         </li>
       {% endwith %}
