@@ -100,6 +100,8 @@ paths:
   /bookings:
     get:
       operationId: listBookings
+      description: The unpaid or upcoming days of a series are one row, with `series`
+        set.
       summary: List the caller's bookings as a driver
       parameters:
       - name: cursor
@@ -142,6 +144,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createBooking
+      summary: Create a booking, an extension or a series, whose first day is returned
       parameters:
       - in: header
         name: Idempotency-Key
@@ -372,6 +375,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/plate:
+    put:
+      operationId: changeBookingPlate
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePlateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
           description: ''
         default:
           description: Error
@@ -1601,6 +1637,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spaces/{spaceId}/series-quote:
+    get:
+      operationId: getSeriesQuote
+      summary: Get the state of each day of a repeat booking, and the price of the
+        free days
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: lastDate
+        schema:
+          type: string
+          format: date
+        description: At most 29 days after the local date of `start`.
+        required: true
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: weekdays
+        schema:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          maxItems: 7
+          minItems: 1
+        description: 0 is Monday.
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeriesQuote'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /spaces/{spaceId}/thread:
     post:
       operationId: openSpaceThread
@@ -2074,6 +2170,24 @@ components:
         end:
           type: string
           format: date-time
+        combinedStart:
+          type: string
+          format: date-time
+          description: The start of the paid chain.
+        combinedEnd:
+          type: string
+          format: date-time
+          description: The end of the last paid extension.
+        originalBookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on an extension.
+        series:
+          allOf:
+          - $ref: '#/components/schemas/SeriesSummary'
+          nullable: true
+          readOnly: true
         plate:
           type: string
         note:
@@ -2109,6 +2223,8 @@ components:
             - cancel
             - accept
             - decline
+            - extend
+            - changePlate
             type: string
           readOnly: true
         rules:
@@ -2178,8 +2294,23 @@ components:
         cancellationRefund:
           type: integer
           nullable: true
-          description: The driver's refund if the caller cancels now; null when the
-            caller cannot cancel.
+          description: The refund, extensions included, if the caller cancels now;
+            null if they cannot.
+          readOnly: true
+        extensions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedBooking'
+          readOnly: true
+        seriesDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedBooking'
+          readOnly: true
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/Renewal'
+          nullable: true
           readOnly: true
       required:
       - accessDeadline
@@ -2189,14 +2320,18 @@ components:
       - cancelReason
       - cancellationRefund
       - closedBy
+      - combinedEnd
+      - combinedStart
       - createdAt
       - declineReason
       - driver
       - driverId
       - end
+      - extensions
       - freeCancellationDeadline
       - id
       - note
+      - originalBookingId
       - owner
       - ownerId
       - paymentDeadline
@@ -2205,7 +2340,10 @@ components:
       - plate
       - price
       - refunds
+      - renewal
       - rules
+      - series
+      - seriesDays
       - space
       - spaceId
       - start
@@ -2325,6 +2463,24 @@ components:
         end:
           type: string
           format: date-time
+        combinedStart:
+          type: string
+          format: date-time
+          description: The start of the paid chain.
+        combinedEnd:
+          type: string
+          format: date-time
+          description: The end of the last paid extension.
+        originalBookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on an extension.
+        series:
+          allOf:
+          - $ref: '#/components/schemas/SeriesSummary'
+          nullable: true
+          readOnly: true
         plate:
           type: string
         note:
@@ -2360,21 +2516,27 @@ components:
             - cancel
             - accept
             - decline
+            - extend
+            - changePlate
             type: string
           readOnly: true
       required:
       - allowedActions
       - answerDeadline
+      - combinedEnd
+      - combinedStart
       - createdAt
       - driver
       - driverId
       - end
       - id
       - note
+      - originalBookingId
       - owner
       - ownerId
       - paymentDeadline
       - plate
+      - series
       - space
       - spaceId
       - start
@@ -2397,6 +2559,19 @@ components:
           type: integer
           minimum: 0
           description: The `cancellationRefund` that the caller confirmed.
+    ChangePlateRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        plate:
+          type: string
+          minLength: 1
+      required:
+      - plate
     Checkout:
       type: object
       description: |-
@@ -2505,6 +2680,19 @@ components:
           type: integer
           minimum: 0
           description: The quote's total.
+        originalBookingId:
+          type: string
+          format: uuid
+          description: Makes this an extension, which starts at that `combinedEnd`.
+        repeatDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: 'Makes this a series: the local times of the period on exactly
+            these dates.'
+          maxItems: 30
+          minItems: 2
       required:
       - end
       - expectedTotal
@@ -2788,6 +2976,24 @@ components:
         end:
           type: string
           format: date-time
+        combinedStart:
+          type: string
+          format: date-time
+          description: The start of the paid chain.
+        combinedEnd:
+          type: string
+          format: date-time
+          description: The end of the last paid extension.
+        originalBookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on an extension.
+        series:
+          allOf:
+          - $ref: '#/components/schemas/SeriesSummary'
+          nullable: true
+          readOnly: true
         plate:
           type: string
         note:
@@ -2823,6 +3029,8 @@ components:
             - cancel
             - accept
             - decline
+            - extend
+            - changePlate
             type: string
           readOnly: true
         driverCompletedBookingCount:
@@ -2830,6 +3038,8 @@ components:
       required:
       - allowedActions
       - answerDeadline
+      - combinedEnd
+      - combinedStart
       - createdAt
       - driver
       - driverCompletedBookingCount
@@ -2837,10 +3047,12 @@ components:
       - end
       - id
       - note
+      - originalBookingId
       - owner
       - ownerId
       - paymentDeadline
       - plate
+      - series
       - space
       - spaceId
       - start
@@ -2876,6 +3088,52 @@ components:
       - end
       - start
       - state
+    LinkedBooking:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        total:
+          type: integer
+      required:
+      - end
+      - id
+      - start
+      - status
+      - total
     ListingRequest:
       type: object
       description: Everything that an owner states about a space. Prices are kopecks.
@@ -3679,6 +3937,40 @@ components:
       - isAvailable
       - price
       - total
+    QuotedDay:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - free
+          - taken
+          - closed
+          type: string
+          description: |-
+            * `free` - free
+            * `taken` - taken
+            * `closed` - closed
+          x-spec-enum-id: 0633565e8a6398b6
+        date:
+          type: string
+          format: date
+          description: The local date of `start`.
+      required:
+      - date
+      - end
+      - start
+      - state
     RatingCount:
       type: object
       description: |-
@@ -3763,6 +4055,33 @@ components:
       - id
       - reason
       - status
+    Renewal:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        repeatDates:
+          type: array
+          items:
+            type: string
+            format: date
+          nullable: true
+        total:
+          type: integer
+      required:
+      - end
+      - repeatDates
+      - start
+      - total
     Report:
       type: object
       description: |-
@@ -3970,6 +4289,52 @@ components:
           type: integer
       required:
       - resendAfterSeconds
+    SeriesQuote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuotedDay'
+        total:
+          type: integer
+          description: The price of the free days.
+      required:
+      - days
+      - total
+    SeriesSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        dayCount:
+          type: integer
+        weekdays:
+          type: array
+          items:
+            type: integer
+        firstStart:
+          type: string
+          format: date-time
+        lastStart:
+          type: string
+          format: date-time
+        total:
+          type: integer
+      required:
+      - dayCount
+      - firstStart
+      - lastStart
+      - total
+      - weekdays
     Space:
       type: object
       description: |-

@@ -13,8 +13,11 @@ from rest_framework.response import Response
 from dev.checkout.models import FakeCheckout
 from dvorik.bookings.errors import TimeUnavailableError
 from dvorik.bookings.models import Booking, BookingStatus
+from dvorik.bookings.series import get_joint_bookings
 from dvorik.bookings.services.transitions import lock_spaces
 from dvorik.common.views import PublicView
+from dvorik.payments.models import Payment
+from dvorik.payments.services import update_payments
 
 
 @extend_schema(exclude=True)
@@ -28,9 +31,11 @@ class PassDeadlineView(PublicView):
         is_request = booking.status == BookingStatus.REQUESTED
         field_name = "answer_deadline" if is_request else "payment_deadline"
 
-        Booking.objects.filter(id=booking.id).update(**{field_name: now})
-        booking.payments.update(expires_at=now)
-        checkout_keys = booking.payments.values("checkout_key")
+        booking_ids = [day.id for day in get_joint_bookings(booking=booking)]
+        Booking.objects.filter(id__in=booking_ids).update(**{field_name: now})
+        payments = Payment.objects.filter(booking_id__in=booking_ids)
+        update_payments(payments, expires_at=now)
+        checkout_keys = payments.values("checkout_key")
         FakeCheckout.objects.filter(idempotency_key__in=checkout_keys).update(expires_at=now)
         # Locking stores the new status and notifies the parties without waiting for the worker.
         lock_spaces(space_ids=[booking.space_id])

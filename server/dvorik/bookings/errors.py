@@ -68,3 +68,19 @@ class InvalidTransitionError(ConflictError):
 
 class BookingNotPaidError(ConflictError):
     code = "booking_not_paid"
+
+
+class NotExtendableError(ConflictError):
+    code = "not_extendable"
+
+
+class ExtensionPendingError(ConflictError):
+    code = "extension_pending"
+
+
+class InvalidSeriesDatesError(DomainError):
+    code = "invalid_series_dates"
+
+
+class SeriesPeriodTooLongError(DomainError):
+    code = "series_period_too_long"

@@ -6,7 +6,8 @@ from uuid import UUID
 from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import DateTimeRangeField, RangeOperators
 from django.db import models
-from django.db.models import Case, F, Func, Q, Value, When
+from django.db.models import Case, F, Func, OuterRef, Q, Subquery, Value, When
+from django.db.models.functions import Coalesce
 
 from dvorik.accounts.models import User
 from dvorik.common.models import BaseModel
@@ -37,6 +38,9 @@ UPCOMING_STATUSES = (*UNPAID_STATUSES, BookingStatus.PAID)
 CONFIRMED_STATUSES = (BookingStatus.PAID, BookingStatus.ACTIVE)
 # A booking in one of these statuses keeps its period from every other booking of the space.
 RESERVING_STATUSES = (BookingStatus.AWAITING_PAYMENT, *CONFIRMED_STATUSES)
+PAID_STATUSES = (*CONFIRMED_STATUSES, BookingStatus.COMPLETED)
+# Every status except declined, cancelled and expired.
+LIVE_STATUSES = (*UNPAID_STATUSES, *PAID_STATUSES)
 
 
 def build_timed_statuses(now: datetime) -> list[tuple[Q, BookingStatus]]:
@@ -60,6 +64,19 @@ class BookingQuerySet(models.QuerySet["Booking"]):
         ]
         return self.annotate(effective_status=Case(*cases, default=F("status")))
 
+    def annotate_combined_period(self) -> Self:
+        """Add `combined_start` and `combined_end`, which span the paid bookings of a chain."""
+        paid_extensions = Booking.objects.filter(
+            original_booking_id=Coalesce(OuterRef("original_booking_id"), OuterRef("id")),
+            status__in=PAID_STATUSES,
+        )
+        last_end = Subquery(paid_extensions.order_by("-end").values("end")[:1])
+        is_paid = Q(status__in=PAID_STATUSES)
+        return self.annotate(
+            combined_start=Coalesce(Case(When(is_paid, then="original_booking__start")), "start"),
+            combined_end=Coalesce(Case(When(is_paid, then=last_end)), "end"),
+        )
+
     def filter_by_effective_status(self, statuses: Collection[str], *, now: datetime) -> Self:
         return self.annotate_effective_status(now=now).filter(Q(effective_status__in=statuses))
 
@@ -80,6 +97,10 @@ class BookingQuerySet(models.QuerySet["Booking"]):
         return self.filter(Q(driver_id=user_id) | Q(owner_id=user_id))
 
 
+class BookingSeries(BaseModel):
+    """Groups the days of a repeat booking. Until payment, they change status together."""
+
+
 class Booking(BaseModel):
     """The half-open period `[start, end)` at one space. Prices are kopecks.
 
@@ -88,6 +109,8 @@ class Booking(BaseModel):
     """
 
     effective_status: str
+    combined_start: datetime
+    combined_end: datetime
 
     space = models.ForeignKey(Space, models.PROTECT, related_name="bookings")
     driver = models.ForeignKey(User, models.PROTECT, related_name="driver_bookings", db_index=False)
@@ -97,6 +120,13 @@ class Booking(BaseModel):
     plate = models.CharField(max_length=20)
     note = models.TextField(blank=True)
     idempotency_key = models.CharField(max_length=100, blank=True)
+    series = models.ForeignKey(
+        BookingSeries, models.PROTECT, null=True, related_name="days", db_index=False
+    )
+    # Set on an extension. A booking and its extensions form a chain; each refers to the first.
+    original_booking = models.ForeignKey(
+        "self", models.PROTECT, null=True, related_name="extensions", db_index=False
+    )
 
     # The terms of the space when the booking was made.
     total = models.PositiveBigIntegerField()
@@ -153,6 +183,16 @@ class Booking(BaseModel):
             models.Index(fields=["driver", "start"], name="booking_driver_start"),
             models.Index(fields=["owner", "start"], name="booking_owner_start"),
             models.Index(fields=["plate", "start"], name="booking_plate_start"),
+            models.Index(
+                fields=["series", "start"],
+                condition=Q(series__isnull=False),
+                name="booking_series_start",
+            ),
+            models.Index(
+                fields=["original_booking", "end"],
+                condition=Q(original_booking__isnull=False),
+                name="booking_original_end",
+            ),
             models.Index(
                 fields=["space", "end"],
                 include=["start", "status", "answer_deadline", "payment_deadline"],

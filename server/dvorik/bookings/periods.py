@@ -13,6 +13,7 @@ from dvorik.bookings.errors import (
     StartInPastError,
     StartTooFarError,
 )
+from dvorik.common.errors import DomainError
 from dvorik.spaces.weekly_schedule import MINUTES_PER_DAY, get_minute_of_week
 
 MINUTE = timedelta(minutes=1)
@@ -31,6 +32,14 @@ def validate_booking_period(*, start: datetime, end: datetime, now: datetime) ->
         raise PeriodTooShortError(f"start={start}, end={end} is shorter than {MIN_DURATION}")
     if end - start > MAX_DURATION:
         raise PeriodTooLongError(f"start={start}, end={end} is longer than {MAX_DURATION}")
+
+
+def is_valid_booking_period(*, start: datetime, end: datetime, now: datetime) -> bool:
+    try:
+        validate_booking_period(start=start, end=end, now=now)
+    except DomainError:
+        return False
+    return True
 
 
 class LocalSegment(NamedTuple):

@@ -4,10 +4,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Func, IntegerField, Min, OuterRef, Q, Subquery
+from django.db.models import Count, Exists, Func, IntegerField, Min, OuterRef, Prefetch, Q, Subquery
 
 from dvorik.accounts.models import User
 from dvorik.bookings.models import (
+    LIVE_STATUSES,
     RESERVING_STATUSES,
     UPCOMING_STATUSES,
     Booking,
@@ -38,13 +39,48 @@ STATUSES_BY_GROUP: dict[str, tuple[BookingStatus, ...]] = {
     ),
 }
 UNFINISHED_STATUSES = (BookingStatus.REQUESTED, *RESERVING_STATUSES)
-CALENDAR_STATUSES = (*UNFINISHED_STATUSES, BookingStatus.COMPLETED)
 
 
 def select_summary_relations(bookings: BookingQuerySet) -> BookingQuerySet:
-    return bookings.select_related("space", "driver__avatar", "owner__avatar").annotate(
-        cover_thumbnail_key=select_cover_thumbnail_key("space_id")
+    return (
+        bookings.select_related("space", "series", "driver__avatar", "owner__avatar")
+        .prefetch_related("series__days")
+        .annotate(cover_thumbnail_key=select_cover_thumbnail_key("space_id"))
+        .annotate_combined_period()
     )
+
+
+def select_detail_relations(bookings: BookingQuerySet, *, now: datetime) -> BookingQuerySet:
+    """Load what `BookingSerializer` reads. `bookings` need `effective_status`."""
+    linked_bookings = Booking.objects.annotate_effective_status(now=now)
+    extensions = linked_bookings.select_related("payment").prefetch_related("payment__refunds")
+    return (
+        select_summary_relations(bookings)
+        .select_related("payment", "original_booking")
+        # Replaces the summary's prefetch of series days, which has no `effective_status`.
+        .prefetch_related(None)
+        .prefetch_related(
+            "payment__refunds",
+            "payments__refunds",
+            Prefetch("series__days", linked_bookings),
+            Prefetch("extensions", extensions),
+            Prefetch("original_booking__extensions", extensions),
+        )
+    )
+
+
+def collapse_series(bookings: BookingQuerySet, *, now: datetime) -> BookingQuerySet:
+    """Keep one day, the earliest, of the unpaid or upcoming days of a series that share a status.
+
+    `bookings` need `effective_status`.
+    """
+    earlier_days = (
+        Booking.objects.filter(series_id=OuterRef("series_id"), start__lt=OuterRef("start"))
+        .annotate_effective_status(now=now)
+        .filter(Q(effective_status=OuterRef("effective_status")))
+        .filter(Q(payment=None) | Q(effective_status=BookingStatus.PAID))
+    )
+    return bookings.filter(Q(series=None) | ~Exists(earlier_days))
 
 
 def get_booking(bookings: BookingQuerySet, *, booking_id: UUID) -> Booking:
@@ -61,21 +97,17 @@ def get_booking_for_party(*, party: User, booking_id: UUID) -> Booking:
 
 def get_booking_detail(*, party: User, booking_id: UUID, now: datetime) -> Booking:
     bookings = Booking.objects.filter_by_party(user_id=party.id).annotate_effective_status(now=now)
-    detailed_bookings = (
-        select_summary_relations(bookings)
-        .select_related("payment")
-        .prefetch_related("payment__refunds", "payments__refunds")
-    )
-    return get_booking(detailed_bookings, booking_id=booking_id)
+    return get_booking(select_detail_relations(bookings, now=now), booking_id=booking_id)
 
 
 def get_driver_bookings(*, driver: User, group: str, now: datetime) -> BookingQuerySet:
     bookings = driver.driver_bookings.filter_by_effective_status(STATUSES_BY_GROUP[group], now=now)
-    return select_summary_relations(bookings)
+    return select_summary_relations(collapse_series(bookings, now=now))
 
 
 def count_driver_bookings(*, driver: User, now: datetime) -> dict[str, int]:
-    return driver.driver_bookings.annotate_effective_status(now=now).aggregate(
+    bookings = driver.driver_bookings.filter_by_effective_status(UNFINISHED_STATUSES, now=now)
+    return collapse_series(bookings, now=now).aggregate(
         upcoming_count=Count("id", filter=Q(effective_status__in=UPCOMING_STATUSES)),
         active_count=Count("id", filter=Q(effective_status=BookingStatus.ACTIVE)),
     )
@@ -83,7 +115,8 @@ def count_driver_bookings(*, driver: User, now: datetime) -> dict[str, int]:
 
 def filter_open_requests(*, owner: User, now: datetime) -> BookingQuerySet:
     stored_as_requested = owner.owner_bookings.filter(status=BookingStatus.REQUESTED)
-    return stored_as_requested.filter_by_effective_status([BookingStatus.REQUESTED], now=now)
+    requests = stored_as_requested.filter_by_effective_status([BookingStatus.REQUESTED], now=now)
+    return collapse_series(requests, now=now)
 
 
 def get_owner_requests(*, owner: User, now: datetime) -> BookingQuerySet:
@@ -108,7 +141,7 @@ def get_owner_calendar_bookings(
     *, owner: User, start: datetime, end: datetime, now: datetime
 ) -> BookingQuerySet:
     bookings = owner.owner_bookings.filter_overlapping(start=start, end=end)
-    return select_summary_relations(bookings.filter_by_effective_status(CALENDAR_STATUSES, now=now))
+    return select_summary_relations(bookings.filter_by_effective_status(LIVE_STATUSES, now=now))
 
 
 def get_conflicting_bookings(

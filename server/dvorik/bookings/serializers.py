@@ -1,16 +1,29 @@
-"""Responses. Booking serializers need `request` and `now` in their context. Money is kopecks."""
+"""Responses. Money is kopecks.
+
+Booking serializers need `request` in their context, and `BookingSerializer` also `now`.
+"""
 
 from datetime import datetime
 from typing import Any
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from dvorik.accounts.authentication import get_request_user
 from dvorik.accounts.public_profile import PublicUserSerializer
 from dvorik.bookings import policies
-from dvorik.bookings.models import Booking, BookingActor, BookingStatus
+from dvorik.bookings.chains import list_later_extensions
+from dvorik.bookings.models import (
+    LIVE_STATUSES,
+    PAID_STATUSES,
+    Booking,
+    BookingActor,
+    BookingStatus,
+)
 from dvorik.bookings.pricing import calculate_price
+from dvorik.bookings.renewals import find_renewal
+from dvorik.bookings.series import list_series_days, summarize_series
 from dvorik.bookings.timeline import IntervalState
 from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.payments.models import PaymentStatus, RefundReason, RefundStatus
@@ -48,6 +61,38 @@ class TimelineSerializer(CamelCaseSerializer):
     intervals = IntervalSerializer(many=True)
 
 
+class QuotedDaySerializer(IntervalSerializer):
+    date = serializers.DateField(help_text="The local date of `start`.")
+
+
+class SeriesQuoteSerializer(CamelCaseSerializer):
+    days = QuotedDaySerializer(many=True)
+    total = serializers.IntegerField(help_text="The price of the free days.")
+
+
+class SeriesSummarySerializer(CamelCaseSerializer):
+    day_count = serializers.IntegerField()
+    weekdays = serializers.ListField(child=serializers.IntegerField())
+    first_start = serializers.DateTimeField()
+    last_start = serializers.DateTimeField()
+    total = serializers.IntegerField()
+
+
+class LinkedBookingSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    status = serializers.ChoiceField(BookingStatus.values, source="effective_status")
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+    total = serializers.IntegerField()
+
+
+class RenewalSerializer(CamelCaseSerializer):
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+    repeat_dates = serializers.ListField(child=serializers.DateField(), allow_null=True)
+    total = serializers.IntegerField()
+
+
 class BookedSpaceSerializer(CamelCaseSerializer):
     """The space of a booking, with the location that it had when the booking was made."""
 
@@ -71,6 +116,10 @@ class BookingSummarySerializer(CamelCaseSerializer):
     owner = PublicUserSerializer()
     start = serializers.DateTimeField()
     end = serializers.DateTimeField()
+    combined_start = serializers.DateTimeField(help_text="The start of the paid chain.")
+    combined_end = serializers.DateTimeField(help_text="The end of the last paid extension.")
+    original_booking_id = serializers.UUIDField(allow_null=True, help_text="Set on an extension.")
+    series = serializers.SerializerMethodField()
     plate = serializers.CharField()
     note = serializers.CharField()
     total = serializers.IntegerField()
@@ -86,7 +135,15 @@ class BookingSummarySerializer(CamelCaseSerializer):
         return policies.get_party_role(booking=booking, party=viewer)
 
     def get_allowed_actions(self, booking: Booking) -> list[policies.BookingAction]:
-        return policies.get_allowed_actions(booking=booking, role=self.get_viewer_role(booking))
+        role = self.get_viewer_role(booking)
+        now = self.context.get("now") or timezone.now()
+        return policies.get_allowed_actions(booking=booking, role=role, now=now)
+
+    @extend_schema_field(SeriesSummarySerializer(allow_null=True))
+    def get_series(self, booking: Booking) -> Any:
+        """The days answered and paid together with this one; once paid, the days from this one."""
+        summary = summarize_series(booking=booking)
+        return summary and SeriesSummarySerializer(summary).data
 
 
 class RefundSerializer(CamelCaseSerializer):
@@ -112,6 +169,9 @@ class BookingSerializer(BookingSummarySerializer):
     access_deadline = serializers.SerializerMethodField()
     free_cancellation_deadline = serializers.SerializerMethodField()
     cancellation_refund = serializers.SerializerMethodField()
+    extensions = serializers.SerializerMethodField()
+    series_days = serializers.SerializerMethodField()
+    renewal = serializers.SerializerMethodField()
 
     @extend_schema_field(serializers.ChoiceField(PaymentStatus.values, allow_null=True))
     def get_payment_status(self, booking: Booking) -> str | None:
@@ -145,12 +205,37 @@ class BookingSerializer(BookingSummarySerializer):
         return policies.get_free_cancellation_deadline(start=booking.start, now=self.context["now"])
 
     def get_cancellation_refund(self, booking: Booking) -> int | None:
-        """The driver's refund if the caller cancels now; null when the caller cannot cancel."""
+        """The refund, extensions included, if the caller cancels now; null if they cannot."""
         if policies.BookingAction.CANCEL not in self.get_allowed_actions(booking):
             return None
         return policies.calculate_cancellation_refund(
             booking=booking, actor=self.get_viewer_role(booking), now=self.context["now"]
         )
+
+    @extend_schema_field(LinkedBookingSerializer(many=True))
+    def get_extensions(self, booking: Booking) -> Any:
+        """The live extensions that follow this booking."""
+        if booking.effective_status not in PAID_STATUSES:
+            return []
+        extensions = [
+            row
+            for row in list_later_extensions(booking=booking)
+            if row.effective_status in LIVE_STATUSES
+        ]
+        return LinkedBookingSerializer(extensions, many=True).data
+
+    @extend_schema_field(LinkedBookingSerializer(many=True))
+    def get_series_days(self, booking: Booking) -> Any:
+        """Every day of the booking's series, in any status."""
+        return LinkedBookingSerializer(list_series_days(booking=booking), many=True).data
+
+    @extend_schema_field(RenewalSerializer(allow_null=True))
+    def get_renewal(self, booking: Booking) -> Any:
+        """What the driver of an expired booking can request again."""
+        if self.get_viewer_role(booking) != BookingActor.DRIVER:
+            return None
+        renewal = find_renewal(booking=booking, now=self.context["now"])
+        return renewal and RenewalSerializer(renewal).data
 
 
 class BookingCountsSerializer(CamelCaseSerializer):

@@ -21,6 +21,8 @@ class BookingEvent(StrEnum):
     CANCEL_BY_STAFF = auto()
     # A block, a suspension, an account deletion or the removal of the space.
     CANCEL_BY_SYSTEM = auto()
+    # The booking that this one extends was cancelled.
+    CANCEL_AS_EXTENSION = auto()
 
 
 TRANSITIONS: dict[str, dict[BookingEvent, Status]] = {
@@ -32,6 +34,7 @@ TRANSITIONS: dict[str, dict[BookingEvent, Status]] = {
         BookingEvent.CANCEL_BY_DRIVER: Status.CANCELLED,
         BookingEvent.CANCEL_BY_STAFF: Status.CANCELLED,
         BookingEvent.CANCEL_BY_SYSTEM: Status.CANCELLED,
+        BookingEvent.CANCEL_AS_EXTENSION: Status.CANCELLED,
     },
     Status.AWAITING_PAYMENT: {
         BookingEvent.PAY: Status.PAID,
@@ -40,6 +43,7 @@ TRANSITIONS: dict[str, dict[BookingEvent, Status]] = {
         BookingEvent.CANCEL_BY_DRIVER: Status.CANCELLED,
         BookingEvent.CANCEL_BY_STAFF: Status.CANCELLED,
         BookingEvent.CANCEL_BY_SYSTEM: Status.CANCELLED,
+        BookingEvent.CANCEL_AS_EXTENSION: Status.CANCELLED,
     },
     Status.PAID: {
         BookingEvent.START: Status.ACTIVE,
@@ -49,12 +53,17 @@ TRANSITIONS: dict[str, dict[BookingEvent, Status]] = {
         BookingEvent.CANCEL_BY_OWNER: Status.CANCELLED,
         BookingEvent.CANCEL_BY_STAFF: Status.CANCELLED,
         BookingEvent.CANCEL_BY_SYSTEM: Status.CANCELLED,
+        BookingEvent.CANCEL_AS_EXTENSION: Status.CANCELLED,
     },
     Status.ACTIVE: {
         BookingEvent.END: Status.COMPLETED,
         BookingEvent.CANCEL_BY_STAFF: Status.CANCELLED,
+        BookingEvent.CANCEL_AS_EXTENSION: Status.CANCELLED,
     },
-    Status.COMPLETED: {BookingEvent.CANCEL_BY_STAFF: Status.CANCELLED},
+    Status.COMPLETED: {
+        BookingEvent.CANCEL_BY_STAFF: Status.CANCELLED,
+        BookingEvent.CANCEL_AS_EXTENSION: Status.CANCELLED,
+    },
     Status.DECLINED: {},
     Status.CANCELLED: {},
     Status.EXPIRED: {},

@@ -23,7 +23,9 @@ def reconcile_pending_payments() -> None:
     due_payments = Payment.objects.filter(
         status=PaymentStatus.PENDING, next_check_at__lte=timezone.now()
     )
-    for payment in due_payments.order_by("next_check_at")[:PROVIDER_BATCH_SIZE]:
+    batch = due_payments.order_by("next_check_at")[:PROVIDER_BATCH_SIZE]
+    payments_by_checkout = {payment.checkout_key: payment for payment in batch}
+    for payment in payments_by_checkout.values():
         reconcile_payment(payment=payment)
 
 

@@ -4,11 +4,13 @@ from dvorik.bookings.views import bookings, owner, payments, spaces
 
 urlpatterns = [
     path("spaces/<uuid:space_id>/quote", spaces.SpaceQuoteView.as_view()),
+    path("spaces/<uuid:space_id>/series-quote", spaces.SeriesQuoteView.as_view()),
     path("spaces/<uuid:space_id>/availability", spaces.SpaceAvailabilityView.as_view()),
     path("bookings", bookings.BookingListView.as_view()),
     path("bookings/counts", bookings.BookingCountsView.as_view()),
     path("bookings/<uuid:booking_id>", bookings.BookingView.as_view()),
     path("bookings/<uuid:booking_id>/cancel", bookings.CancelBookingView.as_view()),
+    path("bookings/<uuid:booking_id>/plate", bookings.BookingPlateView.as_view()),
     path("bookings/<uuid:booking_id>/pay", payments.PayBookingView.as_view()),
     path("bookings/<uuid:booking_id>/accept", owner.AcceptBookingView.as_view()),
     path("bookings/<uuid:booking_id>/decline", owner.DeclineBookingView.as_view()),

@@ -2,7 +2,7 @@ import logging
 from datetime import timedelta
 
 from django.db import transaction
-from django.db.models import Sum
+from django.db.models import QuerySet, Sum
 from django.utils import timezone
 
 from dvorik.common.staff_mail import queue_staff_mail
@@ -77,3 +77,12 @@ def complete_refund(*, refund: Refund) -> None:
 def set_payment_status(*, payment: Payment, status: PaymentStatus) -> None:
     payment.status = status
     payment.save(update_fields=["status", "updated_at"])
+
+
+@transaction.atomic
+def update_payments(payments: QuerySet[Payment], **changes: object) -> None:
+    """Update the rows of a checkout. A plain UPDATE locks them in any order and can deadlock."""
+    locked_ids = list(
+        payments.order_by("id").select_for_update(no_key=True).values_list("id", flat=True)
+    )
+    Payment.objects.filter(id__in=locked_ids).update(**changes)

@@ -32,7 +32,7 @@ function buildParty(id, name) {
 
 /** A driver's booking for Friday 14 May, 10:00–13:00 in Moscow, with fields that suit `status`. */
 export function buildBooking({ status = 'paid', ...fields } = {}) {
-  return {
+  const booking = {
     id: 'booking-1',
     status,
     viewerRole: 'driver',
@@ -71,7 +71,13 @@ export function buildBooking({ status = 'paid', ...fields } = {}) {
     paymentStatus: null,
     cancellationRefund: null,
     refunds: [],
+    originalBookingId: null,
+    extensions: [],
+    series: null,
+    seriesDays: [],
+    renewal: null,
     ...FIELDS_BY_STATUS[status],
     ...fields,
   };
+  return { combinedStart: booking.start, combinedEnd: booking.end, ...booking };
 }

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from dvorik.bookings.chains import list_later_extensions
 from dvorik.bookings.errors import BookingNotPaidError, ReasonRequiredError, RefundChangedError
 from dvorik.bookings.models import (
     UNPAID_STATUSES,
@@ -13,7 +14,8 @@ from dvorik.bookings.models import (
     BookingQuerySet,
 )
 from dvorik.bookings.notifications import emit_booking_updated
-from dvorik.bookings.policies import calculate_cancellation_refund
+from dvorik.bookings.policies import calculate_cancellation_refund, calculate_single_refund
+from dvorik.bookings.series import get_joint_bookings
 from dvorik.bookings.services.transitions import apply_event, lock_booking, lock_spaces
 from dvorik.bookings.state_table import BookingEvent, require_permitted_event
 from dvorik.payments.models import Refund, RefundReason
@@ -43,7 +45,8 @@ def cancel_booking(
             details={"refund": refund_amount},
         )
 
-    cancel_locked_booking(booking=booking, actor=actor, reason=reason, now=now)
+    bookings = get_joint_bookings(booking=booking)
+    cancel_locked_bookings(bookings=bookings, actor=actor, reason=reason, now=now)
 
 
 def cancel_unpaid_bookings(*, bookings: BookingQuerySet) -> None:
@@ -73,18 +76,25 @@ def refund_booking(*, booking_id: UUID, amount: int) -> Refund:
 def cancel_bookings_in_statuses(*, bookings: BookingQuerySet, statuses: Collection[str]) -> None:
     cancellable_bookings = bookings.filter(status__in=statuses)
     now = lock_spaces(space_ids=set(cancellable_bookings.values_list("space_id", flat=True)))
-    for booking in cancellable_bookings:
-        cancel_locked_booking(booking=booking, actor=BookingActor.SYSTEM, reason="", now=now)
-
-
-def cancel_locked_booking(
-    *, booking: Booking, actor: BookingActor, reason: str, now: datetime
-) -> None:
-    apply_event(
-        booking=booking, event=CANCEL_EVENTS_BY_ACTOR[actor], closed_by=actor, cancel_reason=reason
+    cancel_locked_bookings(
+        bookings=list(cancellable_bookings), actor=BookingActor.SYSTEM, reason="", now=now
     )
-    refund_amount = calculate_cancellation_refund(booking=booking, actor=actor, now=now)
-    if booking.payment and refund_amount:
-        create_refund(
-            payment=booking.payment, amount=refund_amount, reason=RefundReason.CANCELLATION
-        )
+
+
+def cancel_locked_bookings(
+    *, bookings: list[Booking], actor: BookingActor, reason: str, now: datetime
+) -> None:
+    """Cancel `bookings` and their later extensions, and refund each by its own start."""
+    changes = {"closed_by": actor, "cancel_reason": reason}
+    apply_event(bookings=bookings, event=CANCEL_EVENTS_BY_ACTOR[actor], **changes)
+    for booking in bookings:
+        extensions = list_later_extensions(booking=booking)
+        apply_event(bookings=extensions, event=BookingEvent.CANCEL_AS_EXTENSION, **changes)
+        for cancelled_booking in (booking, *extensions):
+            refund_cancellation(booking=cancelled_booking, actor=actor, now=now)
+
+
+def refund_cancellation(*, booking: Booking, actor: BookingActor, now: datetime) -> None:
+    amount = calculate_single_refund(booking=booking, actor=actor, now=now)
+    if booking.payment and amount:
+        create_refund(payment=booking.payment, amount=amount, reason=RefundReason.CANCELLATION)

@@ -5,11 +5,13 @@ from django.db import transaction
 from django.utils import timezone, translation
 
 from dvorik.bookings.notifications import describe_booking
+from dvorik.bookings.series import get_joint_bookings
 from dvorik.bookings.services.confirmation import reconcile_booking_payment
 from dvorik.bookings.services.transitions import lock_booking
 from dvorik.bookings.state_table import BookingEvent, require_permitted_event
 from dvorik.payments.models import Payment, PaymentStatus
 from dvorik.payments.provider import CheckoutRequest, get_payment_provider
+from dvorik.payments.services import update_payments
 
 
 def start_checkout(*, booking_id: UUID) -> str:
@@ -19,41 +21,51 @@ def start_checkout(*, booking_id: UUID) -> str:
     """
     # A pending row can stand for a checkout that has already ended at the provider.
     reconcile_booking_payment(booking_id=booking_id)
-    payment = get_or_create_pending_payment(booking_id=booking_id)
-    if payment.checkout_url:
-        return payment.checkout_url
+    payments = get_or_create_pending_payments(booking_id=booking_id)
+    if payments[0].checkout_url:
+        return payments[0].checkout_url
 
-    checkout = get_payment_provider().create_checkout(request=build_checkout_request(payment))
-    Payment.objects.filter(checkout_key=payment.checkout_key).update(
-        provider_ref=checkout.provider_ref, checkout_url=checkout.url, updated_at=timezone.now()
+    request = build_checkout_request(payments=payments, return_booking_id=booking_id)
+    checkout = get_payment_provider().create_checkout(request=request)
+    update_payments(
+        Payment.objects.filter(checkout_key=request.idempotency_key),
+        provider_ref=checkout.provider_ref,
+        checkout_url=checkout.url,
+        updated_at=timezone.now(),
     )
     return checkout.url
 
 
 @transaction.atomic
-def get_or_create_pending_payment(*, booking_id: UUID) -> Payment:
+def get_or_create_pending_payments(*, booking_id: UUID) -> list[Payment]:
+    """Return the rows of the booking's checkout: one for each day of a series, earliest first."""
     booking, _ = lock_booking(booking_id=booking_id)
     require_permitted_event(status=booking.status, event=BookingEvent.PAY)
-    payment, _is_created = booking.payments.get_or_create(
-        status=PaymentStatus.PENDING,
-        defaults={
-            "checkout_key": uuid.uuid4(),
-            "amount": booking.total,
-            "expires_at": booking.payment_deadline,
-        },
-    )
-    return payment
+    checkout_key = uuid.uuid4()
+    payments = []
+    for day in get_joint_bookings(booking=booking):
+        payment, _is_created = day.payments.get_or_create(
+            status=PaymentStatus.PENDING,
+            defaults={
+                "checkout_key": checkout_key,
+                "amount": day.total,
+                "expires_at": day.payment_deadline,
+            },
+        )
+        payments.append(payment)
+    return payments
 
 
-def build_checkout_request(payment: Payment) -> CheckoutRequest:
-    booking = payment.booking
+def build_checkout_request(*, payments: list[Payment], return_booking_id: UUID) -> CheckoutRequest:
+    first_payment = payments[0]
+    booking = first_payment.booking
     with translation.override(booking.driver.language):
-        description = describe_booking(booking=booking)
+        description = describe_booking(booking=booking, day_count=len(payments))
     return CheckoutRequest(
-        idempotency_key=payment.checkout_key,
-        amount=payment.amount,
+        idempotency_key=first_payment.checkout_key,
+        amount=sum(payment.amount for payment in payments),
         description=description,
         language=booking.driver.language,
-        return_url=f"app://payment-return?booking={booking.id}",
-        expires_at=payment.expires_at,
+        return_url=f"app://payment-return?booking={return_booking_id}",
+        expires_at=first_payment.expires_at,
     )

@@ -1,6 +1,6 @@
 """Locking and status changes. The lock on a space guards all of its bookings."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -10,6 +10,7 @@ from django.utils import timezone
 from dvorik.accounts.locks import lock_users
 from dvorik.bookings.models import Booking, BookingStatus
 from dvorik.bookings.notifications import notify_status_changed
+from dvorik.bookings.series import group_by_series
 from dvorik.bookings.state_table import BookingEvent, get_next_status
 from dvorik.spaces.models import Space
 
@@ -20,13 +21,20 @@ TIMED_EVENTS_BY_STATUS: dict[str, BookingEvent] = {
 }
 
 
-def apply_event(*, booking: Booking, event: BookingEvent, **changes: object) -> None:
-    """Store the next status and `changes`, and notify both parties. Needs the space lock."""
+def store_event(*, booking: Booking, event: BookingEvent, **changes: object) -> None:
+    """Store the next status and `changes`. Needs the space lock; the caller notifies."""
     changes["status"] = get_next_status(status=booking.status, event=event)
     for field_name, value in changes.items():
         setattr(booking, field_name, value)
     booking.save(update_fields=list(changes))
-    notify_status_changed(booking=booking, event=event)
+
+
+def apply_event(*, bookings: Iterable[Booking], event: BookingEvent, **changes: object) -> None:
+    """Store the event on each booking and notify both parties, once for a whole series."""
+    for group in group_by_series(bookings):
+        for booking in group:
+            store_event(booking=booking, event=event, **changes)
+        notify_status_changed(bookings=group, event=event)
 
 
 def lock_spaces(*, space_ids: Collection[UUID]) -> datetime:
@@ -38,8 +46,11 @@ def lock_spaces(*, space_ids: Collection[UUID]) -> datetime:
     outdated_bookings = Booking.objects.filter(space_id__in=locked_space_ids).filter_outdated(
         now=now
     )
-    for booking in outdated_bookings.annotate_effective_status(now=now):
-        apply_event(booking=booking, event=TIMED_EVENTS_BY_STATUS[booking.effective_status])
+    bookings = list(outdated_bookings.annotate_effective_status(now=now))
+    for status, event in TIMED_EVENTS_BY_STATUS.items():
+        apply_event(
+            bookings=(row for row in bookings if row.effective_status == status), event=event
+        )
     return now
 
 

@@ -1,13 +1,16 @@
 """API calls that several test modules make."""
 
+from datetime import timedelta
+
 from rest_framework.test import APIClient
 
 from dev.checkout.models import FakeCheckout
 from dev.checkout.provider import build_webhook
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
-from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.models import Booking, BookingStatus
 from dvorik.bookings.tests.factories import BookingFactory, build_period
 from dvorik.payments.models import PaymentStatus
+from dvorik.spaces.tests.factories import SpaceFactory
 
 
 def post_booking(space, *, driver=None, headers=None, **fields):
@@ -20,6 +23,35 @@ def post_booking(space, *, driver=None, headers=None, **fields):
         **fields,
     }
     return create_api_client(driver or UserFactory()).post("/bookings", body, headers=headers)
+
+
+def post_extension(booking, **fields):
+    """Extend `booking` by one hour for 100 rubles, unless `fields` say otherwise."""
+    defaults = {
+        "driver": booking.driver,
+        "originalBookingId": booking.id,
+        "start": booking.end,
+        "end": booking.end + timedelta(hours=1),
+        "expectedTotal": 100_00,
+    }
+    return post_booking(booking.space, **{**defaults, **fields})
+
+
+def post_series(space, **fields):
+    """Book 10:00-12:00 on Friday, Monday and Tuesday for 600 rubles."""
+    defaults = {"repeatDates": ["2027-05-14", "2027-05-17", "2027-05-18"], "expectedTotal": 600_00}
+    return post_booking(space, **{**defaults, **fields})
+
+
+def create_series(**space_fields):
+    """Return the three days of a new series at a new space."""
+    space = SpaceFactory(**space_fields)
+    post_series(space)
+    return list(space.bookings.order_by("start"))
+
+
+def list_statuses():
+    return list(Booking.objects.order_by("start").values_list("status", flat=True))
 
 
 def fetch_booking(booking, *, viewer=None):

@@ -6,12 +6,10 @@ import factory
 from django.utils import timezone
 
 from dvorik.accounts.tests.factories import UserFactory
-from dvorik.bookings.models import Booking, BookingStatus
+from dvorik.bookings.models import PAID_STATUSES, Booking, BookingStatus
 from dvorik.bookings.pricing import calculate_price
 from dvorik.payments.models import Payment, PaymentStatus
 from dvorik.spaces.tests.factories import SpaceFactory
-
-PAID_STATUSES = (BookingStatus.PAID, BookingStatus.ACTIVE, BookingStatus.COMPLETED)
 
 
 def build_moscow_time(hour, minute=0, *, day=14):
@@ -71,6 +69,18 @@ class BookingFactory(factory.django.DjangoModelFactory):
         if self.status in PAID_STATUSES:
             self.payment = PaymentFactory(booking=self)
             self.save(update_fields=["payment"])
+
+
+def create_extension(booking, **fields):
+    """Return a paid one-hour extension that starts at the end of `booking`."""
+    return BookingFactory(
+        space=booking.space,
+        driver=booking.driver,
+        original_booking=booking.original_booking or booking,
+        start=booking.end,
+        end=booking.end + timedelta(hours=1),
+        **fields,
+    )
 
 
 class PaymentFactory(factory.django.DjangoModelFactory):

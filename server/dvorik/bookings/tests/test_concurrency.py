@@ -11,15 +11,19 @@ from dvorik.bookings.errors import TimeUnavailableError
 from dvorik.bookings.models import Booking, BookingActor, BookingStatus
 from dvorik.bookings.services.cancellation import cancel_booking, refund_booking
 from dvorik.bookings.services.checkout import start_checkout
-from dvorik.bookings.services.confirmation import confirm_checkout
+from dvorik.bookings.services.confirmation import confirm_checkout, reconcile_booking_payment
 from dvorik.bookings.services.requests import accept_booking
 from dvorik.bookings.tasks import apply_booking_deadlines, send_pending_refunds
 from dvorik.bookings.tests.api import (
     create_request,
+    create_series,
     create_unpaid_booking,
     get_refusal,
+    list_statuses,
     open_checkout,
     post_booking,
+    post_extension,
+    post_series,
     settle_checkout,
 )
 from dvorik.bookings.tests.factories import BookingFactory, build_period
@@ -142,3 +146,62 @@ def test_two_workers_send_a_refund_once():
     run_concurrently(send_pending_refunds, send_pending_refunds)
 
     assert (Refund.objects.get().attempt_count, FakeRefund.objects.count()) == (1, 1)
+
+
+def test_series_and_a_booking_of_its_last_day_have_one_winner():
+    space = SpaceFactory()
+
+    responses = run_concurrently(
+        partial(post_series, space), partial(post_booking, space, **build_period(10, 12, day=18))
+    )
+
+    outcome = ([response.status_code for response in responses], Booking.objects.count())
+    assert outcome in [([201, 409], 3), ([409, 201], 1)]
+
+
+def test_simultaneous_pay_calls_on_two_days_share_one_checkout():
+    urls = run_concurrently(
+        *(partial(start_checkout, booking_id=day.id) for day in create_series())
+    )
+
+    assert len(set(urls)) == 1
+
+
+def test_simultaneous_polls_of_every_day_pay_the_series_once():
+    days = create_series()
+    settle_checkout(open_checkout(days[0]))
+
+    results = run_concurrently(
+        *(partial(reconcile_booking_payment, booking_id=day.id) for day in days)
+    )
+
+    assert (results, list_statuses(), Refund.objects.count()) == ([None] * 3, ["paid"] * 3, 0)
+
+
+def test_series_payment_that_races_a_cancellation_is_all_or_nothing():
+    days = create_series()
+    cancel = partial(cancel_booking, booking_id=days[1].id, actor=BookingActor.DRIVER)
+
+    run_concurrently(prepare_confirmation(days[0]), cancel)
+
+    assert (list_statuses(), Refund.objects.count()) in [
+        (["paid", "cancelled", "paid"], 1),
+        (["cancelled"] * 3, 3),
+    ]
+
+
+def test_simultaneous_extension_requests_have_one_winner():
+    extend = partial(post_extension, BookingFactory(space__instant_booking=False))
+
+    responses = run_concurrently(extend, extend)
+
+    assert set(map(get_refusal, responses)) == {(201, None), (409, "extension_pending")}
+
+
+def test_extension_that_races_a_cancellation_is_not_orphaned():
+    booking = BookingFactory()
+    cancel = partial(cancel_booking, booking_id=booking.id, actor=BookingActor.DRIVER)
+
+    run_concurrently(partial(post_extension, booking), cancel)
+
+    assert set(list_statuses()) == {BookingStatus.CANCELLED}

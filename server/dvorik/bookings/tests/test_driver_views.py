@@ -43,10 +43,10 @@ def test_booking_shows_no_phone_number():
 @pytest.mark.parametrize(
     ("status", "driver_actions", "owner_actions"),
     [
-        (BookingStatus.REQUESTED, ["cancel"], ["accept", "decline"]),
-        (BookingStatus.AWAITING_PAYMENT, ["pay", "cancel"], []),
-        (BookingStatus.PAID, ["cancel"], ["cancel"]),
-        (BookingStatus.ACTIVE, [], []),
+        (BookingStatus.REQUESTED, ["cancel", "changePlate"], ["accept", "decline"]),
+        (BookingStatus.AWAITING_PAYMENT, ["pay", "cancel", "changePlate"], []),
+        (BookingStatus.PAID, ["cancel", "extend", "changePlate"], ["cancel"]),
+        (BookingStatus.ACTIVE, ["extend", "changePlate"], []),
         (BookingStatus.COMPLETED, [], []),
         (BookingStatus.DECLINED, [], []),
         (BookingStatus.CANCELLED, [], []),
