@@ -715,6 +715,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/favourites:
+    get:
+      operationId: listFavourites
+      summary: List the caller's favourite spaces that are published, the latest addition
+        first
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpaceCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/favourites/{spaceId}:
+    put:
+      operationId: addFavourite
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeFavourite
+      parameters:
+      - in: path
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/push-token:
     put:
       operationId: registerPushToken
@@ -1220,6 +1287,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/BookingConflicts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /passes:
+    get:
+      operationId: listPasses
+      summary: List the caller's next 50 paid bookings with all that their passes
+        show
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PassList'
           description: ''
         default:
           description: Error
@@ -3654,6 +3743,170 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Pass:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        spaceId:
+          type: string
+          format: uuid
+        driverId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        space:
+          $ref: '#/components/schemas/BookedSpace'
+        driver:
+          $ref: '#/components/schemas/PublicUser'
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        combinedStart:
+          type: string
+          format: date-time
+          description: The start of the paid chain.
+        combinedEnd:
+          type: string
+          format: date-time
+          description: The end of the last paid extension.
+        originalBookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on an extension.
+        series:
+          allOf:
+          - $ref: '#/components/schemas/SeriesSummary'
+          nullable: true
+          readOnly: true
+        plate:
+          type: string
+        note:
+          type: string
+        total:
+          type: integer
+        answerDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        paymentDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        viewerRole:
+          enum:
+          - driver
+          - owner
+          type: string
+          description: |-
+            * `driver` - driver
+            * `owner` - owner
+          x-spec-enum-id: 669ac074e4929d09
+          readOnly: true
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - pay
+            - cancel
+            - accept
+            - decline
+            - extend
+            - changePlate
+            type: string
+          readOnly: true
+        rules:
+          type: string
+        accessInfo:
+          type: string
+        accessDeadline:
+          type: string
+          format: date-time
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicPhoto'
+          readOnly: true
+      required:
+      - accessDeadline
+      - accessInfo
+      - allowedActions
+      - answerDeadline
+      - combinedEnd
+      - combinedStart
+      - createdAt
+      - driver
+      - driverId
+      - end
+      - id
+      - note
+      - originalBookingId
+      - owner
+      - ownerId
+      - paymentDeadline
+      - photos
+      - plate
+      - rules
+      - series
+      - space
+      - spaceId
+      - start
+      - status
+      - total
+      - viewerRole
+    PassList:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pass'
+      required:
+      - results
     PatchedUpdateProfileRequest:
       type: object
       description: |-

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from dvorik.bookings.views import bookings, owner, payments, spaces
+from dvorik.bookings.views import bookings, owner, passes, payments, spaces
 
 urlpatterns = [
     path("spaces/<uuid:space_id>/quote", spaces.SpaceQuoteView.as_view()),
@@ -18,5 +18,6 @@ urlpatterns = [
     path("owner/requests/summary", owner.OwnerRequestSummaryView.as_view()),
     path("owner/bookings", owner.OwnerBookingListView.as_view()),
     path("owner/spaces/<uuid:space_id>/conflicts", owner.BookingConflictsView.as_view()),
+    path("passes", passes.PassListView.as_view()),
     path("payments/webhook", payments.PaymentWebhookView.as_view(), name="payment_webhook"),
 ]

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
@@ -12,17 +14,27 @@ def get_page_language(request: HttpRequest) -> str:
 
 
 @require_safe
-def render_page(request: HttpRequest, template_name: str) -> HttpResponse:
+def render_page(
+    request: HttpRequest,
+    template_name: str,
+    *,
+    page_context: dict[str, Any] | None = None,
+    status: int = 200,
+) -> HttpResponse:
     language = get_page_language(request)
     context = {
         "language": language,
         "languages": settings.LANGUAGES,
         "operator_name": settings.OPERATOR_NAME,
         "operator_contact": settings.OPERATOR_CONTACT,
+        **(page_context or {}),
     }
     with translation.override(language):
         response = render(
-            request, f"public_pages/{template_name.format(language=language)}", context
+            request,
+            f"public_pages/{template_name.format(language=language)}",
+            context,
+            status=status,
         )
     response["Content-Language"] = language
     response["Content-Security-Policy"] = "default-src 'self'"

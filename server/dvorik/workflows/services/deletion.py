@@ -13,6 +13,7 @@ from dvorik.chat.services.messages import anonymize_user_messages
 from dvorik.disputes.services import erase_dispute_text
 from dvorik.notifications.models import Notification
 from dvorik.reports.services import scrub_reports
+from dvorik.search.models import Favourite
 from dvorik.spaces.services.editing import erase_owned_spaces
 from dvorik.uploads.services import erase_user_uploads
 from dvorik.workflows.deletion_preview import get_deletion_preview
@@ -54,6 +55,7 @@ def erase_profile(*, user: User) -> None:
     user.set_unusable_password()
     user.save()
     user.vehicles.all().delete()
+    Favourite.objects.filter(user=user).delete()
     user.notifications.all().delete()
     Block.objects.filter(Q(blocker=user) | Q(blocked=user)).delete()
 

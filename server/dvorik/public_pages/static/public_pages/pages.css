@@ -219,6 +219,14 @@ button:disabled {
   font-weight: 800;
 }
 
+.cover {
+  width: 100%;
+  aspect-ratio: 3 / 2;
+  margin-bottom: 12px;
+  border-radius: 14px;
+  object-fit: cover;
+}
+
 footer {
   padding: 16px 0;
   color: var(--muted);

@@ -6,6 +6,7 @@
     <title>{% block title %}{% endblock %} · Dvorik</title>
     <link rel="icon" href="{% static 'public_pages/logo.svg' %}">
     <link rel="stylesheet" href="{% static 'public_pages/pages.css' %}">
+    {% block head %}{% endblock %}
   </head>
   <body>
     <header>
