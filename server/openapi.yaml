@@ -1205,6 +1205,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /owner/closed-dates:
+    get:
+      operationId: listClosedDates
+      summary: List the caller's published spaces with their closed dates
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosedDates'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: changeClosedDates
+      summary: Close or reopen a range of dates; existing bookings stay in place
+      tags:
+      - owner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosedDatesChangeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosedDates'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/closed-dates/conflicts:
+    get:
+      operationId: listClosureConflicts
+      summary: Count the unfinished bookings within a range of dates, and list the
+        first 20
+      parameters:
+      - in: query
+        name: firstDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: lastDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: spaceId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for all the caller's spaces.
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosureConflicts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /owner/requests:
     get:
       operationId: listOwnerRequests
@@ -1903,6 +1991,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SpaceCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spaces/typical-prices:
+    get:
+      operationId: getTypicalPrices
+      summary: Get the middle half of the prices of comparable spaces within 1.5 km
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - open
+          - covered
+          - underground
+          - garage
+          type: string
+          x-spec-enum-id: dfa4915ae28d276d
+          minLength: 1
+        description: |-
+          * `open` - open
+          * `covered` - covered
+          * `underground` - underground
+          * `garage` - garage
+        required: true
+      tags:
+      - spaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TypicalPrices'
           description: ''
         default:
           description: Error
@@ -2694,6 +2837,58 @@ components:
       - lat
       - lon
       - name
+    ClosedDates:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        spaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpaceClosedDates'
+      required:
+      - spaces
+    ClosedDatesChangeRequest:
+      type: object
+      description: An inclusive range of dates, which each space reads in its own
+        time zone.
+      properties:
+        spaceId:
+          type: string
+          format: uuid
+          description: Omit for all the caller's spaces.
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+        isClosed:
+          type: boolean
+      required:
+      - firstDate
+      - isClosed
+      - lastDate
+    ClosureConflicts:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        bookings:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingSummary'
+        bookingCount:
+          type: integer
+      required:
+      - bookingCount
+      - bookings
     Cluster:
       type: object
       description: |-
@@ -4037,6 +4232,24 @@ components:
       - pricePerDay
       - pricePerHour
       - total
+    PriceRange:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        low:
+          type: integer
+        high:
+          type: integer
+        spaceCount:
+          type: integer
+      required:
+      - high
+      - low
+      - spaceCount
     Profile:
       type: object
       description: What users see of their own account.
@@ -4797,6 +5010,28 @@ components:
             $ref: '#/components/schemas/SpaceCard'
       required:
       - results
+    SpaceClosedDates:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        closedDates:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - closedDates
+      - id
+      - title
     SpaceRevision:
       type: object
       description: |-
@@ -5088,6 +5323,22 @@ components:
             $ref: '#/components/schemas/Interval'
       required:
       - intervals
+    TypicalPrices:
+      type: object
+      description: A range is null when fewer than five comparable spaces have that
+        price.
+      properties:
+        pricePerHour:
+          allOf:
+          - $ref: '#/components/schemas/PriceRange'
+          nullable: true
+        pricePerDay:
+          allOf:
+          - $ref: '#/components/schemas/PriceRange'
+          nullable: true
+      required:
+      - pricePerDay
+      - pricePerHour
     UnreadCount:
       type: object
       description: |-

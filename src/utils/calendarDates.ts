@@ -21,6 +21,10 @@ export function getMonth(date: string): string {
   return date.slice(0, MONTH_FORMAT.length);
 }
 
+export function addDays(date: string, dayCount: number): string {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
 export function addMonths(month: string, monthCount: number): string {
   return moment.utc(month).add(monthCount, 'months').format(MONTH_FORMAT);
 }
@@ -34,11 +38,9 @@ export function getMonthWindow(month: string): { start: string; end: string } {
 }
 
 /** Return `firstDate`, `lastDate` and every date between them. */
-function listDates(firstDate: string, lastDate: string): string[] {
+export function listDates(firstDate: string, lastDate: string): string[] {
   const dateCount = moment.utc(lastDate).diff(moment.utc(firstDate), 'days') + 1;
-  return Array.from({ length: dateCount }, (_, index) =>
-    moment.utc(firstDate).add(index, 'days').format(DATE_FORMAT)
-  );
+  return Array.from({ length: dateCount }, (_, index) => addDays(firstDate, index));
 }
 
 /** Put each booking under every date that it covers in the time zone of its space. */
@@ -60,6 +62,11 @@ export function groupBookingsByDate<Booking extends ZonedPeriod>(
 /** `Fri 14 May` */
 export function formatCalendarDate(date: string): string {
   return formatDay(moment.utc(date), 'UTC');
+}
+
+/** `Fri 14 May – Sun 16 May`, or `Fri 14 May` for one day. */
+export function formatDateRange(firstDate: string, lastDate: string): string {
+  return [...new Set([firstDate, lastDate])].map(formatCalendarDate).join(' – ');
 }
 
 /** `May 2027` */

@@ -1,6 +1,7 @@
 """The one availability check. Search, quote, booking and acceptance all use it."""
 
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from django.db.models import Exists, OuterRef, Q, QuerySet
 from psycopg.types.range import Range
@@ -12,9 +13,11 @@ from dvorik.spaces.models import Space
 
 
 def build_open_condition(*, start: datetime, end: datetime, time_zone: str) -> Q:
-    segments = split_into_local_segments(start=start, end=end, time_zone=time_zone)
+    segments = list(split_into_local_segments(start=start, end=end, time_zone=time_zone))
     required_minutes = [Range(minutes.start, minutes.stop) for _, minutes in segments]
-    return Q(time_zone=time_zone, open_minutes__contains=required_minutes)
+    required_dates = [segment.start.astimezone(ZoneInfo(time_zone)).date() for segment in segments]
+    is_within_hours = Q(time_zone=time_zone, open_minutes__contains=required_minutes)
+    return is_within_hours & ~Q(closed_dates__overlap=required_dates)
 
 
 def filter_available_spaces(

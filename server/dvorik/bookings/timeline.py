@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from itertools import groupby, pairwise
+from zoneinfo import ZoneInfo
 
 from dvorik.bookings.periods import MINUTE, split_into_local_segments
 from dvorik.spaces.models import Space
@@ -52,6 +53,8 @@ def build_timeline(
 def generate_open_periods(*, space: Space, start: datetime, end: datetime) -> Iterator[Period]:
     segments = split_into_local_segments(start=start, end=end, time_zone=space.time_zone)
     for segment_start, minutes in segments:
+        if segment_start.astimezone(ZoneInfo(space.time_zone)).date() in space.closed_dates:
+            continue
         for open_range in space.open_minutes:
             first_index = max(open_range.lower, minutes.start) - minutes.start
             end_index = min(open_range.upper, minutes.stop) - minutes.start

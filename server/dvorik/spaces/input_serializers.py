@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from dvorik.common.serializers import CamelCaseSerializer, parse_input
+from dvorik.places.serializers import PointSerializer
 from dvorik.spaces.listing import Attributes, Content, Listing, Location, Terms
 from dvorik.spaces.models import SpaceType
 from dvorik.spaces.serializers import AvailabilityRuleSerializer
@@ -65,3 +66,7 @@ def parse_listing(data: Any) -> Listing:
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
+
+
+class TypicalPricesQuerySerializer(PointSerializer):
+    type = serializers.ChoiceField(SpaceType.values)

@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -56,6 +57,8 @@ class Space(BaseModel):
     reject_reason = models.TextField(blank=True)
     # Local minutes of the week, from Monday 00:00. Derived by replace_availability_rules().
     open_minutes = IntegerMultirangeField(default=list)
+    # Sorted dates in `time_zone`. As a column, they add no join to the map search.
+    closed_dates = ArrayField(models.DateField(), default=list, db_default=[])
     rating_avg = models.FloatField(default=0)
     rating_count = models.PositiveIntegerField(default=0)
     updated_at = models.DateTimeField(auto_now=True)

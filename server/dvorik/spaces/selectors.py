@@ -21,6 +21,12 @@ def get_owned_spaces(*, owner: User) -> QuerySet[Space]:
     return Space.objects.filter(owner=owner).exclude(status=SpaceStatus.REMOVED)
 
 
+def select_owned_spaces(*, owner: User, space_id: UUID | None) -> QuerySet[Space]:
+    """Return the owner's space `space_id`, or all their spaces when it is None."""
+    spaces = get_owned_spaces(owner=owner)
+    return spaces.filter(id=get_space(spaces, space_id=space_id).id) if space_id else spaces
+
+
 def select_cover_thumbnail_key(space_id_field: str = "id") -> Subquery:
     """Return an annotation with the cover's thumbnail key, or NULL for a space without photos.
 

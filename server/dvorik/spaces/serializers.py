@@ -108,3 +108,16 @@ class OwnedSpaceSerializer(OwnedSpaceSummarySerializer, SpaceSerializer):
     access_info = serializers.CharField()
     documents = DocumentListField()
     revision = SpaceRevisionSerializer(source="current_revision", allow_null=True)
+
+
+class PriceRangeSerializer(CamelCaseSerializer):
+    low = serializers.IntegerField()
+    high = serializers.IntegerField()
+    space_count = serializers.IntegerField()
+
+
+class TypicalPricesSerializer(CamelCaseSerializer):
+    """A range is null when fewer than five comparable spaces have that price."""
+
+    price_per_hour = PriceRangeSerializer(allow_null=True)
+    price_per_day = PriceRangeSerializer(allow_null=True)

@@ -1,5 +1,8 @@
 from django.urls import path
 
-from dvorik.spaces.views import SpaceView
+from dvorik.spaces.views import SpaceView, TypicalPricesView
 
-urlpatterns = [path("spaces/<uuid:space_id>", SpaceView.as_view())]
+urlpatterns = [
+    path("spaces/<uuid:space_id>", SpaceView.as_view()),
+    path("spaces/typical-prices", TypicalPricesView.as_view()),
+]

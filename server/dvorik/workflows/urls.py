@@ -1,6 +1,6 @@
 from django.urls import path
 
-from dvorik.workflows.views import account, blocks, owned_spaces
+from dvorik.workflows.views import account, blocks, closed_dates, owned_spaces
 
 urlpatterns = [
     path("auth/verify", account.VerificationView.as_view()),
@@ -12,4 +12,6 @@ urlpatterns = [
     path("me/spaces/<uuid:space_id>", owned_spaces.OwnedSpaceView.as_view()),
     path("me/spaces/<uuid:space_id>/pause", owned_spaces.PauseSpaceView.as_view()),
     path("me/spaces/<uuid:space_id>/resume", owned_spaces.ResumeSpaceView.as_view()),
+    path("owner/closed-dates", closed_dates.ClosedDatesView.as_view()),
+    path("owner/closed-dates/conflicts", closed_dates.ClosureConflictsView.as_view()),
 ]

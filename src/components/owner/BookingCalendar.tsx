@@ -1,37 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { type MarkedDates, MonthCalendar } from './MonthCalendar';
+import { MonthCalendar } from './MonthCalendar';
 import { OwnerBookingRow } from './OwnerBookingRow';
 import { SectionFallback } from './SectionFallback';
 
-import { BOOKING_STATUS_STYLES, Card, ListGroup, ListRow, Text } from '@/components/common';
+import { Button, InlineAlert, ListGroup, ListRow, Text } from '@/components/common';
 import { useCalendarBookings } from '@/hooks/owner/useCalendarBookings';
+import { useClosedDates } from '@/hooks/owner/useClosedDates';
 import type { BookingSummary } from '@/services/bookingService';
-import { tones, useTheme } from '@/theme/theme';
 import { formatCalendarDate, getMonth, getToday } from '@/utils/calendarDates';
+import { filterClosedSpaces, getClosure } from '@/utils/closedDates';
 
-function useBookingMarks(bookingsByDate: Record<string, BookingSummary[]> = {}): MarkedDates {
+type DayProps = { date: string; spaceId: string | undefined };
+
+function DayHeading({ date, spaceId }: DayProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const day = formatCalendarDate(date);
 
-  function buildMark(bookings: BookingSummary[]) {
-    return {
-      accessibilityLabel: t('owner.calendar.bookingCount', { count: bookings.length }),
-      dots: bookings.map(({ id, status }) => ({
-        key: id,
-        color: colors[tones[BOOKING_STATUS_STYLES[status].tone].content],
-      })),
-    };
-  }
-
-  return Object.fromEntries(
-    Object.entries(bookingsByDate).map(([date, bookings]) => [date, buildMark(bookings)])
+  return (
+    <View className="-my-1.5 -mr-4 flex-row items-center gap-2">
+      <Text role="heading" variant="label" color="onSurfaceVariant" className="flex-1">
+        {date === getToday() ? t('owner.calendar.today', { day }) : day}
+      </Text>
+      <Button
+        label={t('owner.closedDates.title')}
+        icon="lock-closed-outline"
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate('ClosedDates', { spaceId, date })}
+      />
+    </View>
   );
 }
 
-function DayBookings({ bookings = [] }: { bookings: BookingSummary[] | undefined }) {
+function DayClosure({ date, spaceId }: DayProps) {
+  const { t } = useTranslation();
+  const query = useClosedDates(spaceId);
+
+  if (query.isLoadingError) {
+    return <SectionFallback query={query} errorMessage={t('owner.closedDates.loadFailed')} />;
+  }
+  const titles = filterClosedSpaces(query.data ?? [], date).map(({ title }) => title);
+  if (titles.length === 0) {
+    return null;
+  }
+  const message =
+    titles.length === query.data?.length
+      ? t('owner.closedDates.closedDay')
+      : t('owner.closedDates.closedSpaces', { titles: titles.join(', ') });
+  return <InlineAlert tone="warning" icon="lock-closed" message={message} />;
+}
+
+function DayBookings({ bookings }: { bookings: BookingSummary[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -51,31 +75,32 @@ function DayBookings({ bookings = [] }: { bookings: BookingSummary[] | undefined
   );
 }
 
-/** A month of bookings and the list of the selected day. Without `spaceId`, for all spaces. */
+/** A month of bookings and closed dates, and the selected day. Without `spaceId`, for all spaces. */
 export function BookingCalendar({ spaceId }: { spaceId: string | undefined }) {
   const { t } = useTranslation();
   const today = getToday();
-  const [date, setDate] = useState(today);
-  const query = useCalendarBookings(getMonth(date), spaceId);
-  const marks = useBookingMarks(query.data);
+  const [selectedDate, setSelectedDate] = useState(today);
+  const query = useCalendarBookings(getMonth(selectedDate), spaceId);
+  const spaces = useClosedDates(spaceId).data ?? [];
 
   return (
     <>
-      <Card padding="none" className="py-1">
-        <MonthCalendar
-          month={getMonth(date)}
-          markedDates={{ ...marks, [date]: { ...marks[date], selected: true } }}
-          onMonthChange={(month) => setDate(month === getMonth(today) ? today : `${month}-01`)}
-          onDatePress={setDate}
-        />
-      </Card>
-      <Text role="heading" variant="label" color="onSurfaceVariant" className="mt-1">
-        {date === today
-          ? t('owner.calendar.today', { day: formatCalendarDate(date) })
-          : formatCalendarDate(date)}
-      </Text>
+      <MonthCalendar
+        month={getMonth(selectedDate)}
+        getDayState={(date) => ({
+          bookings: query.data?.[date] ?? [],
+          closure: getClosure(spaces, date),
+          isSelected: date === selectedDate,
+        })}
+        onMonthChange={(month) =>
+          setSelectedDate(month === getMonth(today) ? today : `${month}-01`)
+        }
+        onDatePress={setSelectedDate}
+      />
+      <DayHeading date={selectedDate} spaceId={spaceId} />
+      <DayClosure date={selectedDate} spaceId={spaceId} />
       {query.data ? (
-        <DayBookings bookings={query.data[date]} />
+        <DayBookings bookings={query.data[selectedDate] ?? []} />
       ) : (
         <SectionFallback query={query} errorMessage={t('owner.calendar.loadFailed')} />
       )}

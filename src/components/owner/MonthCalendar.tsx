@@ -1,10 +1,11 @@
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { Calendar, type DateData } from 'react-native-calendars';
 
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, type DayState } from './CalendarDay';
 
-import { IconActionButton, Text } from '@/components/common';
+import { Card, IconActionButton, Text } from '@/components/common';
 import { addMonths, formatCalendarMonth } from '@/utils/calendarDates';
 import { formatWeekday } from '@/utils/time';
 
@@ -13,7 +14,30 @@ const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 // The library reads its theme once, so the colours belong to `CalendarDay`.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-export type MarkedDates = NonNullable<CalendarProps['markedDates']>;
+type MonthCalendarProps = {
+  month: string;
+  getDayState: (date: string) => DayState;
+  onMonthChange: (month: string) => void;
+  onDatePress: (date: string) => void;
+};
+
+// The library memoizes its days and passes them only its own props.
+const CalendarContext = createContext<MonthCalendarProps | null>(null);
+
+function DayCell({ date }: { date?: DateData }) {
+  const calendar = use(CalendarContext);
+  if (!calendar || !date) {
+    return null;
+  }
+  return (
+    <CalendarDay
+      date={date.dateString}
+      dayOfMonth={date.day}
+      state={calendar.getDayState(date.dateString)}
+      onPress={() => calendar.onDatePress(date.dateString)}
+    />
+  );
+}
 
 function WeekdayNames() {
   return (
@@ -32,19 +56,12 @@ function WeekdayNames() {
   );
 }
 
-type MonthCalendarProps = {
-  month: string;
-  markedDates: MarkedDates;
-  onMonthChange: (month: string) => void;
-  onDatePress: (date: string) => void;
-};
-
 export function MonthCalendar(props: MonthCalendarProps) {
   const { month, onMonthChange } = props;
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
 
   return (
-    <View>
+    <Card padding="none" className="py-1">
       <View className="flex-row items-center pl-4 pr-1">
         <Text role="heading" aria-live="polite" variant="subtitle" className="flex-1">
           {formatCalendarMonth(month)}
@@ -60,18 +77,18 @@ export function MonthCalendar(props: MonthCalendarProps) {
           onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </View>
-      <Calendar
-        // `current` is read at mount, and the days are memoized regardless of the language.
-        key={`${month} ${i18n.language}`}
-        current={`${month}-01`}
-        firstDay={MONDAY}
-        hideExtraDays
-        theme={CALENDAR_THEME}
-        customHeader={WeekdayNames}
-        dayComponent={CalendarDay}
-        markedDates={props.markedDates}
-        onDayPress={({ dateString }) => props.onDatePress(dateString)}
-      />
-    </View>
+      <CalendarContext value={props}>
+        <Calendar
+          // `current` is read only at mount.
+          key={month}
+          current={`${month}-01`}
+          firstDay={MONDAY}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={WeekdayNames}
+          dayComponent={DayCell}
+        />
+      </CalendarContext>
+    </Card>
   );
 }

@@ -12,7 +12,8 @@ import { showToast } from '@/stores/toastStore';
 import { getErrorMessage, isTransientError } from '@/utils/apiError';
 
 function PauseConflicts({ spaceId }: { spaceId: string }) {
-  return <RemainingBookings query={useBookingConflicts(spaceId)} />;
+  const query = useBookingConflicts(spaceId);
+  return <RemainingBookings query={query} bookings={query.data} />;
 }
 
 function showRefusal(error: Error): void {

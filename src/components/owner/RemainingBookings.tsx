@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { OwnerBookingRow } from './OwnerBookingRow';
@@ -8,10 +7,19 @@ import type { BookingSummary } from '@/services/bookingService';
 
 const MAX_LISTED_BOOKINGS = 20;
 
+type RemainingBookingsProps = {
+  query: { isError: boolean; isPaused: boolean };
+  /** `undefined` until `query` succeeds. */
+  bookings?: BookingSummary[];
+  /** The total, when `bookings` holds only the first ones. */
+  bookingCount?: number;
+  onBookingPress?: (bookingId: string) => void;
+};
+
 /** The bookings that stay in place although the owner is about to stop offering their time. */
-export function RemainingBookings({ query }: { query: UseQueryResult<BookingSummary[]> }) {
+export function RemainingBookings(props: RemainingBookingsProps) {
   const { t } = useTranslation();
-  const bookings = query.data;
+  const { query, bookings, bookingCount, onBookingPress } = props;
 
   if (!bookings) {
     const isUnknown = query.isError || query.isPaused;
@@ -32,11 +40,15 @@ export function RemainingBookings({ query }: { query: UseQueryResult<BookingSumm
       <InlineAlert
         tone="warning"
         icon="warning"
-        message={t('owner.remaining.count', { count: bookings.length })}
+        message={t('owner.remaining.count', { count: bookingCount ?? bookings.length })}
       />
       <ListGroup>
         {bookings.slice(0, MAX_LISTED_BOOKINGS).map((booking) => (
-          <OwnerBookingRow key={booking.id} booking={booking} />
+          <OwnerBookingRow
+            key={booking.id}
+            booking={booking}
+            onPress={onBookingPress && (() => onBookingPress(booking.id))}
+          />
         ))}
       </ListGroup>
     </>

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSwitchRow } from './FormSwitchRow';
+import { TypicalPrices } from './TypicalPrices';
 
 import { FormTextField, InlineAlert, Text } from '@/components/common';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
@@ -41,6 +42,7 @@ export function PricesStep({ form }: { form: SpaceForm }) {
           message={t('spaceEditor.expensiveDay', { price: formatMoney(24 * pricePerHour) })}
         />
       ) : null}
+      <TypicalPrices form={form} />
       <FormSwitchRow form={form} name="instantBooking" icon="rocket-outline" />
     </>
   );

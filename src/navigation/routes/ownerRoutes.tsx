@@ -1,5 +1,6 @@
 import { RootStack } from '../RootStack';
 
+import { ClosedDatesScreen } from '@/screens/owner/ClosedDatesScreen';
 import { OwnedSpaceScreen } from '@/screens/owner/OwnedSpaceScreen';
 import { OwnerRequestsScreen } from '@/screens/owner/OwnerRequestsScreen';
 
@@ -7,6 +8,8 @@ export type OwnerParamList = {
   OwnedSpace: { spaceId: string };
   /** Without `spaceId`, the requests and calendar of all the user's spaces. */
   OwnerRequests: { spaceId?: string };
+  /** `date` is selected at first. */
+  ClosedDates: { spaceId?: string; date?: string };
 };
 
 export const ownerRoutes = (
@@ -17,5 +20,6 @@ export const ownerRoutes = (
       getId={({ params }) => params.spaceId}
     />
     <RootStack.Screen name="OwnerRequests" component={OwnerRequestsScreen} />
+    <RootStack.Screen name="ClosedDates" component={ClosedDatesScreen} />
   </>
 );

@@ -86,6 +86,13 @@ function SpaceActions({ space }: { space: OwnedSpace }) {
           onPress={() => navigation.navigate('OwnerRequests', { spaceId: space.id })}
         />
       )}
+      {isPublished(space) && (
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('owner.closedDates.title')}
+          onPress={() => navigation.navigate('ClosedDates', { spaceId: space.id })}
+        />
+      )}
       <ListRow
         icon="eye-outline"
         title={t('owner.space.preview')}

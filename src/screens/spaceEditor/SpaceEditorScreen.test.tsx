@@ -332,3 +332,26 @@ describe('editing', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+describe('typical prices', () => {
+  function serveHourlyRange(pricePerHour) {
+    fakeServer.onGet('/spaces/typical-prices').reply(200, { pricePerHour, pricePerDay: null });
+  }
+
+  test('the price step shows the range of comparable spaces', async () => {
+    serveHourlyRange({ low: 100_00, high: 150_00, spaceCount: 8 });
+
+    await openDraft('prices');
+
+    expect(await screen.findByText('100–150 ₽/h')).toBeOnTheScreen();
+  });
+
+  test('the price step shows no range when the server has none', async () => {
+    serveHourlyRange(null);
+
+    await openDraft('prices');
+    await advanceTime(100);
+
+    expect(screen.queryByText(/similar spaces/)).not.toBeOnTheScreen();
+  });
+});
