@@ -22,20 +22,23 @@ class SearchFilters:
     max_price_per_hour: int | None = None
     min_height_cm: int | None = None
 
+    def build_condition(self) -> Q:
+        """Return the condition of every filter except the period."""
+        condition = self.bbox.build_condition()
+        if self.covered is not None:
+            is_open_air = Q(type=SpaceType.OPEN)
+            condition &= ~is_open_air if self.covered else is_open_air
+        if self.ev_charging:
+            condition &= Q(ev_charging=True)
+        if self.max_price_per_hour is not None:
+            condition &= Q(price_per_hour__lte=self.max_price_per_hour)
+        if self.min_height_cm is not None:
+            condition &= Q(max_height_cm__gte=self.min_height_cm) | Q(max_height_cm=None)
+        return condition
+
 
 def find_spaces(*, viewer: User, filters: SearchFilters, now: datetime) -> QuerySet[Space]:
-    condition = filters.bbox.build_condition()
-    if filters.covered is not None:
-        is_open_air = Q(type=SpaceType.OPEN)
-        condition &= ~is_open_air if filters.covered else is_open_air
-    if filters.ev_charging:
-        condition &= Q(ev_charging=True)
-    if filters.max_price_per_hour is not None:
-        condition &= Q(price_per_hour__lte=filters.max_price_per_hour)
-    if filters.min_height_cm is not None:
-        condition &= Q(max_height_cm__gte=filters.min_height_cm) | Q(max_height_cm=None)
-
-    spaces = get_visible_spaces(viewer=viewer).filter(condition)
+    spaces = get_visible_spaces(viewer=viewer).filter(filters.build_condition())
     if filters.start is None or filters.end is None:
         return spaces
     return filter_available_spaces(spaces=spaces, start=filters.start, end=filters.end, now=now)
