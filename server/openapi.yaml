@@ -1293,6 +1293,183 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /owner/earnings:
+    get:
+      operationId: getEarnings
+      summary: Get the caller's balance, monthly totals and payout account
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Earnings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/earnings/export:
+    post:
+      operationId: createExportLink
+      summary: Get a short-lived link to the caller's earnings as CSV
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/earnings/export/{token}:
+    get:
+      operationId: downloadExport
+      description: An endpoint that needs no token and ignores one.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - owner
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/earnings/month:
+    get:
+      operationId: getMonthReport
+      summary: Get the earnings of the bookings that ended in a month, by day and
+        by space
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          format: date
+        description: YYYY-MM
+        required: true
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/payout-account:
+    put:
+      operationId: changePayoutAccount
+      tags:
+      - owner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePayoutAccountRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutAccount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/payout-account/code:
+    post:
+      operationId: sendPayoutAccountCode
+      summary: Validate bank details and send the SMS code that saves them
+      tags:
+      - owner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BankDetailsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /owner/payouts:
+    get:
+      operationId: listPayouts
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - owner
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayoutList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /owner/requests:
     get:
       operationId: listOwnerRequests
@@ -2277,6 +2454,51 @@ components:
       - from
       - to
       - weekday
+    Balance:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        upcoming:
+          type: integer
+          description: Not due yet. Includes `disputed`.
+        disputed:
+          type: integer
+        due:
+          type: integer
+          description: Negative when a refund has followed a payout.
+        paidOut:
+          type: integer
+      required:
+      - disputed
+      - due
+      - paidOut
+      - upcoming
+    BankDetailsRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        recipientName:
+          type: string
+          minLength: 1
+          maxLength: 160
+        bic:
+          type: string
+          minLength: 1
+        accountNumber:
+          type: string
+          minLength: 1
+      required:
+      - accountNumber
+      - bic
+      - recipientName
     Block:
       type: object
       description: |-
@@ -2791,6 +3013,33 @@ components:
           type: integer
           minimum: 0
           description: The `cancellationRefund` that the caller confirmed.
+    ChangePayoutAccountRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        recipientName:
+          type: string
+          minLength: 1
+          maxLength: 160
+        bic:
+          type: string
+          minLength: 1
+        accountNumber:
+          type: string
+          minLength: 1
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - accountNumber
+      - bic
+      - code
+      - recipientName
     ChangePlateRequest:
       type: object
       description: |-
@@ -3170,6 +3419,28 @@ components:
       - mime
       - name
       - url
+    Earnings:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        balance:
+          $ref: '#/components/schemas/Balance'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthEarnings'
+        payoutAccount:
+          allOf:
+          - $ref: '#/components/schemas/PayoutAccount'
+          nullable: true
+      required:
+      - balance
+      - months
+      - payoutAccount
     Error:
       type: object
       description: |-
@@ -3191,6 +3462,19 @@ components:
       - code
       - details
       - message
+    ExportLink:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     FullDayOffer:
       type: object
       description: |-
@@ -3593,6 +3877,57 @@ components:
       - sequence
       - text
       - threadId
+    MonthEarnings:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        amount:
+          type: integer
+        bookingCount:
+          type: integer
+        month:
+          type: string
+          format: date
+          description: YYYY-MM
+      required:
+      - amount
+      - bookingCount
+      - month
+    MonthReport:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        amount:
+          type: integer
+        bookingCount:
+          type: integer
+        month:
+          type: string
+          format: date
+          description: YYYY-MM
+        dailyAmounts:
+          type: array
+          items:
+            type: integer
+          description: One amount for each day of the month.
+        spaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpaceEarnings'
+      required:
+      - amount
+      - bookingCount
+      - dailyAmounts
+      - month
+      - spaces
     NearestPlace:
       type: object
       description: |-
@@ -3912,6 +4247,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedPayoutList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payout'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedReviewList:
       type: object
       required:
@@ -4128,6 +4476,48 @@ components:
           format: uuid
           nullable: true
           description: An `avatar` upload; null removes the avatar.
+    Payout:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        amount:
+          type: integer
+        transferReference:
+          type: string
+      required:
+      - amount
+      - createdAt
+      - id
+      - transferReference
+    PayoutAccount:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        recipientName:
+          type: string
+        bic:
+          type: string
+        lastDigits:
+          type: string
+          readOnly: true
+      required:
+      - bic
+      - lastDigits
+      - recipientName
     Pin:
       type: object
       description: |-
@@ -5031,6 +5421,28 @@ components:
       required:
       - closedDates
       - id
+      - title
+    SpaceEarnings:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        amount:
+          type: integer
+        bookingCount:
+          type: integer
+        spaceId:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - amount
+      - bookingCount
+      - spaceId
       - title
     SpaceRevision:
       type: object

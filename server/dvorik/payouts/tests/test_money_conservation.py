@@ -1,0 +1,174 @@
+"""Runs random operations through the real services and checks the totals after each one."""
+
+from contextlib import suppress
+from datetime import timedelta
+
+import time_machine
+from django.db import transaction
+from django.db.models import Sum
+from django.utils import timezone
+from hypothesis import HealthCheck, settings
+from hypothesis import strategies as st
+from hypothesis.stateful import (
+    Bundle,
+    RuleBasedStateMachine,
+    initialize,
+    invariant,
+    multiple,
+    rule,
+    run_state_machine_as_test,
+)
+
+from dev.checkout.models import FakeCheckout, FakeRefund
+from dvorik.accounts.tests.factories import UserFactory
+from dvorik.bookings.models import BookingActor
+from dvorik.bookings.services.cancellation import cancel_booking, refund_booking
+from dvorik.bookings.services.checkout import start_checkout
+from dvorik.bookings.services.confirmation import confirm_checkout
+from dvorik.bookings.services.creation import BookingDraft, create_booking
+from dvorik.bookings.tasks import send_pending_refunds
+from dvorik.common.errors import DomainError
+from dvorik.disputes.services import resolve_dispute
+from dvorik.disputes.tests.factories import create_dispute
+from dvorik.payments.models import PaymentStatus, Refund, RefundStatus
+from dvorik.payouts.tests.factories import PayoutAccountFactory, get_current_balance, pay_out
+from dvorik.spaces.tests.factories import SpaceFactory
+
+BOOKING_TOTAL = 200_00
+AMOUNTS = st.sampled_from([1, 70_00, BOOKING_TOTAL, 2 * BOOKING_TOTAL])
+OUTCOMES = st.sampled_from([PaymentStatus.SUCCEEDED, PaymentStatus.FAILED, PaymentStatus.PENDING])
+ACTORS = st.sampled_from([BookingActor.DRIVER, BookingActor.OWNER, BookingActor.STAFF])
+DELAYS = st.sampled_from([timedelta(minutes=16), timedelta(hours=24), timedelta(hours=96)])
+
+
+def sum_amounts(rows):
+    return rows.aggregate(total=Sum("amount", default=0))["total"]
+
+
+def report_outcome(checkout_id, outcome):
+    FakeCheckout.objects.filter(id=checkout_id).update(status=outcome)
+    confirm_checkout(provider_ref=checkout_id)
+
+
+class MoneyMachine(RuleBasedStateMachine):
+    """A refused operation raises `DomainError` and must leave every invariant intact."""
+
+    bookings = Bundle("bookings")
+    checkouts = Bundle("checkouts")
+    disputes = Bundle("disputes")
+
+    def __init__(self):
+        super().__init__()
+        self.savepoint_id = transaction.savepoint()
+        self.time_travel = time_machine.travel(timezone.now(), tick=False)
+        self.clock = self.time_travel.start()
+        self.owner = PayoutAccountFactory().owner
+        self.moderator = UserFactory()
+        self.payout_amounts_by_sequence_number = {}
+
+    def teardown(self):
+        self.time_travel.stop()
+        transaction.savepoint_rollback(self.savepoint_id)
+
+    @initialize(target=bookings)
+    def start_with_due_earnings(self):
+        booking = self.book(lead_hours=2)
+        self.pay(booking, PaymentStatus.SUCCEEDED)
+        self.clock.shift(timedelta(hours=52))
+        return booking
+
+    @rule(target=bookings, lead_hours=st.sampled_from([2, 30]))
+    def book(self, lead_hours):
+        start = timezone.now() + timedelta(hours=lead_hours)
+        space = SpaceFactory(owner=self.owner)
+        draft = BookingDraft(space.id, start, start + timedelta(hours=2), "А482КМ797")
+        return create_booking(driver=UserFactory(), draft=draft, expected_total=BOOKING_TOTAL)
+
+    @rule(target=bookings, lead_hours=st.sampled_from([2, 30]))
+    def book_and_pay(self, lead_hours):
+        booking = self.book(lead_hours)
+        self.pay(booking, PaymentStatus.SUCCEEDED)
+        return booking
+
+    @rule(target=checkouts, booking=bookings, outcome=OUTCOMES)
+    def pay(self, booking, outcome):
+        with suppress(DomainError):
+            checkout_id = start_checkout(booking_id=booking.id).rsplit("/", 1)[1]
+            report_outcome(checkout_id, outcome)
+            return checkout_id
+        return multiple()
+
+    @rule(target=checkouts, lead_hours=st.sampled_from([2, 30]), retry_outcome=OUTCOMES)
+    def retry_failed_payment(self, lead_hours, retry_outcome):
+        booking = self.book(lead_hours)
+        return multiple(self.pay(booking, PaymentStatus.FAILED), self.pay(booking, retry_outcome))
+
+    @rule(checkout_id=checkouts)
+    def charge(self, checkout_id):
+        """Depending on the history, this is a timely, late or duplicate charge, or a replay."""
+        report_outcome(checkout_id, PaymentStatus.SUCCEEDED)
+
+    @rule(booking=bookings, actor=ACTORS)
+    def cancel(self, booking, actor):
+        with suppress(DomainError):
+            cancel_booking(booking_id=booking.id, actor=actor, reason="Plans changed.")
+
+    @rule(booking=bookings, amount=AMOUNTS)
+    def refund(self, booking, amount):
+        with suppress(DomainError):
+            refund_booking(booking_id=booking.id, amount=amount)
+
+    @rule(target=disputes, booking=bookings)
+    def open_dispute(self, booking):
+        with suppress(DomainError):
+            return create_dispute(booking=booking)
+        return multiple()
+
+    @rule(dispute=disputes, amount=AMOUNTS)
+    def resolve(self, dispute, amount):
+        with suppress(DomainError):
+            resolve_dispute(
+                moderator=self.moderator, dispute_id=dispute.id, resolution="", refund_amount=amount
+            )
+
+    @rule(delay=DELAYS)
+    def advance_time(self, delay):
+        self.clock.shift(delay)
+        send_pending_refunds()
+
+    @rule(amount=AMOUNTS, is_resubmitted=st.booleans())
+    def record_payout(self, amount, is_resubmitted):
+        payout_count = len(self.payout_amounts_by_sequence_number)
+        sequence_number = payout_count if is_resubmitted else payout_count + 1
+        with suppress(DomainError):
+            pay_out(self.owner, amount, sequence_number=sequence_number)
+            self.payout_amounts_by_sequence_number[sequence_number] = amount
+            assert get_current_balance(self.owner).due >= 0
+
+    @invariant()
+    def check_money_paid_equals_refunded_plus_earned(self):
+        paid = sum_amounts(FakeCheckout.objects.filter(status=PaymentStatus.SUCCEEDED))
+        pending_refunds = Refund.objects.filter(status=RefundStatus.PENDING)
+        refunded = sum_amounts(FakeRefund.objects.all()) + sum_amounts(pending_refunds)
+        balance = get_current_balance(self.owner)
+
+        assert paid == refunded + balance.upcoming + balance.due + balance.paid_out
+
+    @invariant()
+    def check_each_payout_counts_once(self):
+        expected_total = sum(self.payout_amounts_by_sequence_number.values())
+
+        assert sum_amounts(self.owner.payouts.all()) == expected_total
+
+
+def test_money_is_conserved_and_never_paid_out_twice():
+    run_state_machine_as_test(
+        MoneyMachine,
+        settings=settings(
+            max_examples=15,
+            stateful_step_count=25,
+            deadline=None,
+            database=None,
+            suppress_health_check=[HealthCheck.too_slow],
+        ),
+    )
