@@ -197,3 +197,15 @@ details.card[open] summary {
   padding: 14px 20px;
   border-top: 1px solid var(--outline-variant);
 }
+
+@media (width < 800px) {
+  .data-table {
+    :is(th, td) {
+      padding-inline: 10px;
+    }
+
+    td:first-child {
+      min-width: 140px;
+    }
+  }
+}

@@ -39,7 +39,7 @@
   table-layout: fixed;
 
   thead td:first-child {
-    width: 130px;
+    width: 22%;
     min-width: 0;
   }
 
