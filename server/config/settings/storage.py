@@ -1,6 +1,11 @@
 from typing import Any
 
-from config.settings.environment import BASE_DIR, env
+from botocore.config import Config
+from django.core.exceptions import ImproperlyConfigured
+
+from config.settings.environment import BASE_DIR, env, require_variables
+
+S3_VARIABLE_NAMES = ("S3_PUBLIC_BUCKET", "S3_PRIVATE_BUCKET", "S3_PUBLIC_URL")
 
 DATA_DIRECTORY = BASE_DIR / env.str("DATA_DIRECTORY", default="data")
 
@@ -20,13 +25,20 @@ STORAGES: dict[str, dict[str, Any]] = {
 }
 
 # boto3 reads AWS_ACCESS_KEY_ID, AWS_SECRET_ACCESS_KEY and AWS_DEFAULT_REGION from the environment.
-if env.str("S3_PUBLIC_BUCKET", default=""):
+if any(env.str(name, default="") for name in S3_VARIABLE_NAMES):
+    require_variables(*S3_VARIABLE_NAMES)
+    if env.str("S3_PUBLIC_BUCKET") == env.str("S3_PRIVATE_BUCKET"):
+        raise ImproperlyConfigured("S3_PRIVATE_BUCKET must differ from S3_PUBLIC_BUCKET")
     AWS_S3_ENDPOINT_URL = env.str("S3_ENDPOINT_URL", default=None)
+    AWS_S3_CLIENT_CONFIG = Config(connect_timeout=3, read_timeout=10, retries={"max_attempts": 1})
+    public_files_url = env.url("S3_PUBLIC_URL")
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": env.str("S3_PUBLIC_BUCKET"),
-            "custom_domain": env.str("S3_PUBLIC_DOMAIN", default=None),
+            # Without custom_domain, url() builds a boto3 client in the new thread of each request.
+            "custom_domain": public_files_url.netloc + public_files_url.path.rstrip("/"),
+            "url_protocol": f"{public_files_url.scheme}:",
             "querystring_auth": False,
             "object_parameters": {"CacheControl": "public, max-age=86400, immutable"},
         },

@@ -1,9 +1,7 @@
 from typing import Protocol
 
-from django.conf import settings
-from django.utils.module_loading import import_string
-
 from dvorik.common.errors import DomainError
+from dvorik.common.providers import prepare_provider_call
 
 
 class SmsUnavailableError(DomainError):
@@ -17,5 +15,5 @@ class SmsSender(Protocol):
 
 
 def get_sms_sender() -> SmsSender:
-    sender_class: type[SmsSender] = import_string(settings.SMS_SENDER)
-    return sender_class()
+    sender: SmsSender = prepare_provider_call("SMS_SENDER")
+    return sender

@@ -1,11 +1,13 @@
 import asyncio
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
 from uuid import UUID
 
 from django.core.handlers.asgi import ASGIRequest
+from django.db import DatabaseError
 from rest_framework.exceptions import ValidationError
 
 from dvorik.chat.models import Message
@@ -84,7 +86,10 @@ async def handle_send(caller: Caller, data: Any) -> dict[str, Any]:
 
 
 async def handle_disconnect(socket_id: str, reason: str) -> None:
-    await run_in_database_thread(leave_threads, socket_id=socket_id)
+    # An error here would leave the socket half closed and end the event listener, which disconnects
+    # every socket exactly when the database fails. Presence also expires by itself.
+    with suppress(DatabaseError):
+        await run_in_database_thread(leave_threads, socket_id=socket_id)
 
 
 socket_server.on("disconnect", handle_disconnect)

@@ -25,6 +25,11 @@ class RateLimitedError(DomainError):
     http_status = 429
 
 
+class DatabaseUnavailableError(DomainError):
+    code = "database_unavailable"
+    http_status = 503
+
+
 class BodyTooLargeError(DomainError):
     code = "body_too_large"
     http_status = 413

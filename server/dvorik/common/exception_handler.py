@@ -1,12 +1,16 @@
 """Renders every error as `{code, message, details}`."""
 
+import logging
 from typing import Any
 
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
 
-from dvorik.common.errors import DomainError, NotFoundError
+from dvorik.common.errors import DatabaseUnavailableError, DomainError, NotFoundError
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_body(exception: DomainError | exceptions.APIException) -> dict[str, Any]:
@@ -24,6 +28,9 @@ def build_error_body(exception: DomainError | exceptions.APIException) -> dict[s
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, Http404):
         exception = NotFoundError(str(exception))
+    if isinstance(exception, OperationalError):
+        logger.error("The database operation failed", exc_info=exception)
+        exception = DatabaseUnavailableError("The database did not answer; repeat the request")
     if isinstance(exception, DomainError):
         status = exception.http_status
     elif isinstance(exception, exceptions.APIException):

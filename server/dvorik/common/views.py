@@ -1,12 +1,11 @@
 from django.conf import settings
-from django.db import OperationalError, connection
+from django.db import connection
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from dvorik.common.errors import DomainError
 from dvorik.common.serializers import CamelCaseSerializer
 
 
@@ -17,19 +16,11 @@ class PublicView(APIView):
     permission_classes = ()
 
 
-class DatabaseUnavailableError(DomainError):
-    code = "database_unavailable"
-    http_status = 503
-
-
 class HealthView(PublicView):
     @extend_schema(operation_id="get_health", responses={200: None})
     def get(self, request: Request) -> Response:
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-        except OperationalError as error:
-            raise DatabaseUnavailableError("The database did not answer SELECT 1") from error
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response()
 
 

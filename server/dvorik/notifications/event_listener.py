@@ -21,6 +21,15 @@ RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_PARAMETERS = {"keepalives_idle": 30, "keepalives_interval": 10, "keepalives_count": 3}
 
 
+def replace_broken_connections() -> None:
+    """Test all idle connections of the pool, which a database restart has dropped too.
+
+    A request that finds them one by one doubles its delay after each, until its timeout.
+    """
+    if pool := getattr(connection, "pool", None):
+        pool.check()
+
+
 class EventListener:
     def __init__(self) -> None:
         self.handlers: dict[str, EventHandler] = {}
@@ -48,6 +57,7 @@ class EventListener:
             except psycopg.Error:
                 logger.exception("The connection for channel=%s failed", EVENT_CHANNEL)
             self.is_listening.clear()
+            await asyncio.to_thread(replace_broken_connections)
             # Events are lost until the next LISTEN. Clients refetch their data on reconnect.
             await disconnect_sockets(room=None)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -1,10 +1,8 @@
 from typing import Protocol, TypedDict
 from uuid import UUID
 
-from django.conf import settings
-from django.utils.module_loading import import_string
-
 from dvorik.common.errors import DomainError
+from dvorik.common.providers import prepare_provider_call
 
 
 class PushPayload(TypedDict):
@@ -21,7 +19,7 @@ class PushUnavailableError(DomainError):
 
 
 class PushGateway(Protocol):
-    """Both methods raise `PushUnavailableError` if the provider fails, and return within 30 s."""
+    """Both methods raise `PushUnavailableError` if the provider fails or times out."""
 
     def register(self, *, token: str) -> None:
         """Announce a device's APNs or FCM `token` to the provider."""
@@ -31,5 +29,5 @@ class PushGateway(Protocol):
 
 
 def get_push_gateway() -> PushGateway:
-    gateway_class: type[PushGateway] = import_string(settings.PUSH_GATEWAY)
-    return gateway_class()
+    gateway: PushGateway = prepare_provider_call("PUSH_GATEWAY")
+    return gateway
