@@ -8,6 +8,7 @@ import { linking } from './linking';
 import { authRoutes } from './routes/authRoutes';
 import { bookingRoutes } from './routes/bookingRoutes';
 import { chatRoutes } from './routes/chatRoutes';
+import { disputeRoutes } from './routes/disputeRoutes';
 import { ownerRoutes } from './routes/ownerRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { searchRoutes } from './routes/searchRoutes';
@@ -37,6 +38,7 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
               {ownerRoutes}
               {spaceEditorRoutes}
               {chatRoutes}
+              {disputeRoutes}
               {profileRoutes}
             </>
           ) : (

@@ -5,6 +5,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { AuthParamList } from './routes/authRoutes';
 import type { BookingParamList } from './routes/bookingRoutes';
 import type { ChatParamList } from './routes/chatRoutes';
+import type { DisputeParamList } from './routes/disputeRoutes';
 import type { OwnerParamList } from './routes/ownerRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
 import type { SearchParamList } from './routes/searchRoutes';
@@ -24,6 +25,7 @@ export type RootStackParamList = {
 } & AuthParamList &
   BookingParamList &
   ChatParamList &
+  DisputeParamList &
   OwnerParamList &
   ProfileParamList &
   SearchParamList &

@@ -6,6 +6,8 @@ export type MapCamera = { center: Coordinates; zoom: number };
 
 export type Viewport = MapCamera & { bounds: Bounds };
 
+const METERS_PER_LATITUDE_DEGREE = 111_320;
+
 /** Convert to the `[longitude, latitude]` order of GeoJSON and MapLibre. */
 export function convertToPosition({ lat, lon }: Coordinates): [number, number] {
   return [lon, lat];
@@ -24,6 +26,17 @@ export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boole
   const [west, south, , north] = bounds;
   const degreesFromWest = (((lon - west) % 360) + 360) % 360;
   return lat >= south && lat <= north && degreesFromWest <= getLongitudeSpan(bounds);
+}
+
+export function getBoundsAround({ lat, lon }: Coordinates, radiusMeters: number): Bounds {
+  const latRadius = radiusMeters / METERS_PER_LATITUDE_DEGREE;
+  const lonRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  return [
+    lon - lonRadius,
+    Math.max(lat - latRadius, -90),
+    lon + lonRadius,
+    Math.min(lat + latRadius, 90),
+  ];
 }
 
 function getLongitudeSpan([west, , east]: Bounds): number {

@@ -11,6 +11,8 @@ import { PaymentHistory } from './PaymentHistory';
 import { TextCard } from './TextCard';
 
 import { AppBar, Screen, ScreenScrollView } from '@/components/common';
+import { BookingDisputes, OpenDisputeRow } from '@/components/disputes/BookingDisputes';
+import { CannotParkRow } from '@/components/disputes/CannotParkRow';
 import { BookingReviewCard } from '@/components/reviews/BookingReviewCard';
 import { usePayment } from '@/hooks/bookings/usePayment';
 import { usePaymentParams } from '@/hooks/bookings/usePaymentParams';
@@ -45,10 +47,13 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
             <AccessInstructionCard booking={booking} />
           </>
         )}
+        {hasPass && <CannotParkRow booking={booking} />}
+        <BookingDisputes booking={booking} />
         <PaymentHistory booking={booking} />
         <OwnerCard booking={booking} />
         {hasPass && <TextCard title={t('bookings.rules')} text={booking.rules} />}
         <TextCard title={t('bookings.note')} text={booking.note} />
+        <OpenDisputeRow booking={booking} />
         {booking.allowedActions.includes('cancel') && <DriverCancellation booking={booking} />}
       </ScreenScrollView>
       <DriverActionBar booking={booking} payment={payment} />

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/common';
 import { useTheme } from '@/theme/theme';
@@ -14,9 +15,26 @@ type BubbleProps = {
   /** The time, or the state of an unsent message. */
   footer: string;
   photo?: ReactNode;
+  /** Called on a long press, which then no longer selects the text. */
+  onOpenMenu?: () => void;
 };
 
-export function Bubble({ isOwn, text, footer, photo }: BubbleProps) {
+function MenuTrigger({ onOpenMenu, children }: PropsWithChildren<Pick<BubbleProps, 'onOpenMenu'>>) {
+  const { t } = useTranslation();
+  if (!onOpenMenu) {
+    return children;
+  }
+  return (
+    <Pressable
+      accessibilityActions={[{ name: 'openMenu', label: t('safety.menus.message') }]}
+      onAccessibilityAction={onOpenMenu}
+      onLongPress={onOpenMenu}>
+      {children}
+    </Pressable>
+  );
+}
+
+export function Bubble({ isOwn, text, footer, photo, onOpenMenu }: BubbleProps) {
   const { colors } = useTheme();
 
   return (
@@ -27,21 +45,23 @@ export function Bubble({ isOwn, text, footer, photo }: BubbleProps) {
         borderColor: isOwn ? colors.primary : colors.outlineVariant,
       }}>
       {photo ? <View style={{ padding: PHOTO_PADDING, paddingBottom: 0 }}>{photo}</View> : null}
-      <View
-        className="gap-0.5 px-3 pb-1.5 pt-2"
-        style={photo ? { width: BUBBLE_PHOTO_FRAME.width + 2 * PHOTO_PADDING } : undefined}>
-        {text ? (
-          <Text selectable color={isOwn ? 'onPrimary' : 'onSurface'}>
-            {text}
+      <MenuTrigger onOpenMenu={onOpenMenu}>
+        <View
+          className="gap-0.5 px-3 pb-1.5 pt-2"
+          style={photo ? { width: BUBBLE_PHOTO_FRAME.width + 2 * PHOTO_PADDING } : undefined}>
+          {text ? (
+            <Text selectable={!onOpenMenu} color={isOwn ? 'onPrimary' : 'onSurface'}>
+              {text}
+            </Text>
+          ) : null}
+          <Text
+            variant="micro"
+            color={isOwn ? 'onPrimary' : 'onSurfaceVariant'}
+            className="text-right">
+            {footer}
           </Text>
-        ) : null}
-        <Text
-          variant="micro"
-          color={isOwn ? 'onPrimary' : 'onSurfaceVariant'}
-          className="text-right">
-          {footer}
-        </Text>
-      </View>
+        </View>
+      </MenuTrigger>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { MessageInput } from './MessageInput';
 import { MessageList } from './MessageList';
 
 import { EmptyView, InlineAlert, QueryFallback } from '@/components/common';
+import { UnblockButton } from '@/components/safety/UnblockButton';
 import type { Conversation } from '@/hooks/chat/useConversation';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import type { Thread } from '@/services/chatService';
@@ -60,6 +61,10 @@ export function ConversationView({ thread, conversation }: ConversationViewProps
             tone="neutral"
             icon="lock-closed"
             message={t(`chat.readOnly.${thread.readOnlyReason}`)}
+            action={
+              thread.readOnlyReason === 'blockedByMe' &&
+              thread.counterpart && <UnblockButton user={thread.counterpart} />
+            }
           />
         ) : (
           <MessageInput threadId={thread.id} outbox={outbox} />

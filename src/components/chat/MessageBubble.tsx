@@ -10,9 +10,13 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { getRemovalNotice } from '@/utils/chat';
 import { formatTime } from '@/utils/time';
 
-type MessageBubbleProps = { message: Message; onPhotoPress: (photo: ViewerPhoto) => void };
+type MessageBubbleProps = {
+  message: Message;
+  onPhotoPress: (photo: ViewerPhoto) => void;
+  onOpenMenu: (message: Message) => void;
+};
 
-export function MessageBubble({ message, onPhotoPress }: MessageBubbleProps) {
+export function MessageBubble({ message, onPhotoPress, onOpenMenu }: MessageBubbleProps) {
   const { t } = useTranslation();
   const isOwn = useSessionStore((state) => state.session?.userId === message.senderId);
   const { id, attachmentUrl } = message;
@@ -30,9 +34,12 @@ export function MessageBubble({ message, onPhotoPress }: MessageBubbleProps) {
     );
   }
 
+  const isFromOtherUser = !isOwn && message.senderId !== null;
+  const openMenu = isFromOtherUser ? () => onOpenMenu(message) : undefined;
   const photo = attachmentUrl && (
     <Touchable
       aria-label={t('chat.openPhoto')}
+      onLongPress={openMenu}
       onPress={() => onPhotoPress({ url: attachmentUrl, cacheKey: id })}>
       <Photo
         url={message.attachmentThumbnailUrl}
@@ -47,6 +54,7 @@ export function MessageBubble({ message, onPhotoPress }: MessageBubbleProps) {
       text={message.text}
       footer={formatTime(message.createdAt)}
       photo={photo}
+      onOpenMenu={openMenu}
     />
   );
 }

@@ -9,6 +9,7 @@ import { OutgoingBubble } from './OutgoingBubble';
 import { Text } from '@/components/common';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import type { ViewerPhoto } from '@/components/photos/ZoomablePhoto';
+import { MessageMenu } from '@/components/safety/MessageMenu';
 import type { Conversation } from '@/hooks/chat/useConversation';
 import type { Message } from '@/services/chatService';
 import type { OutgoingMessage } from '@/stores/outboxStore';
@@ -39,6 +40,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
   const { query, messages, outbox } = conversation;
   const listRef = useRef<FlashListRef<Row>>(null);
   const [viewedPhoto, setViewedPhoto] = useState<ViewerPhoto | null>(null);
+  const [menuMessage, setMenuMessage] = useState<Message | null>(null);
   const rows = useMemo(() => [...messages, ...outbox.messages], [messages, outbox.messages]);
   const lastOutgoingId = outbox.messages.at(-1)?.clientId;
 
@@ -68,7 +70,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
           </Text>
         )}
         {'id' in row ? (
-          <MessageBubble message={row} onPhotoPress={setViewedPhoto} />
+          <MessageBubble message={row} onPhotoPress={setViewedPhoto} onOpenMenu={setMenuMessage} />
         ) : (
           <OutgoingBubble message={row} outbox={outbox} />
         )}
@@ -92,6 +94,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
         keyboardShouldPersistTaps="handled"
       />
       {viewedPhoto && <PhotoViewer photos={[viewedPhoto]} onClose={() => setViewedPhoto(null)} />}
+      <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />
     </>
   );
 }

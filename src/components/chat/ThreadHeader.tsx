@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThreadAvatar } from './ThreadAvatar';
 
 import { IconActionButton, Text } from '@/components/common';
+import { ReportButton } from '@/components/safety/ReportButton';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import type { Thread } from '@/services/chatService';
 import { getCounterpartRole, getThreadTitle } from '@/utils/chat';
 
@@ -33,6 +35,17 @@ export function ThreadHeader({ thread }: { thread: Thread | undefined }) {
                 {t(`chat.roles.${getCounterpartRole(thread)}`)}
               </Text>
             </View>
+          </>
+        )}
+        {thread?.counterpart && (
+          <>
+            <ReportButton targetType="thread" targetId={thread.id} />
+            <SafetyMenu
+              targetType="thread"
+              targetId={thread.id}
+              user={thread.counterpart}
+              isBlocked={thread.readOnlyReason === 'blockedByMe'}
+            />
           </>
         )}
       </View>

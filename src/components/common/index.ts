@@ -6,6 +6,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmationSheet';
+export * from './DiscardSheet';
 export * from './Divider';
 export * from './EmptyView';
 export * from './ErrorBoundary';

@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { Stars } from './Stars';
 
 import { Avatar, Text } from '@/components/common';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import type { Review } from '@/services/reviewService';
+import { useSessionStore } from '@/stores/sessionStore';
 import { formatDate } from '@/utils/time';
 
 export function ReviewItem({ review, maxLineCount }: { review: Review; maxLineCount?: number }) {
   const { t } = useTranslation();
+  const isOwn = useSessionStore((state) => state.session?.userId === review.authorId);
   const authorName = review.author.name || t('common.deletedUser');
 
   return (
@@ -24,6 +27,11 @@ export function ReviewItem({ review, maxLineCount }: { review: Review; maxLineCo
             <Text variant="caption">{formatDate(review.createdAt)}</Text>
           </View>
         </View>
+        {!isOwn && (
+          <View className="-my-1 -mr-2">
+            <SafetyMenu targetType="review" targetId={review.id} user={review.author} />
+          </View>
+        )}
       </View>
       {review.text ? (
         <Text color="onSurfaceVariant" numberOfLines={maxLineCount}>

@@ -6,18 +6,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconActionButton, Text } from '@/components/common';
+import { ReportButton } from '@/components/safety/ReportButton';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { Space } from '@/services/spaceService';
+import { useSessionStore } from '@/stores/sessionStore';
 import { fixedColors } from '@/theme/theme';
 
-type SpaceHeaderProps = { title: string; isOverPhoto: boolean };
+type SpaceHeaderProps = { space: Space; isOverPhoto: boolean };
 
 /** Floats over the photo, and becomes a titled bar once the photo has scrolled away. */
-export function SpaceHeader({ title, isOverPhoto }: SpaceHeaderProps) {
+export function SpaceHeader({ space, isOverPhoto }: SpaceHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const isOwnSpace = useSessionStore((state) => state.session?.userId === space.ownerId);
+  const buttonVariant = isOverPhoto ? 'floating' : 'plain';
 
   return (
     <View
@@ -36,13 +41,18 @@ export function SpaceHeader({ title, isOverPhoto }: SpaceHeaderProps) {
       <IconActionButton
         icon="chevron-back"
         label={t('common.back')}
-        variant={isOverPhoto ? 'floating' : 'plain'}
+        variant={buttonVariant}
         onPress={navigation.goBack}
       />
-      {!isOverPhoto && (
-        <Text variant="subtitle" numberOfLines={1} className="flex-1">
-          {title}
-        </Text>
+      <View className="flex-1" style={{ pointerEvents: 'none' }}>
+        {!isOverPhoto && (
+          <Text variant="subtitle" numberOfLines={1}>
+            {space.title}
+          </Text>
+        )}
+      </View>
+      {!isOwnSpace && (
+        <ReportButton targetType="space" targetId={space.id} variant={buttonVariant} />
       )}
     </View>
   );

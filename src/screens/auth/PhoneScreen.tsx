@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AcceptanceSentence } from '@/components/account/AcceptanceSentence';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { SignOutNotice } from '@/components/auth/SignOutNotice';
 import { Button, Icon, Screen, ScreenScrollView, Text, TextField } from '@/components/common';
@@ -79,6 +80,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
           onSubmitEditing={submitPhone}
         />
         <Button label={t('auth.getCode')} isBusy={sendCode.isPending} onPress={submitPhone} />
+        <AcceptanceSentence />
       </ScreenScrollView>
     </Screen>
   );

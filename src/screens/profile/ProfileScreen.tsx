@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { PublicPagesRow } from '@/components/account/PublicPagesRow';
 import { OpenThreadRow } from '@/components/chat/OpenThreadRow';
-import { ListGroup, PageHeader, Screen, ScreenScrollView } from '@/components/common';
+import { ListGroup, ListRow, PageHeader, Screen, ScreenScrollView } from '@/components/common';
 import { AccountSection } from '@/components/profile/AccountSection';
 import { AppearanceRow, LanguageRow } from '@/components/profile/PreferenceRows';
 import { SignOutRow } from '@/components/profile/SignOutRow';
+import { BlockedUsersRow } from '@/components/safety/BlockedUsersRow';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
@@ -18,10 +20,18 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
         <ListGroup>
           <LanguageRow />
           <AppearanceRow />
+          <BlockedUsersRow onPress={() => navigation.navigate('BlockedUsers')} />
           <OpenThreadRow recipient="support" />
+          <PublicPagesRow />
         </ListGroup>
         <ListGroup>
           <SignOutRow />
+          <ListRow
+            icon="trash-outline"
+            color="error"
+            title={t('account.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListGroup>
       </ScreenScrollView>
     </Screen>

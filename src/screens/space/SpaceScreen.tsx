@@ -49,7 +49,7 @@ export function SpaceScreen({ navigation, route }: ScreenProps<'Space'>) {
           distanceMeters={distanceMeters}
         />
       </ScrollView>
-      <SpaceHeader title={space.title} isOverPhoto={isPhotoVisible} />
+      <SpaceHeader space={space} isOverPhoto={isPhotoVisible} />
       <SpaceActionBar
         space={space}
         onBook={() => navigation.navigate('BookingForm', { spaceId, period })}

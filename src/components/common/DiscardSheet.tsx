@@ -1,0 +1,45 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmationSheet } from './ConfirmationSheet';
+
+type DiscardSheetProps = {
+  hasChanges: boolean;
+  texts: { title: string; message: string; confirm: string; cancel: string };
+};
+
+/** Asks before the user leaves a form whose input was not sent. */
+export function DiscardSheet({ hasChanges, texts }: DiscardSheetProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    // Only the result of a successful submission replaces the form.
+    if (action.type === 'REPLACE') {
+      navigation.dispatch(action);
+    } else {
+      Keyboard.dismiss();
+      setBlockedAction(action);
+    }
+  });
+
+  function leaveForm(action: NavigationAction) {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    blockedAction && (
+      <ConfirmationSheet
+        isOpen
+        title={texts.title}
+        message={texts.message}
+        confirmLabel={texts.confirm}
+        cancelLabel={texts.cancel}
+        onConfirm={() => leaveForm(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,197 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPickedFile, fakeFilesAdapter } from '@/testing/adapters/fakeFilesAdapter';
+import { buildBooking } from '@/testing/builders/bookings';
+import { buildThread } from '@/testing/builders/chat';
+import { buildDispute } from '@/testing/builders/disputes';
+import { buildSpaceCard } from '@/testing/builders/search';
+import { buildErrorBody, buildPage, fakeServer, getRequestBodies } from '@/testing/fakeServer';
+import { renderRoute, setOnline } from '@/testing/render';
+
+const DISPUTES_PATH = '/bookings/booking-1/disputes';
+
+function stubBooking({ status = 'active', disputes = [], canOpen = disputes.length === 0 } = {}) {
+  fakeServer.onGet('/bookings/booking-1').reply(200, buildBooking({ status }));
+  fakeServer.onGet(DISPUTES_PATH).reply(200, { disputes, canOpen });
+}
+
+function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+describe('booking detail', () => {
+  function renderBooking(options) {
+    stubBooking(options);
+    return renderRoute('BookingDetail', { bookingId: 'booking-1' });
+  }
+
+  test('leads to the dispute form when the server permits a dispute', async () => {
+    const user = await renderBooking();
+
+    await user.press(await screen.findByRole('button', { name: 'Open dispute' }));
+
+    expect(screen.getByText('New dispute')).toBeOnTheScreen();
+  });
+
+  test('offers no second dispute while one is open', async () => {
+    await renderBooking({ disputes: [buildDispute()] });
+
+    await screen.findByText('Dispute open');
+
+    expect(screen.queryByText('Open dispute')).not.toBeOnTheScreen();
+  });
+
+  test('shows the resolution and the refund', async () => {
+    const dispute = buildDispute({ status: 'resolved', resolution: 'Half.', refundAmount: 225_00 });
+
+    await renderBooking({ disputes: [dispute] });
+
+    expect(await screen.findByText('Half.')).toBeOnTheScreen();
+    expect(screen.getByText(/Refund to the driver: 225\s₽/)).toBeOnTheScreen();
+  });
+
+  test('does not offer "I can’t park" days before the start', async () => {
+    await renderBooking({ status: 'paid' });
+
+    await screen.findByText('Open dispute');
+
+    expect(screen.queryByText('I can’t park')).not.toBeOnTheScreen();
+  });
+});
+
+describe('dispute form', () => {
+  async function renderFilledForm() {
+    const user = await renderRoute('Dispute', { bookingId: 'booking-1', viewerRole: 'driver' });
+    await user.press(screen.getByRole('radio', { name: 'Damage' }));
+    fireEvent.changeText(screen.getByLabelText('What happened?'), ' The gate hit the car. ');
+    return user;
+  }
+
+  test('sends the reason, the text and the photos', async () => {
+    fakeServer.onPost('/media').reply(201, { id: 'upload-1' });
+    fakeServer.onPost(DISPUTES_PATH).reply(201, buildDispute());
+    const user = await renderFilledForm();
+    await user.press(getButton('From gallery'));
+    await screen.findByText('Uploaded');
+
+    await user.press(getButton('Send to Support'));
+
+    expect(getRequestBodies('post', DISPUTES_PATH)).toEqual([
+      { reason: 'damage', text: 'The gate hit the car.', photoIds: ['upload-1'] },
+    ]);
+  });
+
+  test('continues to the thread with staff', async () => {
+    fakeServer.onPost(DISPUTES_PATH).reply(201, buildDispute());
+    fakeServer
+      .onGet('/threads/thread-1')
+      .reply(200, buildThread({ kind: 'dispute', counterpart: null }));
+    fakeServer.onGet('/threads/thread-1/messages').reply(200, buildPage([]));
+    const user = await renderFilledForm();
+
+    await user.press(getButton('Send to Support'));
+
+    expect(await screen.findByText(/Add details or photos/)).toBeOnTheScreen();
+  });
+
+  test('names the missing fields', async () => {
+    const user = await renderRoute('Dispute', { bookingId: 'booking-1', viewerRole: 'driver' });
+
+    await user.press(getButton('Send to Support'));
+
+    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+    expect(screen.getByText('Describe what happened.')).toBeOnTheScreen();
+  });
+
+  test('offers an owner the reasons of an owner', async () => {
+    await renderRoute('Dispute', { bookingId: 'booking-1', viewerRole: 'owner' });
+
+    expect(screen.getByText('The car stayed too long')).toBeOnTheScreen();
+    expect(screen.queryByText('Couldn’t park')).not.toBeOnTheScreen();
+  });
+
+  test('takes at most five photos', async () => {
+    fakeServer.onPost('/media').reply(201, { id: 'upload-1' });
+    fakeFilesAdapter.pickFiles.mockResolvedValueOnce(Array(6).fill(buildPickedFile()));
+    const user = await renderFilledForm();
+
+    await user.press(getButton('From gallery'));
+
+    await waitFor(() => expect(screen.getAllByText('Uploaded')).toHaveLength(5));
+    expect(screen.queryByText('From gallery')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the text after a refusal', async () => {
+    fakeServer.onPost(DISPUTES_PATH).reply(409, buildErrorBody('dispute_window_closed'));
+    const user = await renderFilledForm();
+
+    await user.press(getButton('Send to Support'));
+
+    expect(await screen.findByText(/48 hours after/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(/The gate hit the car/);
+  });
+
+  test('asks before discarding the text', async () => {
+    const user = await renderFilledForm();
+
+    await user.press(getButton('Back'));
+
+    expect(screen.getByText('Leave without sending?')).toBeOnTheScreen();
+  });
+
+  test('cannot be sent offline', async () => {
+    await renderFilledForm();
+
+    setOnline(false);
+
+    expect(getButton('Connect to send')).toBeDisabled();
+  });
+});
+
+describe('I can’t park', () => {
+  async function renderCannotPark(spaces = []) {
+    stubBooking();
+    fakeServer.onGet('/spaces/search').reply(200, { results: spaces });
+    fakeServer.onPost(DISPUTES_PATH).reply(201, buildDispute({ isUrgent: true }));
+    const user = await renderRoute('CannotPark', { bookingId: 'booking-1' });
+    await screen.findByText('Get urgent help');
+    return user;
+  }
+
+  test('opens an urgent dispute with one tap', async () => {
+    const user = await renderCannotPark();
+
+    await user.press(getButton('Get urgent help'));
+
+    expect(await screen.findByText(/Marked urgent/)).toBeOnTheScreen();
+  });
+
+  test('opens the dispute although the upload failed', async () => {
+    fakeServer.onPost('/media').networkError();
+    const user = await renderCannotPark();
+    await user.press(getButton('Take a photo'));
+    await screen.findByRole('button', { name: /^Retry/ });
+
+    await user.press(getButton('Send without the photo'));
+
+    expect(getRequestBodies('post', DISPUTES_PATH)).toEqual([
+      { reason: 'cannotPark', text: '', photoIds: [] },
+    ]);
+  });
+
+  test('lists nearby spaces other than the booked one', async () => {
+    await renderCannotPark([
+      buildSpaceCard({ id: 'space-1', title: 'The booked bay' }),
+      buildSpaceCard({ id: 'space-2', title: 'The next garage' }),
+    ]);
+
+    expect(await screen.findByText('The next garage')).toBeOnTheScreen();
+    expect(screen.queryByText('The booked bay')).not.toBeOnTheScreen();
+  });
+
+  test('says so when no space nearby is free', async () => {
+    await renderCannotPark();
+
+    expect(await screen.findByText(/No space nearby is free/)).toBeOnTheScreen();
+  });
+});
