@@ -102,9 +102,9 @@ describe('public pages', () => {
   test('open from Profile in the chosen language', async () => {
     setLanguage('ru');
     const user = await renderRoute('Profile');
-    await user.press(screen.getByText('Terms and privacy'));
+    await user.press(screen.getByText('Правовая информация'));
 
-    await user.press(screen.getByText('Privacy policy'));
+    await user.press(screen.getByText('Политика конфиденциальности'));
 
     expect(Linking.openURL).toHaveBeenCalledWith('/privacy?lang=ru');
   });

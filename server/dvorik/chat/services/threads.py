@@ -17,6 +17,8 @@ from dvorik.notifications.services import emit_to_users
 from dvorik.spaces.selectors import get_space, get_visible_spaces
 
 DAILY_SPACE_THREAD_LIMIT = 50
+# An event travels in a NOTIFY payload, which holds at most 8,000 bytes.
+MAX_RECIPIENTS_PER_EVENT = 100
 
 
 @transaction.atomic
@@ -105,3 +107,11 @@ def lock_thread(*, thread_id: UUID) -> Thread:
 def emit_threads_changed(*, user_ids: Iterable[UUID]) -> None:
     """Make the users' apps refetch their threads, for example after a block or an unblock."""
     emit_to_users(user_ids=user_ids, event="threads:changed", data={})
+
+
+def emit_threads_changed_to_counterparts(*, user: User) -> None:
+    """Update the threads with `user` in other members' apps, after the user's status changed."""
+    counterparts = Membership.objects.filter(thread__memberships__user=user).exclude(user=user)
+    user_ids = list(counterparts.values_list("user_id", flat=True).distinct())
+    for index in range(0, len(user_ids), MAX_RECIPIENTS_PER_EVENT):
+        emit_threads_changed(user_ids=user_ids[index : index + MAX_RECIPIENTS_PER_EVENT])

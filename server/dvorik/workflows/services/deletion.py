@@ -10,6 +10,7 @@ from dvorik.accounts.services.sessions import ban_registration, revoke_user_sess
 from dvorik.bookings.models import Booking
 from dvorik.bookings.services.cancellation import cancel_unpaid_bookings
 from dvorik.chat.services.messages import anonymize_user_messages
+from dvorik.chat.services.threads import emit_threads_changed_to_counterparts
 from dvorik.disputes.services import erase_dispute_text
 from dvorik.notifications.models import Notification
 from dvorik.reports.services import scrub_reports
@@ -40,6 +41,7 @@ def delete_account(*, user_id: UUID) -> None:
     erase_booking_details(user=user)
     erase_owned_spaces(owner=user)
     anonymize_user_messages(user=user)
+    emit_threads_changed_to_counterparts(user=user)
     user.reviews.update(text="")
     erase_dispute_text(user=user)
     scrub_reports(user=user)

@@ -7,6 +7,7 @@ from dvorik.accounts.models import User, UserStatus
 from dvorik.accounts.services.sessions import revoke_user_sessions
 from dvorik.bookings.models import Booking
 from dvorik.bookings.services.cancellation import cancel_upcoming_bookings
+from dvorik.chat.services.threads import emit_threads_changed_to_counterparts
 from dvorik.reports.models import Report
 from dvorik.reports.services import hide_reported_content
 from dvorik.spaces.errors import ReviewOutdatedError, SelfModerationError
@@ -57,4 +58,5 @@ def change_status(
         raise ReviewOutdatedError(f"user_id={user_id} has status={user.status}")
     user.status = new_status
     user.save(update_fields=["status"])
+    emit_threads_changed_to_counterparts(user=user)
     return user

@@ -25,7 +25,7 @@
     <h2 tabindex="-1">{% translate "This can’t be undone" %}</h2>
     <ul>
       <li>{% translate "Your phone number, name, vehicles, spaces, photos and documents are erased." %}</li>
-      <li>{% translate "Your messages and reviews become anonymous, and unpaid bookings are cancelled." %}</li>
+      <li>{% translate "The text of your messages and reviews is erased, and unpaid bookings are cancelled." %}</li>
       <li>{% translate "Payment records stay, without your personal data. Pending refunds still reach you." %}</li>
     </ul>
     <button class="danger">{% translate "Delete account" %}</button>
