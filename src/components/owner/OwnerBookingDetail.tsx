@@ -20,6 +20,7 @@ import {
   Screen,
   ScreenScrollView,
 } from '@/components/common';
+import { BookingDisputes, OpenDisputeRow } from '@/components/disputes/BookingDisputes';
 import type { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { Booking } from '@/services/bookingService';
 import { getBookingState } from '@/utils/bookingStates';
@@ -68,6 +69,7 @@ export function OwnerBookingDetail({ booking, refresh }: OwnerBookingDetailProps
           title={t('bookings.reason')}
           text={booking.declineReason || booking.cancelReason}
         />
+        <BookingDisputes booking={booking} />
         <ListGroup>
           <ListRow
             leading={<Avatar name={driver.name} url={driver.avatarUrl} size={36} />}
@@ -79,6 +81,7 @@ export function OwnerBookingDetail({ booking, refresh }: OwnerBookingDetailProps
         <TextCard title={t('owner.booking.note')} text={booking.note} />
         <BookingTermsCard booking={booking} />
         <PaymentHistory booking={booking} />
+        <OpenDisputeRow booking={booking} />
         {allowedActions.includes('cancel') && <OwnerCancellation booking={booking} />}
       </ScreenScrollView>
       {allowedActions.includes('accept') && (
