@@ -6,7 +6,6 @@ import { setApiUrl } from '@/services/httpClient';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 
-
 import { SmsPanel } from './SmsPanel';
 import { previewAdapters } from './adapters/previewAdapters';
 
@@ -15,8 +14,8 @@ const MAX_PHONE_WIDTH = 700;
 /** The dev runner writes `preview.json`, so one build serves any API port. */
 async function loadApiUrl(): Promise<void> {
   const response = await fetch('/preview.json');
-  const { apiPort } = (await response.json()) as { apiPort: number };
-  setApiUrl(`http://${window.location.hostname}:${apiPort}`);
+  const { protocol, port } = (await response.json()) as { protocol: string; port: number };
+  setApiUrl(`${protocol}://${window.location.hostname}:${port}`);
 }
 
 /** A wide window shows the app in a phone-sized frame, so that it measures a phone's screen. */

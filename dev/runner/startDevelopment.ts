@@ -34,7 +34,7 @@ const processes = [
 const selectedNames = process.argv.slice(2);
 
 prepareDatabase();
-writePreviewFiles(path.join(PREVIEW_DIRECTORY, 'public'), apiPort);
+writePreviewFiles(path.join(PREVIEW_DIRECTORY, 'public'), { protocol: 'http', port: apiPort });
 console.log(`
   Browser preview  http://localhost:${previewPort}
   Staff console    http://localhost:${apiPort}/staff/

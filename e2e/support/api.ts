@@ -1,6 +1,6 @@
-import { END_TO_END_PORTS } from '../../dev/runner/ports';
+import { END_TO_END_API_PROTOCOL, END_TO_END_PORTS } from '../../dev/runner/ports';
 
-export const API_URL = `http://localhost:${END_TO_END_PORTS.api}`;
+export const API_URL = `${END_TO_END_API_PROTOCOL}://localhost:${END_TO_END_PORTS.api}`;
 
 /** Call the server, as `account` when given, and return the JSON response. */
 export async function callApi(method, path, { account, body } = {}) {
