@@ -9,7 +9,7 @@ from psycopg.conninfo import conninfo_to_dict
 
 from dev.settings import DATABASE_URL
 
-# pg_trgm ignores Cyrillic under the C locale. macOS has no C.UTF-8.
+# The C locale does not treat Cyrillic as letters. macOS has no C.UTF-8.
 UTF8_LOCALE = "C.UTF-8" if sys.platform == "linux" else "en_US.UTF-8"
 
 

@@ -2,7 +2,7 @@ from dev.settings import *
 
 DEBUG = False
 
-# pg_trgm ignores Cyrillic unless the database has a UTF-8 locale; the dev database has one.
+# The cluster's default template can have another encoding.
 DATABASES["default"]["TEST"] = {"TEMPLATE": "template0", "CHARSET": "UTF8"}
 
 CELERY_BROKER_URL = "memory://"

@@ -73,6 +73,7 @@ class Block(BaseModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["blocker", "blocked"], name="block_unique")]
+        indexes = [models.Index(fields=["blocker", "-created_at", "-id"], name="block_list")]
 
 
 class Vehicle(BaseModel):

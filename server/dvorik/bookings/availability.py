@@ -1,5 +1,6 @@
 """The one availability check. Search, quote, booking and acceptance all use it."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
@@ -21,14 +22,18 @@ def build_open_condition(*, start: datetime, end: datetime, time_zone: str) -> Q
 
 
 def filter_available_spaces(
-    *, spaces: QuerySet[Space], start: datetime, end: datetime, now: datetime
+    *,
+    spaces: QuerySet[Space],
+    time_zones: Iterable[str],
+    start: datetime,
+    end: datetime,
+    now: datetime,
 ) -> QuerySet[Space]:
     """Keep the `spaces` that are open for the whole period and not reserved within it at `now`.
 
-    The period must have passed `validate_booking_period()`. This runs one query for the time zones
-    of `spaces`, so apply every other filter first.
+    The period must have passed `validate_booking_period()`. A space in a zone other than
+    `time_zones` is dropped.
     """
-    time_zones = spaces.order_by().values_list("time_zone", flat=True).distinct()
     open_conditions = [
         build_open_condition(start=start, end=end, time_zone=time_zone) for time_zone in time_zones
     ]
@@ -45,7 +50,9 @@ def filter_available_spaces(
 
 def is_space_available(*, space: Space, start: datetime, end: datetime, now: datetime) -> bool:
     spaces = Space.objects.filter(id=space.id)
-    return filter_available_spaces(spaces=spaces, start=start, end=end, now=now).exists()
+    return filter_available_spaces(
+        spaces=spaces, time_zones=[space.time_zone], start=start, end=end, now=now
+    ).exists()
 
 
 def require_available_space(*, space: Space, start: datetime, end: datetime, now: datetime) -> None:

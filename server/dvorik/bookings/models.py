@@ -38,6 +38,7 @@ UPCOMING_STATUSES = (*UNPAID_STATUSES, BookingStatus.PAID)
 CONFIRMED_STATUSES = (BookingStatus.PAID, BookingStatus.ACTIVE)
 # A booking in one of these statuses keeps its period from every other booking of the space.
 RESERVING_STATUSES = (BookingStatus.AWAITING_PAYMENT, *CONFIRMED_STATUSES)
+UNFINISHED_STATUSES = (BookingStatus.REQUESTED, *RESERVING_STATUSES)
 PAID_STATUSES = (*CONFIRMED_STATUSES, BookingStatus.COMPLETED)
 # Every status except declined, cancelled and expired.
 LIVE_STATUSES = (*UNPAID_STATUSES, *PAID_STATUSES)
@@ -78,7 +79,11 @@ class BookingQuerySet(models.QuerySet["Booking"]):
         )
 
     def filter_by_effective_status(self, statuses: Collection[str], *, now: datetime) -> Self:
-        return self.annotate_effective_status(now=now).filter(Q(effective_status__in=statuses))
+        condition = Q(effective_status__in=statuses)
+        if set(statuses) <= set(UNFINISHED_STATUSES):
+            # Time reopens no booking, so this changes no result. It permits a partial index.
+            condition &= Q(status__in=UNFINISHED_STATUSES)
+        return self.annotate_effective_status(now=now).filter(condition)
 
     def filter_outdated(self, *, now: datetime) -> Self:
         """Keep the bookings whose stored status differs from their effective status."""
@@ -86,9 +91,13 @@ class BookingQuerySet(models.QuerySet["Booking"]):
         return self.filter(Q(*conditions, _connector=Q.OR))
 
     def filter_reserving(self, *, now: datetime) -> Self:
-        # The filter on the stored status lets PostgreSQL use the partial index.
-        stored_as_reserving = self.filter(status__in=RESERVING_STATUSES)
-        return stored_as_reserving.filter_by_effective_status(RESERVING_STATUSES, now=now)
+        # PostgreSQL cannot estimate a filter on `effective_status`, and then plans the map badly.
+        release_conditions = [
+            condition
+            for condition, status in build_timed_statuses(now)
+            if status not in RESERVING_STATUSES
+        ]
+        return self.filter(~Q(*release_conditions, _connector=Q.OR), status__in=RESERVING_STATUSES)
 
     def filter_overlapping(self, *, start: datetime, end: datetime) -> Self:
         return self.filter(start__lt=end, end__gt=start)
@@ -198,6 +207,18 @@ class Booking(BaseModel):
                 include=["start", "status", "answer_deadline", "payment_deadline"],
                 condition=Q(status__in=RESERVING_STATUSES),
                 name="booking_reserving_space",
+            ),
+            # A wide map search reads all reservations of its period at once.
+            models.Index(
+                fields=["end", "start"],
+                include=["space", "status", "answer_deadline", "payment_deadline"],
+                condition=Q(status__in=RESERVING_STATUSES),
+                name="booking_reserving_period",
+            ),
+            models.Index(
+                fields=["driver", "start"],
+                condition=Q(status__in=UNFINISHED_STATUSES),
+                name="booking_driver_unfinished",
             ),
             # These four serve the conditions of build_timed_statuses().
             models.Index(

@@ -9,7 +9,7 @@ from django.db.models import Count, Exists, Func, IntegerField, Min, OuterRef, P
 from dvorik.accounts.models import User
 from dvorik.bookings.models import (
     LIVE_STATUSES,
-    RESERVING_STATUSES,
+    UNFINISHED_STATUSES,
     UPCOMING_STATUSES,
     Booking,
     BookingQuerySet,
@@ -38,7 +38,6 @@ STATUSES_BY_GROUP: dict[str, tuple[BookingStatus, ...]] = {
         BookingStatus.EXPIRED,
     ),
 }
-UNFINISHED_STATUSES = (BookingStatus.REQUESTED, *RESERVING_STATUSES)
 
 
 def select_summary_relations(bookings: BookingQuerySet) -> BookingQuerySet:

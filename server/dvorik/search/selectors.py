@@ -6,6 +6,7 @@ from django.db.models import Q, QuerySet
 from dvorik.accounts.models import User
 from dvorik.bookings.availability import filter_available_spaces
 from dvorik.search.bounding_box import BoundingBox
+from dvorik.search.time_zones import list_time_zones
 from dvorik.spaces.models import Space, SpaceType
 from dvorik.spaces.selectors import get_visible_spaces
 
@@ -41,4 +42,10 @@ def find_spaces(*, viewer: User, filters: SearchFilters, now: datetime) -> Query
     spaces = get_visible_spaces(viewer=viewer).filter(filters.build_condition())
     if filters.start is None or filters.end is None:
         return spaces
-    return filter_available_spaces(spaces=spaces, start=filters.start, end=filters.end, now=now)
+    return filter_available_spaces(
+        spaces=spaces,
+        time_zones=list_time_zones(filters.bbox),
+        start=filters.start,
+        end=filters.end,
+        now=now,
+    )

@@ -76,10 +76,21 @@ class Space(BaseModel):
 
     class Meta:
         indexes = [
+            # Holds every column that the map filters by or shows, so a search reads no table row.
+            # An entry may take 2,704 bytes, which bounds `closed_dates` and `open_minutes`.
             models.Index(
                 fields=["lat", "lon"],
+                include=[
+                    *("id", "owner", "type", "ev_charging", "max_height_cm", "price_per_hour"),
+                    *("time_zone", "open_minutes", "closed_dates"),
+                ],
                 condition=models.Q(status=SpaceStatus.APPROVED),
-                name="space_approved_location",
+                name="space_map",
+            ),
+            models.Index(
+                fields=["time_zone", "lat", "lon"],
+                condition=models.Q(status=SpaceStatus.APPROVED),
+                name="space_time_zone",
             ),
             models.Index(
                 fields=["submitted_at"],

@@ -4,8 +4,8 @@ from zoneinfo import ZoneInfo
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 
-from dvorik.bookings.models import CONFIRMED_STATUSES, Booking
-from dvorik.bookings.selectors import UNFINISHED_STATUSES, select_summary_relations
+from dvorik.bookings.models import CONFIRMED_STATUSES, UNFINISHED_STATUSES, Booking
+from dvorik.bookings.selectors import select_summary_relations
 from dvorik.spaces.models import Space
 
 

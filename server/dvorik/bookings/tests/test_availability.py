@@ -80,7 +80,10 @@ def test_each_space_is_checked_in_its_own_time_zone():
     SpaceFactory(time_zone="Europe/Samara", schedule=schedule)
 
     spaces = filter_available_spaces(
-        spaces=Space.objects.all(), now=timezone.now(), **build_period(10, 12)
+        spaces=Space.objects.all(),
+        time_zones=["Europe/Moscow", "Europe/Samara"],
+        now=timezone.now(),
+        **build_period(10, 12),
     )
 
     assert list(spaces) == [moscow_space]
