@@ -2,6 +2,8 @@ import { createContext, use } from 'react';
 
 import type { CheckoutAdapter } from './checkout/CheckoutAdapter';
 import type { DateTimePickerAdapter } from './dateTimePicker/DateTimePickerAdapter';
+import type { ExternalAppsAdapter } from './externalApps/ExternalAppsAdapter';
+import type { OfflinePhotosAdapter } from './offlinePhotos/OfflinePhotosAdapter';
 import type { FilesAdapter } from './files/FilesAdapter';
 import type { MapAdapter } from './map/MapAdapter';
 import type { NotificationsAdapter } from './notifications/NotificationsAdapter';
@@ -10,9 +12,11 @@ import type { NotificationsAdapter } from './notifications/NotificationsAdapter'
 export type Adapters = {
   checkout: CheckoutAdapter;
   DateTimePicker: DateTimePickerAdapter;
+  externalApps: ExternalAppsAdapter;
   files: FilesAdapter;
   map: MapAdapter;
   notifications: NotificationsAdapter;
+  offlinePhotos: OfflinePhotosAdapter;
 };
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -4,6 +4,8 @@ import type { Adapters } from './Adapters';
 import { nativeCheckoutAdapter } from './checkout/nativeCheckoutAdapter';
 import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
+import { nativeExternalAppsAdapter } from './externalApps/nativeExternalAppsAdapter';
+import { nativeOfflinePhotosAdapter } from './offlinePhotos/nativeOfflinePhotosAdapter';
 import { nativeFilesAdapter } from './files/nativeFilesAdapter';
 import { nativeMapAdapter } from './map/nativeMapAdapter';
 import { nativeNotificationsAdapter } from './notifications/nativeNotificationsAdapter';
@@ -11,7 +13,9 @@ import { nativeNotificationsAdapter } from './notifications/nativeNotificationsA
 export const nativeAdapters: Adapters = {
   checkout: nativeCheckoutAdapter,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  externalApps: nativeExternalAppsAdapter,
   files: nativeFilesAdapter,
   map: nativeMapAdapter,
   notifications: nativeNotificationsAdapter,
+  offlinePhotos: nativeOfflinePhotosAdapter,
 };

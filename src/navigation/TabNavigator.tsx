@@ -8,6 +8,8 @@ import type { TabParamList } from './types';
 
 import { Icon } from '@/components/common';
 import { TabBar } from '@/components/navigation/TabBar';
+import { useLinkNavigation } from '@/hooks/app/useLinkNavigation';
+import { usePassDownload } from '@/hooks/parking/usePassDownload';
 import { useBookingUpdates } from '@/hooks/bookings/useBookingUpdates';
 import { useChatUpdates } from '@/hooks/chat/useChatUpdates';
 import { useUnreadMessageCount } from '@/hooks/chat/useUnreadMessageCount';
@@ -37,7 +39,9 @@ const TAB_ICONS = {
 function useSessionSubscriptions(): void {
   useSocketConnection();
   usePushNotifications();
+  useLinkNavigation();
   useBookingUpdates();
+  usePassDownload();
   useOwnerUpdates();
   useChatUpdates();
   useStoredFileCleanup();

@@ -1,9 +1,19 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { RootStackParamList } from './types';
 
+import { savePendingPath } from '@/stores/pendingLinkStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['dvorik://', 'app://'],
+  getStateFromPath(path, config) {
+    if (useSessionStore.getState().session) {
+      return getStateFromPath(path, config);
+    }
+    savePendingPath(path);
+    return undefined;
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {

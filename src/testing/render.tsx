@@ -3,6 +3,8 @@ import { act, render, userEvent } from '@testing-library/react-native';
 
 import { FakeDateTimePicker } from './adapters/FakeDateTimePicker';
 import { fakeCheckoutAdapter } from './adapters/fakeCheckoutAdapter';
+import { fakeExternalAppsAdapter } from './adapters/fakeExternalAppsAdapter';
+import { fakeOfflinePhotosAdapter } from './adapters/fakeOfflinePhotosAdapter';
 import { fakeFilesAdapter } from './adapters/fakeFilesAdapter';
 import { fakeMapAdapter } from './adapters/fakeMapAdapter';
 import { fakeNotificationsAdapter } from './adapters/fakeNotificationsAdapter';
@@ -20,9 +22,11 @@ const TAB_NAMES = ['Map', 'Bookings', 'MySpaces', 'Chats', 'Profile'];
 const fakeAdapters = {
   checkout: fakeCheckoutAdapter,
   DateTimePicker: FakeDateTimePicker,
+  externalApps: fakeExternalAppsAdapter,
   files: fakeFilesAdapter,
   map: fakeMapAdapter,
   notifications: fakeNotificationsAdapter,
+  offlinePhotos: fakeOfflinePhotosAdapter,
 };
 
 export function advanceTime(durationMs) {

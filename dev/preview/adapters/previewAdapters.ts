@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewCheckoutAdapter } from './previewCheckoutAdapter';
+import { previewExternalAppsAdapter } from './previewExternalAppsAdapter';
+import { previewOfflinePhotosAdapter } from './previewOfflinePhotosAdapter';
 import { previewFilesAdapter } from './previewFilesAdapter';
 import { previewMapAdapter } from './previewMapAdapter';
 import { previewNotificationsAdapter } from './previewNotificationsAdapter';
@@ -14,7 +16,9 @@ Linking.openSettings = async () =>
 export const previewAdapters: Adapters = {
   checkout: previewCheckoutAdapter,
   DateTimePicker: PreviewDateTimePicker,
+  externalApps: previewExternalAppsAdapter,
   files: previewFilesAdapter,
   map: previewMapAdapter,
   notifications: previewNotificationsAdapter,
+  offlinePhotos: previewOfflinePhotosAdapter,
 };

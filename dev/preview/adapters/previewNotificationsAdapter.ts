@@ -1,6 +1,7 @@
 import type { NotificationsAdapter } from '@/adapters/notifications/NotificationsAdapter';
 
 const PUSH_TOKEN_KEY = 'preview.pushToken';
+const REMINDERS_KEY = 'preview.reminders';
 
 /** Like a device's token, it outlives sign-out. `GET /dev/pushes` lists what was sent to it. */
 async function getPushToken(): Promise<string> {
@@ -9,10 +10,12 @@ async function getPushToken(): Promise<string> {
   return token;
 }
 
-/** A browser tab has no notification tray, so nothing is shown, tapped or dismissed. */
+/** A browser tab has no notification tray, so reminders are only listed in its local storage. */
 export const previewNotificationsAdapter: NotificationsAdapter = {
   requestPermission: async () => {},
   getPushToken,
   subscribeToOpenedLinks: () => () => {},
+  replaceReminders: async (reminders) =>
+    localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),
   dismissAll: async () => {},
 };

@@ -1,3 +1,6 @@
+/** `time` is epoch milliseconds on the server's clock. */
+export type Reminder = { time: number; title: string; body: string; link: string };
+
 export type NotificationsAdapter = {
   /** Show the system's permission prompt, unless the user has already settled it. */
   requestPermission: () => Promise<void>;
@@ -5,6 +8,8 @@ export type NotificationsAdapter = {
   getPushToken: () => Promise<string | null>;
   /** Call `listener` with the link of each tapped notification, the launching one included. */
   subscribeToOpenedLinks: (listener: (link: string) => void) => () => void;
+  /** Replace every scheduled notification. The system shows them without the app or a signal. */
+  replaceReminders: (reminders: Reminder[]) => Promise<void>;
   /** Remove the delivered notifications from the system's tray. */
   dismissAll: () => Promise<void>;
 };

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationsAdapter } from './NotificationsAdapter';
+import type { NotificationsAdapter, Reminder } from './NotificationsAdapter';
+
+import { getNow } from '@/utils/clock';
 
 // Without a handler, a notification that arrives in the foreground is not shown.
 Notifications.setNotificationHandler({
@@ -44,9 +46,28 @@ function subscribeToOpenedLinks(listener: (link: string) => void): () => void {
   return () => subscription.remove();
 }
 
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  // iOS refuses to schedule without the permission.
+  if (!(await Notifications.getPermissionsAsync()).granted) {
+    return;
+  }
+  const phoneClockOffsetMs = Date.now() - getNow();
+  for (const { time, title, body, link } of reminders) {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, sound: true, data: { link } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: time + phoneClockOffsetMs,
+      },
+    });
+  }
+}
+
 export const nativeNotificationsAdapter: NotificationsAdapter = {
   requestPermission,
   getPushToken,
   subscribeToOpenedLinks,
+  replaceReminders,
   dismissAll: Notifications.dismissAllNotificationsAsync,
 };

@@ -1,4 +1,5 @@
 import { InlineAlert } from '@/components/common';
+import { KeptPassButtons } from '@/components/parking/KeptPassButtons';
 import { useSessionStore } from '@/stores/sessionStore';
 import { ApiError, getErrorMessage } from '@/utils/apiError';
 
@@ -9,5 +10,5 @@ export function SignOutNotice() {
     return null;
   }
   const error = new ApiError({ ...reason, message: 'The server ended the session.' });
-  return <InlineAlert tone="warning" message={getErrorMessage(error)} />;
+  return (<><InlineAlert tone="warning" message={getErrorMessage(error)} /><KeptPassButtons /></>);
 }

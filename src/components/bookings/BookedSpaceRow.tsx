@@ -4,13 +4,17 @@ import { View } from 'react-native';
 
 import { Icon, Photo, Text, Touchable } from '@/components/common';
 import type { Booking } from '@/services/bookingService';
+import { useSessionStore } from '@/stores/sessionStore';
 
 export function BookedSpaceRow({ space }: { space: Booking['space'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // A suspended driver sees their pass without a session.
+  const isSignedIn = useSessionStore((state) => state.session !== null);
 
   return (
     <Touchable
+      disabled={!isSignedIn}
       onPress={() => navigation.navigate('Space', { spaceId: space.id })}
       className="flex-row items-center gap-3">
       <Photo url={space.coverThumbnailUrl} width={56} height={56} />
@@ -18,7 +22,7 @@ export function BookedSpaceRow({ space }: { space: Booking['space'] }) {
         <Text variant="bodyBold">{space.title || t('bookings.deletedSpace')}</Text>
         <Text variant="caption">{space.address}</Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="outline" />
+      {isSignedIn && <Icon name="chevron-forward" size={18} color="outline" />}
     </Touchable>
   );
 }

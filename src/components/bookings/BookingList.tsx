@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { BookingListItem } from './BookingListItem';
 
 import { EmptyView, PagedList, Text } from '@/components/common';
+import { StoredPassList } from '@/components/parking/StoredPassList';
+import { useGroupPasses } from '@/hooks/parking/useGroupPasses';
 import { useBookings } from '@/hooks/bookings/useBookings';
 import type { BookingGroup, BookingSummary } from '@/services/bookingService';
 import { getNow } from '@/utils/clock';
@@ -15,6 +17,8 @@ export function BookingList({ group }: { group: BookingGroup }) {
   const navigation = useNavigation();
   const bookingsQuery = useBookings(group);
   const bookings = bookingsQuery.data?.pages.flatMap((page) => page.results) ?? [];
+  const storedPasses = useGroupPasses(group);
+  const isUnavailable = !bookingsQuery.data && (bookingsQuery.isPaused || bookingsQuery.isError);
 
   function getSectionTitle(booking: BookingSummary | undefined): string | null {
     if (!booking || group === 'active') {
@@ -42,6 +46,9 @@ export function BookingList({ group }: { group: BookingGroup }) {
     );
   }
 
+  if (isUnavailable && storedPasses.length > 0) {
+    return <StoredPassList passes={storedPasses} />;
+  }
   return (
     <PagedList
       query={bookingsQuery}

@@ -6,7 +6,9 @@ import { BookedSpaceRow } from './BookedSpaceRow';
 import { ParkingPassHeader } from './ParkingPassHeader';
 
 import { LicensePlate } from '@/components/common';
-import type { Booking } from '@/services/bookingService';
+import { PassPhotos } from '@/components/parking/PassPhotos';
+import { usePassPhotos } from '@/hooks/parking/usePassPhotos';
+import type { Booking, BookingSummary } from '@/services/bookingService';
 import { useTheme } from '@/theme/theme';
 
 const NOTCH_CLASSES = 'size-6 rounded-full border border-outlineVariant bg-background';
@@ -36,7 +38,12 @@ function Perforation() {
   );
 }
 
-export function ParkingPass({ booking }: { booking: Booking }) {
+type ParkingPassProps = { booking: BookingSummary & Pick<Booking, 'accessInfo'> };
+
+export function ParkingPass({ booking }: ParkingPassProps) {
+  const photos = usePassPhotos(booking.spaceId);
+  const coverThumbnailUrl = photos[0]?.thumbnailUrl ?? booking.space.coverThumbnailUrl;
+
   return (
     <View>
       <ParkingPassHeader booking={booking} />
@@ -46,8 +53,9 @@ export function ParkingPass({ booking }: { booking: Booking }) {
         </View>
         <Perforation />
         <View className="gap-4 px-5 pb-5 pt-1">
-          <BookedSpaceRow space={booking.space} />
+          <BookedSpaceRow space={{ ...booking.space, coverThumbnailUrl }} />
           {booking.accessInfo !== null && <AccessInstruction text={booking.accessInfo} />}
+          <PassPhotos photos={photos} />
         </View>
       </View>
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BOOKING_STATUS_STYLES, BrandGradient, Icon, Text } from '@/components/common';
 import { useNow } from '@/hooks/common/useNow';
-import type { Booking } from '@/services/bookingService';
+import type { BookingSummary } from '@/services/bookingService';
 import { fixedColors } from '@/theme/theme';
 import {
   formatDate,
@@ -14,7 +14,7 @@ import {
   getZonedTime,
 } from '@/utils/time';
 
-function PassStatus({ status }: { status: Booking['status'] }) {
+function PassStatus({ status }: { status: BookingSummary['status'] }) {
   const { t } = useTranslation();
   return (
     <View className="min-h-6 shrink flex-row items-center gap-1 rounded-full bg-onGradient pl-2 pr-2.5">
@@ -26,7 +26,7 @@ function PassStatus({ status }: { status: Booking['status'] }) {
   );
 }
 
-function PassCountdown({ booking }: { booking: Booking }) {
+function PassCountdown({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
   const now = useNow(1000);
   const [start, end] = [Date.parse(booking.start), Date.parse(booking.end)];
@@ -53,7 +53,7 @@ function PassCountdown({ booking }: { booking: Booking }) {
 }
 
 /** The gradient part of the pass: status, countdown and period. */
-export function ParkingPassHeader({ booking }: { booking: Booking }) {
+export function ParkingPassHeader({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
   const { start, end } = booking;
   const { timeZone } = booking.space;

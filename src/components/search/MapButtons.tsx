@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -18,13 +19,14 @@ type MapButtonsProps = {
 export function MapButtons(props: MapButtonsProps) {
   const { spaceCount, isLoading, hasLocation, isLocating } = props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { floatingShadow } = useTheme();
   const listLabel = spaceCount
     ? t('search.listWithCount', { value: formatNumber(spaceCount) })
     : t('search.list');
 
   return (
-    <View pointerEvents="box-none" className="flex-row items-center justify-between">
+    <View pointerEvents="box-none" className="flex-row items-center gap-2">
       <Touchable
         aria-label={listLabel}
         aria-busy={isLoading}
@@ -34,6 +36,8 @@ export function MapButtons(props: MapButtonsProps) {
         {isLoading ? <ActivityIndicator size={18} /> : <Icon name="list" size={18} />}
         <Text variant="bodyBold">{listLabel}</Text>
       </Touchable>
+      <View pointerEvents="none" className="flex-1" />
+      <IconActionButton icon="heart-outline" label={t('favourites.title')} variant="floating" onPress={() => navigation.navigate('Favourites')} />
       <IconActionButton
         icon={hasLocation ? 'navigate' : 'navigate-outline'}
         label={t('search.location.locate')}

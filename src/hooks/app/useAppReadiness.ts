@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { usePassStore } from '@/stores/passStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
@@ -26,6 +27,7 @@ export function useAppReadiness(): boolean {
   useEffect(() => {
     void Promise.all([
       useSessionStore.persist.rehydrate(),
+      usePassStore.persist.rehydrate(),
       usePreferencesStore.persist.rehydrate(),
       useSpaceDraftStore.persist.rehydrate(),
     ]).then(() => setAreStoresLoaded(true));

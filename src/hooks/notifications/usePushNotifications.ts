@@ -1,21 +1,14 @@
-import {
-  getActionFromState,
-  getStateFromPath,
-  useNavigation,
-  useNavigationState,
-} from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/adapters/Adapters';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useServerLanguageSync } from '@/hooks/profile/useProfile';
-import { linking } from '@/navigation/linking';
 import { registerPushToken } from '@/services/profileService';
 import { subscribeToSignOut } from '@/stores/sessionStore';
 import { isTransientError } from '@/utils/apiError';
 
-const LINK_SCHEME = 'dvorik://';
 const MAX_REGISTRATION_RETRIES = 3;
 // On these screens the user waits for another person, so the permission's purpose is evident.
 const PERMISSION_ROUTE_NAMES = ['BookingDetail', 'OwnedSpace', 'Thread'];
@@ -54,23 +47,6 @@ function usePermissionPrompt(): void {
   }, [isPromptDue, notifications]);
 }
 
-function useOpenedLinkNavigation(): void {
-  const { notifications } = useAdapters();
-  const navigation = useNavigation();
-
-  useEffect(
-    () =>
-      notifications.subscribeToOpenedLinks((link) => {
-        const state = getStateFromPath(link.replace(LINK_SCHEME, ''), linking.config);
-        const action = state && getActionFromState(state, linking.config);
-        if (action) {
-          navigation.dispatch(action);
-        }
-      }),
-    [navigation, notifications]
-  );
-}
-
 /** Call this once, in a screen of the root stack that stays mounted for the whole session. */
 export function usePushNotifications(): void {
   const { notifications } = useAdapters();
@@ -78,7 +54,6 @@ export function usePushNotifications(): void {
   // The server writes pushes in the saved language.
   useServerLanguageSync();
   usePermissionPrompt();
-  useOpenedLinkNavigation();
 
   useEffect(() => subscribeToSignOut(() => void notifications.dismissAll()), [notifications]);
 }

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { useMapCamera } from './useMapCamera';
+import { CITY_ZOOM, type useMapCamera } from './useMapCamera';
 import { useUserLocation } from './useUserLocation';
 
+import { useConfig } from '@/hooks/common/useConfig';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { UserLocation } from '@/services/locationService';
 import { clearPlace, subscribeToPlaceSelection, useSearchStore } from '@/stores/searchStore';
@@ -10,6 +11,7 @@ import { clearPlace, subscribeToPlaceSelection, useSearchStore } from '@/stores/
 /** Centres `map` on the user at launch and on request, and reports why it could not. */
 export function useLocationTracking(map: ReturnType<typeof useMapCamera>) {
   const isOnline = useIsOnline();
+  const defaultCity = useConfig().data?.defaultCity;
   const [isProblemDismissed, setIsProblemDismissed] = useState(false);
   const { location, isLocating, locateUser } = useUserLocation(moveToInitialLocation);
 
@@ -26,6 +28,8 @@ export function useLocationTracking(map: ReturnType<typeof useMapCamera>) {
     }
     if (center) {
       map.moveTo(center);
+    } else if (defaultCity) {
+      map.moveTo(defaultCity, CITY_ZOOM);
     }
   }
 

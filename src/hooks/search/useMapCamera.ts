@@ -5,6 +5,7 @@ import { setViewport, subscribeToPlaceSelection, useSearchStore } from '@/stores
 import { clampNumber } from '@/utils/bookingPeriods';
 import type { Coordinates, MapCamera, Viewport } from '@/utils/geography';
 
+export const CITY_ZOOM = 14;
 const STREET_ZOOM = 15;
 const ZOOM_STEP = 2;
 // The mini card and the buttons above it cover about this part of the map's height.
@@ -52,7 +53,7 @@ export function useMapCamera(initialCamera: MapCamera) {
     handleViewportChange,
     revealAboveCard,
     isAtInitialCamera: () => !hasMoved.current,
-    moveTo: (center: Coordinates) => moveCamera({ center, zoom: STREET_ZOOM }),
+    moveTo: (center: Coordinates, zoom = STREET_ZOOM) => moveCamera({ center, zoom }),
     zoomToCluster: (center: Coordinates) => changeZoom(ZOOM_STEP, center),
     zoomOut: () => changeZoom(-ZOOM_STEP),
   };

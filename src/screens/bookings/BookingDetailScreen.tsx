@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { DriverBookingDetail } from '@/components/bookings/DriverBookingDetail';
 import { AppBar, QueryFallback, Screen, Skeleton } from '@/components/common';
 import { OwnerBookingDetail } from '@/components/owner/OwnerBookingDetail';
-import { useBooking } from '@/hooks/bookings/useBooking';
+import { StoredPass } from '@/components/parking/StoredPass';
+import { useBookingOrPass } from '@/hooks/parking/useBookingOrPass';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -20,10 +21,13 @@ function BookingSkeleton() {
 
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
   const { t } = useTranslation();
-  const bookingQuery = useBooking(route.params.bookingId);
+  const { query: bookingQuery, booking, pass } = useBookingOrPass(route.params.bookingId);
   const refresh = usePullToRefresh(bookingQuery.refetch);
-  const booking = bookingQuery.data;
 
+  if (!booking && pass) {
+    const hasFailed = bookingQuery.isError && !bookingQuery.isFetching;
+    return <StoredPass pass={pass} onRetry={hasFailed ? bookingQuery.refetch : undefined} />;
+  }
   if (!booking) {
     return (
       <Screen>

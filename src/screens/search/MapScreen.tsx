@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { QueryFallback, Screen, Skeleton } from '@/components/common';
+import { PassShortcut } from '@/components/parking/PassShortcut';
 import { AreaNotice } from '@/components/search/AreaNotice';
 import { LocationNotice } from '@/components/search/LocationNotice';
 import { MapButtons } from '@/components/search/MapButtons';
@@ -11,14 +12,12 @@ import { SpaceMap } from '@/components/search/SpaceMap';
 import { SpacePreviewCard } from '@/components/search/SpacePreviewCard';
 import { useConfig } from '@/hooks/common/useConfig';
 import { useLocationTracking } from '@/hooks/search/useLocationTracking';
-import { useMapCamera } from '@/hooks/search/useMapCamera';
+import { CITY_ZOOM, useMapCamera } from '@/hooks/search/useMapCamera';
 import { useMapMarkers } from '@/hooks/search/useMapMarkers';
 import { useSearchOrigin } from '@/hooks/search/useSearchParameters';
 import { useSearchRestoration } from '@/hooks/search/useSearchRestoration';
 import { useSearchStore } from '@/stores/searchStore';
 import type { MapCamera } from '@/utils/geography';
-
-const CITY_ZOOM = 14;
 
 export function MapScreen() {
   const isRestored = useSearchRestoration();
@@ -99,7 +98,7 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
           {selectedPin ? (
             <SpacePreviewCard pin={selectedPin} origin={origin} />
           ) : (
-            <AreaNotice query={query} onZoomOut={map.zoomOut} />
+            <><AreaNotice query={query} onZoomOut={map.zoomOut} /><PassShortcut /></>
           )}
         </View>
       )}

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { bookingKeys } from '@/hooks/bookings/bookingQueries';
+import { fetchPasses } from '@/services/passService';
+import { savePasses } from '@/stores/passStore';
+
+/** Every change to a booking invalidates the lists, and with them this query. */
+export const PASSES_KEY = [...bookingKeys.lists, 'passes'];
+
+/** Keeps the stored passes equal to the server's. Call this once for the session. */
+export function usePassDownload(): void {
+  const { data: passes, dataUpdatedAt } = useQuery({
+    queryKey: PASSES_KEY,
+    queryFn: ({ signal }) => fetchPasses(signal),
+  });
+
+  // Saving an unchanged response too retries the photos that failed to download.
+  useEffect(() => {
+    if (passes) {
+      savePasses(passes);
+    }
+  }, [passes, dataUpdatedAt]);
+}

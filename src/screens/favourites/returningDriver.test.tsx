@@ -1,0 +1,148 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildServerUrl } from '@/services/httpClient';
+import { startSession } from '@/stores/sessionStore';
+import { fakeExternalAppsAdapter as externalApps } from '@/testing/adapters/fakeExternalAppsAdapter';
+import { buildPass, buildTimestamp } from '@/testing/builders/passes';
+import { buildSpaceCard } from '@/testing/builders/search';
+import { buildSpace } from '@/testing/builders/space';
+import { buildErrorBody, fakeServer } from '@/testing/fakeServer';
+import {
+  advanceTime,
+  CURRENT_USER_ID,
+  renderRoute,
+  renderSignedOut,
+  setOnline,
+} from '@/testing/render';
+
+const SPACE_HEADING = { name: 'Courtyard by Chistye Prudy' };
+const FAVOURITE_PATH = '/me/favourites/space-1';
+
+function serveFavourites(results) {
+  fakeServer.onGet('/me/favourites').reply(200, { results });
+}
+
+async function renderSpace(favourites = []) {
+  serveFavourites(favourites);
+  const user = await renderRoute('Space', { spaceId: 'space-1' });
+  await screen.findByRole('heading', SPACE_HEADING);
+  return user;
+}
+
+function renderCompletedBooking() {
+  const booking = buildPass(-14, -11, { status: 'completed' });
+  fakeServer.onGet('/bookings/booking-1').reply(200, booking);
+  return renderRoute('BookingDetail', { bookingId: 'booking-1' });
+}
+
+beforeEach(() => {
+  fakeServer.onGet('/spaces/space-1').reply(200, buildSpace());
+});
+
+describe('favourites', () => {
+  test('the heart fills before the server answers', async () => {
+    fakeServer.onPut(FAVOURITE_PATH).reply(() => new Promise(() => {}));
+    const user = await renderSpace();
+
+    await user.press(screen.getByRole('button', { name: 'Add to favourites' }));
+
+    expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
+  });
+
+  test('the heart of a favourite removes it', async () => {
+    const user = await renderSpace([buildSpaceCard({ id: 'space-1' })]);
+
+    await user.press(await screen.findByRole('button', { name: 'Remove from favourites' }));
+
+    expect(fakeServer.history.delete.map(({ url }) => url)).toEqual([FAVOURITE_PATH]);
+  });
+
+  test('a refusal empties the heart and names the limit', async () => {
+    const refusal = buildErrorBody('favourite_limit_reached', { maxCount: 100 });
+    fakeServer.onPut(FAVOURITE_PATH).reply(409, refusal);
+    const user = await renderSpace();
+
+    await user.press(screen.getByRole('button', { name: 'Add to favourites' }));
+
+    expect(await screen.findByText(/up to 100 favourites/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
+  });
+
+  test('a row of the list opens its space', async () => {
+    serveFavourites([buildSpaceCard({ id: 'space-1', title: 'Garage' })]);
+    const user = await renderRoute('Favourites');
+
+    await user.press(await screen.findByText('Garage'));
+
+    expect(await screen.findByRole('heading', SPACE_HEADING)).toBeOnTheScreen();
+  });
+
+  test('an empty list explains the heart', async () => {
+    serveFavourites([]);
+
+    await renderRoute('Favourites');
+
+    expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Book again', () => {
+  function serveFreeTime() {
+    fakeServer.onGet('/spaces/space-1/availability').reply(({ params }) => [
+      200,
+      { intervals: [{ ...params, state: 'free' }] },
+    ]);
+  }
+
+  test('opens the form with the next matching period', async () => {
+    serveFreeTime();
+    fakeServer.onGet('/me/vehicles').reply(200, []);
+    const user = await renderCompletedBooking();
+
+    await user.press(await screen.findByRole('button', { name: 'Book again' }));
+    await screen.findByRole('heading', { name: 'Book a space' });
+
+    const quoteRequest = fakeServer.history.get.find(({ url }) => url.endsWith('/quote'));
+    expect(quoteRequest.params).toEqual({ start: buildTimestamp(10), end: buildTimestamp(13) });
+  });
+
+  test('is disabled offline', async () => {
+    serveFreeTime();
+    await renderCompletedBooking();
+    await screen.findByRole('button', { name: 'Book again' });
+
+    setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Connect to book' })).toBeDisabled();
+  });
+
+  test('is absent for a space that is no longer listed', async () => {
+    await renderCompletedBooking();
+
+    await advanceTime(1000);
+
+    expect(screen.queryByRole('button', { name: 'Book again' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('shared link', () => {
+  test('leads to the public page of the space', async () => {
+    const user = await renderSpace();
+
+    await user.press(screen.getByRole('button', { name: 'Share' }));
+
+    expect(externalApps.shareText.mock.lastCall[0]).toContain(buildServerUrl('/s/space-1'));
+  });
+
+  test('opens after sign-in when it arrives while signed out', async () => {
+    const addLinkListener = jest.spyOn(Linking, 'addEventListener');
+    await renderSignedOut();
+    const [, openLink] = addLinkListener.mock.lastCall;
+    act(() => openLink({ url: 'dvorik://spaces/space-1' }));
+
+    act(() => startSession({ token: 'session-token', userId: CURRENT_USER_ID }));
+
+    expect(await screen.findByRole('heading', SPACE_HEADING)).toBeOnTheScreen();
+  });
+});

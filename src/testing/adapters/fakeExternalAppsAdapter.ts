@@ -1,0 +1,4 @@
+export const fakeExternalAppsAdapter = {
+  openDirections: jest.fn(async () => {}),
+  shareText: jest.fn(async () => {}),
+};
