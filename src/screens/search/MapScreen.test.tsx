@@ -52,6 +52,14 @@ describe('location', () => {
     expect(getMapProps().camera.center).toEqual(PLACE);
   });
 
+  test('leaves the last viewport for the default city when denied', async () => {
+    setViewport({ center: OTHER_AREA, zoom: 16, bounds: [37.49, 55.79, 37.51, 55.81] });
+
+    await renderMap();
+
+    expect(getMapProps().camera.center).toEqual(DEFAULT_CITY);
+  });
+
   test('opens the settings when denied', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     const user = await renderMap();
