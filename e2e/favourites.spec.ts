@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { API_URL, createAccount, getLatestCode } from './support/api';
 import { openApp } from './support/app';
 import { createOwnedSpace } from './support/bookings';
+import { getCodeInput, requestCode } from './support/signIn';
 
 test('a space with a heart is in the favourites after a restart', async ({ page }) => {
   const { space } = await createOwnedSpace();
@@ -39,7 +40,8 @@ test('a link opened while signed out resumes after sign-in', async ({ page }) =>
   const [{ user }, { space }] = await Promise.all([createAccount(), createOwnedSpace()]);
   await page.goto(`/spaces/${space.id}`);
 
-  SIGNIN
+  await requestCode(page, user.phone);
+  await getCodeInput(page).fill(await getLatestCode(user.phone));
 
   await expect(page.getByRole('heading', { name: space.title })).toBeVisible();
 });

@@ -32,7 +32,9 @@ async function restartWithoutNetwork(page) {
   await page.reload();
 }
 
-test('the pass is one tap from the Map after a cold start without the network', async ({ page }) => {
+test('the pass is one tap from the Map after a cold start without the network', async ({
+  page,
+}) => {
   await openMapAfterPayment(page, { hasStarted: true });
   await restartWithoutNetwork(page);
 

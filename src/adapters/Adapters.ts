@@ -3,10 +3,10 @@ import { createContext, use } from 'react';
 import type { CheckoutAdapter } from './checkout/CheckoutAdapter';
 import type { DateTimePickerAdapter } from './dateTimePicker/DateTimePickerAdapter';
 import type { ExternalAppsAdapter } from './externalApps/ExternalAppsAdapter';
-import type { OfflinePhotosAdapter } from './offlinePhotos/OfflinePhotosAdapter';
 import type { FilesAdapter } from './files/FilesAdapter';
 import type { MapAdapter } from './map/MapAdapter';
 import type { NotificationsAdapter } from './notifications/NotificationsAdapter';
+import type { OfflinePhotosAdapter } from './offlinePhotos/OfflinePhotosAdapter';
 
 /** The device capabilities that exist only on a phone. The entry point supplies them. */
 export type Adapters = {

@@ -5,10 +5,10 @@ import { nativeCheckoutAdapter } from './checkout/nativeCheckoutAdapter';
 import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
 import { nativeExternalAppsAdapter } from './externalApps/nativeExternalAppsAdapter';
-import { nativeOfflinePhotosAdapter } from './offlinePhotos/nativeOfflinePhotosAdapter';
 import { nativeFilesAdapter } from './files/nativeFilesAdapter';
 import { nativeMapAdapter } from './map/nativeMapAdapter';
 import { nativeNotificationsAdapter } from './notifications/nativeNotificationsAdapter';
+import { nativeOfflinePhotosAdapter } from './offlinePhotos/nativeOfflinePhotosAdapter';
 
 export const nativeAdapters: Adapters = {
   checkout: nativeCheckoutAdapter,

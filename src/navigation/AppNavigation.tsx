@@ -15,6 +15,7 @@ import { searchRoutes } from './routes/searchRoutes';
 import { spaceEditorRoutes } from './routes/spaceEditorRoutes';
 import { spaceRoutes } from './routes/spaceRoutes';
 
+import { usePassLifecycle } from '@/hooks/parking/usePassLifecycle';
 import { useSessionStore } from '@/stores/sessionStore';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { useTheme } from '@/theme/theme';
@@ -23,6 +24,7 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isSignedIn = useSessionStore((state) => state.session !== null);
+  usePassLifecycle();
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} initialState={initialState}>

@@ -9,13 +9,13 @@ import type { TabParamList } from './types';
 import { Icon } from '@/components/common';
 import { TabBar } from '@/components/navigation/TabBar';
 import { useLinkNavigation } from '@/hooks/app/useLinkNavigation';
-import { usePassDownload } from '@/hooks/parking/usePassDownload';
 import { useBookingUpdates } from '@/hooks/bookings/useBookingUpdates';
 import { useChatUpdates } from '@/hooks/chat/useChatUpdates';
 import { useUnreadMessageCount } from '@/hooks/chat/useUnreadMessageCount';
 import { usePushNotifications } from '@/hooks/notifications/usePushNotifications';
 import { useOwnerUpdates } from '@/hooks/owner/useOwnerUpdates';
 import { usePendingRequestCount } from '@/hooks/owner/usePendingRequestCount';
+import { usePassDownload } from '@/hooks/parking/usePassDownload';
 import { useSocketConnection } from '@/hooks/realtime/useSocketConnection';
 import { useStoredFileCleanup } from '@/hooks/uploads/useStoredFileCleanup';
 import { BookingsScreen } from '@/screens/bookings/BookingsScreen';
@@ -23,7 +23,6 @@ import { ChatsScreen } from '@/screens/chat/ChatsScreen';
 import { MySpacesScreen } from '@/screens/owner/MySpacesScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { MapScreen } from '@/screens/search/MapScreen';
-
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -4,16 +4,15 @@ import { act, render, userEvent } from '@testing-library/react-native';
 import { FakeDateTimePicker } from './adapters/FakeDateTimePicker';
 import { fakeCheckoutAdapter } from './adapters/fakeCheckoutAdapter';
 import { fakeExternalAppsAdapter } from './adapters/fakeExternalAppsAdapter';
-import { fakeOfflinePhotosAdapter } from './adapters/fakeOfflinePhotosAdapter';
 import { fakeFilesAdapter } from './adapters/fakeFilesAdapter';
 import { fakeMapAdapter } from './adapters/fakeMapAdapter';
 import { fakeNotificationsAdapter } from './adapters/fakeNotificationsAdapter';
+import { fakeOfflinePhotosAdapter } from './adapters/fakeOfflinePhotosAdapter';
 
 import { AppProviders } from '@/AppProviders';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { queryClient } from '@/services/queryClient';
 import { startSession } from '@/stores/sessionStore';
-
 
 export const CURRENT_USER_ID = 'current-user';
 

@@ -2,7 +2,10 @@ import { findRepeatPeriod } from './repeatPeriod';
 
 import { buildInterval, buildPeriod, buildSchedule } from '@/testing/builders/schedule';
 
-const FREE_WEEK = buildSchedule([buildInterval('free', 0, 168), buildInterval('closed', 168, 9999)]);
+const FREE_WEEK = buildSchedule([
+  buildInterval('free', 0, 168),
+  buildInterval('closed', 168, 9999),
+]);
 
 test('repeats the time today while it is still ahead', () => {
   expect(findRepeatPeriod(buildPeriod(-14, -11), FREE_WEEK)).toEqual(buildPeriod(10, 13));

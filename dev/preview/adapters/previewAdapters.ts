@@ -4,10 +4,10 @@ import { Linking } from 'react-native';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewCheckoutAdapter } from './previewCheckoutAdapter';
 import { previewExternalAppsAdapter } from './previewExternalAppsAdapter';
-import { previewOfflinePhotosAdapter } from './previewOfflinePhotosAdapter';
 import { previewFilesAdapter } from './previewFilesAdapter';
 import { previewMapAdapter } from './previewMapAdapter';
 import { previewNotificationsAdapter } from './previewNotificationsAdapter';
+import { previewOfflinePhotosAdapter } from './previewOfflinePhotosAdapter';
 
 // react-native-web has no openSettings(), and a page cannot open the browser's own settings.
 Linking.openSettings = async () =>

@@ -10,5 +10,10 @@ export function SignOutNotice() {
     return null;
   }
   const error = new ApiError({ ...reason, message: 'The server ended the session.' });
-  return (<><InlineAlert tone="warning" message={getErrorMessage(error)} /><KeptPassButtons /></>);
+  return (
+    <>
+      <InlineAlert tone="warning" message={getErrorMessage(error)} />
+      <KeptPassButtons />
+    </>
+  );
 }

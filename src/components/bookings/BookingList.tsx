@@ -6,8 +6,8 @@ import { BookingListItem } from './BookingListItem';
 
 import { EmptyView, PagedList, Text } from '@/components/common';
 import { StoredPassList } from '@/components/parking/StoredPassList';
-import { useGroupPasses } from '@/hooks/parking/useGroupPasses';
 import { useBookings } from '@/hooks/bookings/useBookings';
+import { useGroupPasses } from '@/hooks/parking/useGroupPasses';
 import type { BookingGroup, BookingSummary } from '@/services/bookingService';
 import { getNow } from '@/utils/clock';
 import { formatMonth, getZonedTime } from '@/utils/time';

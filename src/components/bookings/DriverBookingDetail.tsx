@@ -13,6 +13,8 @@ import { TextCard } from './TextCard';
 import { AppBar, Screen, ScreenScrollView } from '@/components/common';
 import { BookingDisputes, OpenDisputeRow } from '@/components/disputes/BookingDisputes';
 import { CannotParkRow } from '@/components/disputes/CannotParkRow';
+import { BookAgainBar } from '@/components/favourites/BookAgainBar';
+import { PassActions } from '@/components/parking/PassActions';
 import { BookingReviewCard } from '@/components/reviews/BookingReviewCard';
 import { usePayment } from '@/hooks/bookings/usePayment';
 import { usePaymentParams } from '@/hooks/bookings/usePaymentParams';
@@ -32,7 +34,10 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
       <AppBar title={t(hasPass ? 'bookings.pass.title' : 'bookings.title')} />
       <ScreenScrollView refresh={refresh}>
         {hasPass ? (
-          <ParkingPass booking={booking} />
+          <>
+            <ParkingPass booking={booking} />
+            <PassActions booking={booking} />
+          </>
         ) : (
           <>
             <DriverStatusCard booking={booking} isCheckingPayment={payment.isChecking} />
@@ -57,6 +62,7 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
         {booking.allowedActions.includes('cancel') && <DriverCancellation booking={booking} />}
       </ScreenScrollView>
       <DriverActionBar booking={booking} payment={payment} />
+      {!hasPass && booking.status === 'completed' && <BookAgainBar booking={booking} />}
     </Screen>
   );
 }

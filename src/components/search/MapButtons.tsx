@@ -37,7 +37,12 @@ export function MapButtons(props: MapButtonsProps) {
         <Text variant="bodyBold">{listLabel}</Text>
       </Touchable>
       <View pointerEvents="none" className="flex-1" />
-      <IconActionButton icon="heart-outline" label={t('favourites.title')} variant="floating" onPress={() => navigation.navigate('Favourites')} />
+      <IconActionButton
+        icon="heart-outline"
+        label={t('favourites.title')}
+        variant="floating"
+        onPress={() => navigation.navigate('Favourites')}
+      />
       <IconActionButton
         icon={hasLocation ? 'navigate' : 'navigate-outline'}
         label={t('search.location.locate')}

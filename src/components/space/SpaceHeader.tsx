@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconActionButton, Text } from '@/components/common';
+import { ShareAndFavouriteButtons } from '@/components/favourites/ShareAndFavouriteButtons';
 import { ReportButton } from '@/components/safety/ReportButton';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Space } from '@/services/spaceService';
@@ -51,6 +52,9 @@ export function SpaceHeader({ space, isOverPhoto }: SpaceHeaderProps) {
           </Text>
         )}
       </View>
+      {space.status === 'approved' && (
+        <ShareAndFavouriteButtons space={space} variant={buttonVariant} />
+      )}
       {!isOwnSpace && (
         <ReportButton targetType="space" targetId={space.id} variant={buttonVariant} />
       )}

@@ -5,8 +5,8 @@ import { DriverBookingDetail } from '@/components/bookings/DriverBookingDetail';
 import { AppBar, QueryFallback, Screen, Skeleton } from '@/components/common';
 import { OwnerBookingDetail } from '@/components/owner/OwnerBookingDetail';
 import { StoredPass } from '@/components/parking/StoredPass';
-import { useBookingOrPass } from '@/hooks/parking/useBookingOrPass';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useBookingOrPass } from '@/hooks/parking/useBookingOrPass';
 import type { ScreenProps } from '@/navigation/types';
 
 function BookingSkeleton() {

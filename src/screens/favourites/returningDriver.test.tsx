@@ -89,10 +89,9 @@ describe('favourites', () => {
 
 describe('Book again', () => {
   function serveFreeTime() {
-    fakeServer.onGet('/spaces/space-1/availability').reply(({ params }) => [
-      200,
-      { intervals: [{ ...params, state: 'free' }] },
-    ]);
+    fakeServer
+      .onGet('/spaces/space-1/availability')
+      .reply(({ params }) => [200, { intervals: [{ ...params, state: 'free' }] }]);
   }
 
   test('opens the form with the next matching period', async () => {

@@ -98,7 +98,10 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
           {selectedPin ? (
             <SpacePreviewCard pin={selectedPin} origin={origin} />
           ) : (
-            <><AreaNotice query={query} onZoomOut={map.zoomOut} /><PassShortcut /></>
+            <>
+              <AreaNotice query={query} onZoomOut={map.zoomOut} />
+              <PassShortcut />
+            </>
           )}
         </View>
       )}

@@ -15,7 +15,9 @@ export function buildPass(startHour, endHour, fields = {}) {
     combinedEnd: end,
     accessDeadline: buildTimestamp(endHour + 1),
     originalBookingId: null,
-    photos: [{ id: 'photo-1', url: 'https://api.test/1', thumbnailUrl: 'https://api.test/1-small' }],
+    photos: [
+      { id: 'photo-1', url: 'https://api.test/1', thumbnailUrl: 'https://api.test/1-small' },
+    ],
     ...fields,
   });
 }
