@@ -6,6 +6,7 @@ from django.test import Client
 
 from dvorik.accounts.models import UserStatus
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
+from dvorik.accounts.tokens import issue_deletion_token
 from dvorik.staff.tests.factories import (
     ModeratorFactory,
     create_console_client,
@@ -22,6 +23,9 @@ CLIENT_BUILDERS = {
     "suspended": lambda: create_console_client(ModeratorFactory(status=UserStatus.SUSPENDED)),
     "deleted": lambda: create_console_client(ModeratorFactory(status=UserStatus.DELETED)),
     "bearer_token": lambda: create_api_client(ModeratorFactory()),
+    "deletion_token": lambda: Client(
+        headers={"Authorization": f"Bearer {issue_deletion_token(user=ModeratorFactory())}"}
+    ),
 }
 
 
