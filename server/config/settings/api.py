@@ -1,5 +1,3 @@
-from config.settings.environment import env
-
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["dvorik.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -8,8 +6,6 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "dvorik.common.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "dvorik.common.exception_handler.handle_api_exception",
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
-    # DRF trusts X-Forwarded-For from any client when NUM_PROXIES is None.
-    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
 }
 
 SPECTACULAR_SETTINGS = {
