@@ -40,6 +40,11 @@ export async function startCheckout(bookingId: string): Promise<string> {
   return response.data.checkoutUrl;
 }
 
+export async function changePlate(bookingId: string, plate: string): Promise<Booking> {
+  const response = await httpClient.put<Booking>(`${buildBookingPath(bookingId)}/plate`, { plate });
+  return response.data;
+}
+
 export async function cancelBooking(
   bookingId: string,
   cancellation: Cancellation

@@ -21,6 +21,12 @@ export function getStatusDeadline(booking: BookingSummary): string | null {
   }
 }
 
+/** A completed booking keeps its pass while one of its extensions runs. */
+export function hasParkingPass({ status, end, combinedEnd }: BookingSummary): boolean {
+  const isExtendedPastNow = Date.parse(combinedEnd) > Math.max(Date.parse(end), getNow());
+  return status === 'paid' || status === 'active' || (status === 'completed' && isExtendedPastNow);
+}
+
 /** Return the `refetchInterval` that reloads a query at the earliest of `deadlines`. */
 export function getRefetchDelay(deadlines: (string | null)[]): number | false {
   const times = deadlines.filter((deadline) => deadline !== null).map(Date.parse);

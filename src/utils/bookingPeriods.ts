@@ -136,6 +136,13 @@ export function findNearestFreePeriod(period: Period, { intervals, now }: Schedu
   return start === undefined ? null : { start, end: start + duration };
 }
 
+/** Return the uninterrupted free time from `start`, if that is long enough to book. */
+export function findFreePeriodFrom(start: number, intervals: Interval[]): Period | null {
+  const [interval] = filterOverlapping(intervals, { start, end: start + MIN_DURATION_MS });
+  const isBookable = interval?.state === 'free' && interval.end - start >= MIN_DURATION_MS;
+  return isBookable ? { start, end: interval.end } : null;
+}
+
 /** Return the part of `period` before its first `conflict`, if that is long enough to book. */
 export function shortenBeforeConflict(period: Period, conflict: Interval): Period | null {
   const shortenedPeriod = { start: period.start, end: conflict.start };

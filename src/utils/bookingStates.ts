@@ -20,3 +20,7 @@ export function getBookingState({ status, closedBy, paymentDeadline }: Booking) 
       return status;
   }
 }
+
+export function isUnfulfilled(status: Booking['status']): boolean {
+  return status === 'declined' || status === 'cancelled' || status === 'expired';
+}

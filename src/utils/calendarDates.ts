@@ -9,7 +9,7 @@ const MONTH_FORMAT = 'YYYY-MM';
 
 type ZonedPeriod = { start: string; end: string; space: { timeZone: string } };
 
-function getLocalDate(instant: Instant, timeZone: string): string {
+export function getLocalDate(instant: Instant, timeZone: string): string {
   return moment.tz(moment(instant), timeZone).format(DATE_FORMAT);
 }
 
@@ -41,6 +41,24 @@ export function getMonthWindow(month: string): { start: string; end: string } {
 export function listDates(firstDate: string, lastDate: string): string[] {
   const dateCount = moment.utc(lastDate).diff(moment.utc(firstDate), 'days') + 1;
   return Array.from({ length: dateCount }, (_, index) => addDays(firstDate, index));
+}
+
+/** Return the dates of each week, Monday first, from the week of `firstDate` to that of `lastDate`. */
+export function listWeeks(firstDate: string, lastDate: string): string[][] {
+  const dates = listDates(
+    moment.utc(firstDate).startOf('isoWeek').format(DATE_FORMAT),
+    moment.utc(lastDate).endOf('isoWeek').format(DATE_FORMAT)
+  );
+  return Array.from({ length: dates.length / 7 }, (_, week) => dates.slice(week * 7, week * 7 + 7));
+}
+
+export function getDayOfMonth(date: string): number {
+  return moment.utc(date).date();
+}
+
+export function countDaysBetween(first: Instant, last: Instant, timeZone: string): number {
+  const firstDate = moment.utc(getLocalDate(first, timeZone));
+  return moment.utc(getLocalDate(last, timeZone)).diff(firstDate, 'days');
 }
 
 /** Put each booking under every date that it covers in the time zone of its space. */

@@ -6,9 +6,7 @@ from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
-from django.conf import settings
-from django.utils.module_loading import import_string
-
+from dvorik.common.providers import prepare_provider_call
 from dvorik.payments.models import PaymentStatus
 
 
@@ -49,5 +47,5 @@ class PaymentProvider(Protocol):
 
 
 def get_payment_provider() -> PaymentProvider:
-    provider_class: type[PaymentProvider] = import_string(settings.PAYMENT_PROVIDER)
-    return provider_class()
+    provider: PaymentProvider = prepare_provider_call("PAYMENT_PROVIDER")
+    return provider

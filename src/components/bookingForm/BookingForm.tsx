@@ -1,30 +1,35 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { DiscardNoteSheet } from './DiscardNoteSheet';
 import { PeriodEditor } from './PeriodEditor';
 import { QuoteSummary } from './QuoteSummary';
 import { SubmitBar } from './SubmitBar';
 import { VehicleAndNote } from './VehicleAndNote';
 import { VehicleChoiceSheet } from './VehicleChoiceSheet';
 
-import { ScreenScrollView } from '@/components/common';
+import { DiscardSheet, ScreenScrollView } from '@/components/common';
+import { NearbyFreeSpaces } from '@/components/search/NearbyFreeSpaces';
+import { RepeatEditor } from '@/components/series/RepeatEditor';
+import { SeriesQuoteSummary } from '@/components/series/SeriesQuoteSummary';
 import { type BookingFormSource, useBookingForm } from '@/hooks/bookingForm/useBookingForm';
-import type { Booking } from '@/services/bookingService';
+import { useOpenCreatedBooking } from '@/hooks/bookings/useOpenCreatedBooking';
 import { setLastVehicle } from '@/stores/lastVehicleStore';
+import { serializePeriod } from '@/utils/bookingPeriods';
 
-type BookingFormProps = BookingFormSource & { onCreated: (booking: Booking) => void };
-
-export function BookingForm({ onCreated, ...source }: BookingFormProps) {
+export function BookingForm(source: BookingFormSource) {
   const { space, vehicles } = source;
+  const { t } = useTranslation();
   const form = useBookingForm(source);
   const [isChoosingVehicle, setIsChoosingVehicle] = useState(false);
+  const openCreatedBooking = useOpenCreatedBooking();
+  const booking = form.repeat ? form.series : form.single;
 
-  function submitForm() {
+  function submitForm(total: number) {
     if (!form.vehicle) {
       setIsChoosingVehicle(true);
-    } else if (form.quote) {
+    } else {
       setLastVehicle(form.vehicle.id);
-      form.creation.submitDraft(form.quote.total, onCreated);
+      booking.creation.submitDraft(total, openCreatedBooking);
     }
   }
 
@@ -34,8 +39,15 @@ export function BookingForm({ onCreated, ...source }: BookingFormProps) {
         <PeriodEditor
           schedule={form.schedule}
           period={form.period}
-          problem={form.problem}
+          problem={booking.problem}
           onChange={form.setPeriod}
+        />
+        <RepeatEditor
+          repeat={form.repeat}
+          series={form.series}
+          start={form.period.start}
+          timeZone={space.timeZone}
+          onChange={form.setRepeat}
         />
         <VehicleAndNote
           vehicle={form.vehicle}
@@ -44,17 +56,38 @@ export function BookingForm({ onCreated, ...source }: BookingFormProps) {
           onChooseVehicle={() => setIsChoosingVehicle(true)}
           onNoteChange={form.setNote}
         />
-        <QuoteSummary form={form} />
+        {form.repeat ? (
+          <SeriesQuoteSummary series={form.series} />
+        ) : (
+          <QuoteSummary
+            booking={form.single}
+            period={form.period}
+            timeZone={space.timeZone}
+            onPeriodChange={form.setPeriod}
+          />
+        )}
+        {booking.problem?.code === 'time_unavailable' && (
+          <NearbyFreeSpaces
+            center={space}
+            period={serializePeriod(form.period)}
+            timeZone={space.timeZone}
+            excludedSpaceId={space.id}
+          />
+        )}
       </ScreenScrollView>
-      <SubmitBar form={form} isInstant={space.instantBooking} onSubmit={submitForm} />
+      <SubmitBar booking={booking} isInstant={space.instantBooking} onSubmit={submitForm} />
       {isChoosingVehicle && (
         <VehicleChoiceSheet
           vehicles={vehicles}
           selectedVehicle={form.vehicle}
+          onSelect={({ id }) => setLastVehicle(id)}
           onClose={() => setIsChoosingVehicle(false)}
         />
       )}
-      <DiscardNoteSheet hasNote={form.note.trim() !== ''} />
+      <DiscardSheet
+        hasChanges={form.note.trim() !== ''}
+        texts={t('bookingForm.discard', { returnObjects: true })}
+      />
     </>
   );
 }

@@ -10,10 +10,16 @@ const DURATIONS_MS = [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 4 * HOUR_MS, DAY_MS];
 type DurationChipsProps = {
   period: Period;
   intervals: Interval[];
+  latestEnd?: number;
   onChange: (period: Period) => void;
 };
 
-export function DurationChips({ period, intervals, onChange }: DurationChipsProps) {
+export function DurationChips({
+  period,
+  intervals,
+  latestEnd = Infinity,
+  onChange,
+}: DurationChipsProps) {
   const { t } = useTranslation();
 
   return (
@@ -25,9 +31,10 @@ export function DurationChips({ period, intervals, onChange }: DurationChipsProp
             key={duration}
             label={duration === DAY_MS ? t('bookingForm.oneDay') : formatDuration(duration)}
             isSelected={duration === getDuration(period)}
-            isDisabled={filterOverlapping(intervals, resizedPeriod).some(
-              ({ state }) => state === 'closed'
-            )}
+            isDisabled={
+              resizedPeriod.end > latestEnd ||
+              filterOverlapping(intervals, resizedPeriod).some(({ state }) => state === 'closed')
+            }
             onPress={() => onChange(resizedPeriod)}
             className="grow"
           />

@@ -1,23 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { QuoteFallback } from './QuoteFallback';
+
 import { CancellationTerms } from '@/components/bookings/CancellationTerms';
 import { PriceBreakdown } from '@/components/bookings/PriceBreakdown';
-import { Button, Card, InlineAlert, Skeleton } from '@/components/common';
-import type { BookingFormState } from '@/hooks/bookingForm/useBookingForm';
-import type { Quote } from '@/services/spaceService';
-import { getErrorMessage } from '@/utils/apiError';
+import { Button, Card, InlineAlert } from '@/components/common';
+import type { QuotedBooking } from '@/hooks/bookingForm/useQuotedBooking';
+import type { Period } from '@/utils/bookingPeriods';
 import { formatMoney } from '@/utils/numbers';
 import { formatDayAndTime } from '@/utils/time';
 
-function FullDayOffer({ quote, form }: { quote: Quote; form: BookingFormState }) {
+type QuoteSummaryProps = {
+  booking: QuotedBooking;
+  period: Period;
+  timeZone: string;
+  onPeriodChange: (period: Period) => void;
+};
+
+function FullDayOffer({ booking, period, timeZone, onPeriodChange }: QuoteSummaryProps) {
   const { t } = useTranslation();
-  const offer = quote.fullDayOffer;
+  const { quote, quoteQuery } = booking;
+  const offer = quote?.fullDayOffer;
   if (!offer) {
     return null;
   }
   const message = t('bookingForm.fullDayOffer', {
-    end: formatDayAndTime(offer.end, form.schedule.timeZone),
+    end: formatDayAndTime(offer.end, timeZone),
     total: formatMoney(offer.total),
     saving: formatMoney(quote.total - offer.total),
   });
@@ -26,51 +35,28 @@ function FullDayOffer({ quote, form }: { quote: Quote; form: BookingFormState })
       label={t('bookingForm.acceptOffer')}
       variant="solid"
       size="small"
-      isBusy={form.quoteQuery.isPlaceholderData}
-      onPress={() => form.setPeriod({ start: form.period.start, end: Date.parse(offer.end) })}
+      isBusy={quoteQuery.isPlaceholderData}
+      onPress={() => onPeriodChange({ start: period.start, end: Date.parse(offer.end) })}
     />
   );
   return <InlineAlert tone="primary" icon="pricetag" message={message} action={extendButton} />;
 }
 
-export function QuoteSummary({ form }: { form: BookingFormState }) {
-  const { t } = useTranslation();
-  const { quote, quoteQuery, problem, schedule } = form;
+export function QuoteSummary(props: QuoteSummaryProps) {
+  const { quote, quoteQuery, problem } = props.booking;
+  if (!quote) {
+    return <QuoteFallback query={quoteQuery} skeletonClassName="h-[86px]" />;
+  }
 
-  if (quote) {
-    return (
-      <View className="gap-3" style={{ opacity: quoteQuery.isPlaceholderData ? 0.5 : 1 }}>
-        <Card>
-          <PriceBreakdown price={quote.price} />
-        </Card>
-        <FullDayOffer quote={quote} form={form} />
-        {!problem && (
-          <CancellationTerms
-            deadline={quote.freeCancellationDeadline}
-            timeZone={schedule.timeZone}
-          />
-        )}
-      </View>
-    );
-  }
-  if (quoteQuery.isFetching) {
-    return <Skeleton className="h-[86px]" />;
-  }
-  if (quoteQuery.error) {
-    return (
-      <InlineAlert
-        tone="error"
-        message={`${t('bookingForm.quoteFailed')} ${getErrorMessage(quoteQuery.error)}`}
-        action={
-          <Button
-            label={t('common.retry')}
-            variant="dangerText"
-            size="small"
-            onPress={quoteQuery.refetch}
-          />
-        }
-      />
-    );
-  }
-  return null;
+  return (
+    <View className="gap-3" style={{ opacity: quoteQuery.isPlaceholderData ? 0.5 : 1 }}>
+      <Card>
+        <PriceBreakdown price={quote.price} />
+      </Card>
+      <FullDayOffer {...props} />
+      {!problem && (
+        <CancellationTerms deadline={quote.freeCancellationDeadline} timeZone={props.timeZone} />
+      )}
+    </View>
+  );
 }

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, RefusalAlert, Text } from '@/components/common';
-import type { BookingFormState } from '@/hooks/bookingForm/useBookingForm';
+import type { QuotedBooking } from '@/hooks/bookingForm/useQuotedBooking';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { formatMoney } from '@/utils/numbers';
 
-type SubmitBarProps = { form: BookingFormState; isInstant: boolean; onSubmit: () => void };
+type SubmitBarProps = {
+  booking: QuotedBooking | QuotedSeries;
+  isInstant: boolean;
+  onSubmit: (total: number) => void;
+};
 
-export function SubmitBar({ form, isInstant, onSubmit }: SubmitBarProps) {
+export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { quote, quoteQuery, problem, creation } = form;
+  const { quote, quoteQuery, problem, creation } = booking;
   const action = t(isInstant ? 'bookingForm.continueToPayment' : 'bookingForm.sendRequest');
   const label = quote ? `${action} · ${formatMoney(quote.total)}` : action;
   const isQuoteLoading = quoteQuery.isFetching && (!quote || quoteQuery.isPlaceholderData);
@@ -28,7 +33,7 @@ export function SubmitBar({ form, isInstant, onSubmit }: SubmitBarProps) {
         label={isOnline ? label : t('space.connectToBook')}
         isDisabled={!isOnline || problem !== null || (!quote && !isQuoteLoading)}
         isBusy={creation.isPending || (isQuoteLoading && !problem)}
-        onPress={onSubmit}
+        onPress={() => quote && onSubmit(quote.total)}
       />
     </ActionBar>
   );

@@ -4,24 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { LicensePlate, ListGroup, ListRow, Sheet } from '@/components/common';
 import { VehicleForm } from '@/components/vehicles/VehicleForm';
 import type { Vehicle } from '@/services/vehicleService';
-import { setLastVehicle } from '@/stores/lastVehicleStore';
 
 type VehicleChoiceSheetProps = {
   vehicles: Vehicle[];
   selectedVehicle: Vehicle | undefined;
+  onSelect: (vehicle: Vehicle) => void;
   onClose: () => void;
 };
 
 export function VehicleChoiceSheet({
   vehicles,
   selectedVehicle,
+  onSelect,
   onClose,
 }: VehicleChoiceSheetProps) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(vehicles.length === 0);
 
   function selectVehicle(vehicle: Vehicle) {
-    setLastVehicle(vehicle.id);
+    onSelect(vehicle);
     onClose();
   }
 

@@ -12,11 +12,13 @@ import {
   Text,
   Touchable,
 } from '@/components/common';
+import { BookingKindLabel } from '@/components/series/BookingKindLabel';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useNow } from '@/hooks/common/useNow';
 import type { BookingSummary } from '@/services/bookingService';
 import { getStatusDeadline } from '@/utils/bookingDeadlines';
 import { formatMoney } from '@/utils/numbers';
+import { getSeriesTotal } from '@/utils/series';
 import { formatDuration, formatPeriod } from '@/utils/time';
 
 const REFRESH_INTERVAL_MS = 10_000;
@@ -25,7 +27,8 @@ type BookingProps = { booking: BookingSummary };
 
 function useTimeLeft(booking: BookingSummary): string {
   const now = useNow(REFRESH_INTERVAL_MS);
-  return formatDuration(Date.parse(getStatusDeadline(booking) ?? booking.end) - now);
+  const deadline = booking.status === 'active' ? booking.combinedEnd : getStatusDeadline(booking);
+  return formatDuration(Date.parse(deadline ?? booking.end) - now);
 }
 
 function PaymentFooter({ booking }: BookingProps) {
@@ -41,7 +44,7 @@ function PaymentFooter({ booking }: BookingProps) {
         {isOnline ? t('bookings.list.payWithin', { duration }) : t('bookings.payment.offline')}
       </Text>
       <Button
-        label={t('bookings.payment.pay', { amount: formatMoney(booking.total) })}
+        label={t('bookings.payment.pay', { amount: formatMoney(getSeriesTotal(booking)) })}
         size="small"
         isDisabled={!isOnline}
         className="min-w-32 shrink"
@@ -91,12 +94,13 @@ export function BookingListItem({ booking }: BookingProps) {
         <View className="flex-1 gap-0.5">
           <View className="mb-1 flex-row items-center justify-between gap-2">
             <BookingStatusChip status={status} />
-            <Text variant="bodyBold">{formatMoney(booking.total)}</Text>
+            <Text variant="bodyBold">{formatMoney(getSeriesTotal(booking))}</Text>
           </View>
           <Text variant="bodyBold" numberOfLines={1}>
             {space.title || t('bookings.deletedSpace')}
           </Text>
           <Text variant="caption">{formatPeriod(booking, space.timeZone)}</Text>
+          <BookingKindLabel booking={booking} />
         </View>
       </Touchable>
       {booking.allowedActions.includes('pay') && <PaymentFooter booking={booking} />}

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider, Text } from '@/components/common';
-import type { Booking } from '@/services/bookingService';
+import type { IsoPeriod } from '@/utils/bookingPeriods';
 import { formatDay, formatDuration, formatTime, formatTimeZoneLabel } from '@/utils/time';
 
 /** Start, duration and end, in the time zone of the space. */
-export function BookingPeriod({ booking }: { booking: Booking }) {
+export function BookingPeriod({ period, timeZone }: { period: IsoPeriod; timeZone: string }) {
   const { t } = useTranslation();
-  const { start, end } = booking;
-  const { timeZone } = booking.space;
+  const { start, end } = period;
   const zoneLabel = formatTimeZoneLabel(start, timeZone);
 
   return (

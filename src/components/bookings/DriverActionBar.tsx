@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, InlineAlert, RefusalAlert, Text } from '@/components/common';
+import { RenewalBar } from '@/components/series/RenewalBar';
 import type { Payment } from '@/hooks/bookings/usePayment';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
+import { isUnfulfilled } from '@/utils/bookingStates';
 import { formatMoney } from '@/utils/numbers';
+import { getSeriesTotal } from '@/utils/series';
 
 type DriverActionBarProps = { booking: Booking; payment: Payment };
-
-const UNFULFILLED_STATUSES: Booking['status'][] = ['declined', 'cancelled', 'expired'];
 
 function PaymentNotice({ booking, payment }: DriverActionBarProps) {
   const { t } = useTranslation();
@@ -42,11 +43,11 @@ function PayButton({ booking, payment }: DriverActionBarProps) {
   if (payment.isChecking) {
     return <Button {...shared} label={t('bookings.payment.reopen')} variant="tonal" />;
   }
-  const label = t('bookings.payment.pay', { amount: formatMoney(booking.total) });
+  const label = t('bookings.payment.pay', { amount: formatMoney(getSeriesTotal(booking)) });
   return <Button {...shared} label={label} icon="card" />;
 }
 
-/** The driver's next step: pay, or look for another space. */
+/** The driver's next step: pay, request again, or look for another space. */
 export function DriverActionBar({ booking, payment }: DriverActionBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -59,7 +60,10 @@ export function DriverActionBar({ booking, payment }: DriverActionBarProps) {
       </ActionBar>
     );
   }
-  if (UNFULFILLED_STATUSES.includes(booking.status)) {
+  if (booking.renewal) {
+    return <RenewalBar booking={booking} renewal={booking.renewal} />;
+  }
+  if (isUnfulfilled(booking.status)) {
     return (
       <ActionBar>
         <Button

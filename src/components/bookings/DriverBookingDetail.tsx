@@ -16,10 +16,15 @@ import { CannotParkRow } from '@/components/disputes/CannotParkRow';
 import { BookAgainBar } from '@/components/favourites/BookAgainBar';
 import { PassActions } from '@/components/parking/PassActions';
 import { BookingReviewCard } from '@/components/reviews/BookingReviewCard';
+import { ChainCard } from '@/components/series/ChainCard';
+import { ExtendButton } from '@/components/series/ExtendButton';
+import { PlateChange } from '@/components/series/PlateChange';
+import { SeriesDaysCard } from '@/components/series/SeriesDays';
 import { usePayment } from '@/hooks/bookings/usePayment';
 import { usePaymentParams } from '@/hooks/bookings/usePaymentParams';
 import type { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { Booking } from '@/services/bookingService';
+import { hasParkingPass } from '@/utils/bookingDeadlines';
 
 type DriverBookingDetailProps = { booking: Booking; refresh: ReturnType<typeof usePullToRefresh> };
 
@@ -27,7 +32,7 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
   const { t } = useTranslation();
   const payment = usePayment(booking);
   usePaymentParams(payment);
-  const hasPass = booking.status === 'paid' || booking.status === 'active';
+  const hasPass = hasParkingPass(booking);
 
   return (
     <Screen>
@@ -36,7 +41,9 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
         {hasPass ? (
           <>
             <ParkingPass booking={booking} />
-            <PassActions booking={booking} />
+            <PassActions booking={booking}>
+              <ExtendButton booking={booking} />
+            </PassActions>
           </>
         ) : (
           <>
@@ -54,6 +61,9 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
         )}
         {hasPass && <CannotParkRow booking={booking} />}
         <BookingDisputes booking={booking} />
+        <ChainCard booking={booking} />
+        <SeriesDaysCard booking={booking} />
+        {booking.allowedActions.includes('changePlate') && <PlateChange booking={booking} />}
         <PaymentHistory booking={booking} />
         <OwnerCard booking={booking} />
         {hasPass && <TextCard title={t('bookings.rules')} text={booking.rules} />}

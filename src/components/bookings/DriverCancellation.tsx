@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CancellationTerms } from './CancellationTerms';
 
 import { Button, ConfirmationSheet, Text } from '@/components/common';
+import { SeriesTerms } from '@/components/series/SeriesTerms';
 import { useCancelBooking } from '@/hooks/bookings/useCancelBooking';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
@@ -17,18 +18,35 @@ function getConsequenceKey({ paymentId, freeCancellationDeadline }: Booking) {
   return freeCancellationDeadline ? 'refundable' : 'late';
 }
 
+/** Return which part of a series or a chain the cancellation removes, or `null` for neither. */
+function getCancellationScope({ paymentId, series, seriesDays, originalBookingId }: Booking) {
+  if (originalBookingId) {
+    return 'extension';
+  }
+  if (paymentId) {
+    return seriesDays.length > 0 ? 'oneDay' : null;
+  }
+  return series ? 'allDays' : null;
+}
+
 function CancellationSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const { t } = useTranslation();
   const cancellation = useCancelBooking(booking.id);
   const refund = booking.cancellationRefund ?? 0;
+  const scope = getCancellationScope(booking);
+  const sentences = [
+    t(`bookings.cancellation.${getConsequenceKey(booking)}`, {
+      amount: formatMoney(booking.total),
+    }),
+    scope && t(`series.cancellation.${scope}.remark`),
+    booking.extensions.length > 0 && t('series.cancellation.withExtensions'),
+  ];
 
   return (
     <ConfirmationSheet
       isOpen
-      title={t('bookings.cancellation.title')}
-      message={t(`bookings.cancellation.${getConsequenceKey(booking)}`, {
-        amount: formatMoney(booking.total),
-      })}
+      title={t(scope ? `series.cancellation.${scope}.title` : 'bookings.cancellation.title')}
+      message={sentences.filter(Boolean).join(' ')}
       confirmLabel={t('bookings.cancellation.confirm')}
       cancelLabel={t('bookings.cancellation.keep')}
       isBusy={cancellation.isPending}
@@ -55,15 +73,23 @@ export function DriverCancellation({ booking }: { booking: Booking }) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const labelKey = booking.status === 'requested' ? 'cancelRequest' : 'cancelBooking';
+  const scope = getCancellationScope(booking);
+  const label = t(
+    scope ? `series.cancellation.${scope}.label` : `bookings.cancellation.${labelKey}`
+  );
 
   return (
     <>
-      <CancellationTerms
-        deadline={booking.freeCancellationDeadline}
-        timeZone={booking.space.timeZone}
-      />
+      {scope === 'allDays' ? (
+        <SeriesTerms />
+      ) : (
+        <CancellationTerms
+          deadline={booking.freeCancellationDeadline}
+          timeZone={booking.space.timeZone}
+        />
+      )}
       <Button
-        label={t(`bookings.cancellation.${isOnline ? labelKey : 'offline'}`)}
+        label={isOnline ? label : t('bookings.cancellation.offline')}
         variant="dangerText"
         size="small"
         isDisabled={!isOnline}

@@ -14,8 +14,10 @@ import {
   getZonedTime,
 } from '@/utils/time';
 
-function PassStatus({ status }: { status: BookingSummary['status'] }) {
+function PassStatus({ start }: { start: string }) {
   const { t } = useTranslation();
+  // The status of the combined period, which can differ from that of one booking in it.
+  const status = useNow(1000) < Date.parse(start) ? 'paid' : 'active';
   return (
     <View className="min-h-6 shrink flex-row items-center gap-1 rounded-full bg-onGradient pl-2 pr-2.5">
       <Icon name={BOOKING_STATUS_STYLES[status].icon} size={14} color="gradientEnd" />
@@ -29,7 +31,7 @@ function PassStatus({ status }: { status: BookingSummary['status'] }) {
 function PassCountdown({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
   const now = useNow(1000);
-  const [start, end] = [Date.parse(booking.start), Date.parse(booking.end)];
+  const [start, end] = [Date.parse(booking.combinedStart), Date.parse(booking.combinedEnd)];
   const hasStarted = now >= start;
   const elapsedFraction = Math.min(Math.max((now - start) / (end - start), 0), 1);
 
@@ -55,7 +57,7 @@ function PassCountdown({ booking }: { booking: BookingSummary }) {
 /** The gradient part of the pass: status, countdown and period. */
 export function ParkingPassHeader({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
-  const { start, end } = booking;
+  const { combinedStart: start, combinedEnd: end } = booking;
   const { timeZone } = booking.space;
   const isWithinOneDay = getZonedTime(start, timeZone).isSame(end, 'day');
   const endDate = isWithinOneDay ? '' : `${formatDate(end, timeZone)}, `;
@@ -65,7 +67,7 @@ export function ParkingPassHeader({ booking }: { booking: BookingSummary }) {
     <View className="overflow-hidden rounded-t-sheet p-5">
       <BrandGradient />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <PassStatus status={booking.status} />
+        <PassStatus start={start} />
         <Text variant="label" color="onGradient">
           {dayParts.filter(Boolean).join(' · ')}
         </Text>

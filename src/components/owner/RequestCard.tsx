@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { RequestActions } from './RequestActions';
 
 import { Avatar, Card, Icon, LicensePlate, StatusChip, Text, Touchable } from '@/components/common';
+import { BookingKindLabel } from '@/components/series/BookingKindLabel';
 import { useNow } from '@/hooks/common/useNow';
 import type { IncomingBooking } from '@/services/ownerBookingService';
 import { formatMoney } from '@/utils/numbers';
 import { formatTimeToAnswer } from '@/utils/ownerRequests';
+import { getSeriesTotal } from '@/utils/series';
 import { formatDuration, formatPeriod, HOUR_MS } from '@/utils/time';
 
 const REFRESH_INTERVAL_MS = 10_000;
@@ -35,7 +37,8 @@ export function RequestCard({ request }: RequestProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { driver, space, driverCompletedBookingCount: count } = request;
-  const duration = formatDuration(Date.parse(request.end) - Date.parse(request.start));
+  const dayDuration = formatDuration(Date.parse(request.end) - Date.parse(request.start));
+  const duration = request.series ? `${request.series.dayCount} × ${dayDuration}` : dayDuration;
 
   return (
     <Card className="gap-3">
@@ -60,9 +63,10 @@ export function RequestCard({ request }: RequestProps) {
         </View>
         <View>
           <Text variant="bodyBold">{formatPeriod(request, space.timeZone)}</Text>
+          <BookingKindLabel booking={request} />
           <View className="flex-row items-center gap-3">
             <View className="flex-1">
-              <Text variant="caption">{`${duration} · ${formatMoney(request.total)}`}</Text>
+              <Text variant="caption">{`${duration} · ${formatMoney(getSeriesTotal(request))}`}</Text>
               <Text variant="caption" numberOfLines={1}>
                 {space.title}
               </Text>
@@ -93,9 +97,10 @@ export function CollapsedRequestCard({
         <Avatar name={driver.name} url={driver.avatarUrl} size={36} />
         <View className="flex-1">
           <Text variant="bodyBold" numberOfLines={1}>
-            {`${driver.name} · ${formatMoney(request.total)}`}
+            {`${driver.name} · ${formatMoney(getSeriesTotal(request))}`}
           </Text>
           <Text variant="caption">{formatPeriod(request, space.timeZone)}</Text>
+          <BookingKindLabel booking={request} />
         </View>
         <View className="flex-row items-center gap-1.5">
           <DeadlineChip request={request} isCompact />

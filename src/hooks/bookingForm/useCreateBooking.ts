@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
 
-import { storeBooking } from '@/hooks/bookings/bookingQueries';
+import { invalidateAllBookings, storeBooking } from '@/hooks/bookings/bookingQueries';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
 import { getSpaceKey } from '@/hooks/space/useSpace';
 import { type Booking, type BookingInput, createBooking } from '@/services/bookingService';
@@ -10,10 +10,11 @@ import { hideToast } from '@/stores/toastStore';
 import { isTransientError } from '@/utils/apiError';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-type BookingDraft = Omit<BookingInput, 'expectedTotal'>;
+export type BookingDraft = Omit<BookingInput, 'expectedTotal'>;
 
-function getFingerprint({ spaceId, start, end, plate, note }: BookingDraft): string {
-  return JSON.stringify([spaceId, start, end, plate, note]);
+function getFingerprint(draft: BookingDraft): string {
+  const { spaceId, start, end, plate, note, repeatDates, originalBookingId } = draft;
+  return JSON.stringify([spaceId, start, end, plate, note, repeatDates, originalBookingId]);
 }
 
 /** Equal drafts share one Idempotency-Key, so a double tap or a retry creates one booking. */
@@ -33,8 +34,9 @@ export function useCreateBooking(draft: BookingDraft) {
       storeBooking(booking);
     },
     onError: async (error) => {
-      // A refusal means that the loaded price, availability or listing may be out of date.
+      // A refusal means that the loaded price, availability, listing or booking may be out of date.
       if (!isTransientError(error)) {
+        invalidateAllBookings();
         await queryClient.invalidateQueries({ queryKey: getSpaceKey(draft.spaceId) });
       }
     },

@@ -10,10 +10,17 @@ export const bookingKeys = {
   detail: (bookingId: string) => [...bookingKeys.all, 'detail', bookingId] as const,
 };
 
-/** Cache the booking that a write returned, and refresh the lists. */
+/** Cache the booking that a write returned, and refresh the lists and the linked bookings. */
 export function storeBooking(booking: Booking): void {
   queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
-  void queryClient.invalidateQueries({ queryKey: bookingKeys.lists });
+  void queryClient.invalidateQueries({
+    queryKey: bookingKeys.all,
+    predicate: ({ queryKey }) => !queryKey.includes(booking.id),
+  });
+}
+
+export function invalidateAllBookings(): void {
+  void queryClient.invalidateQueries({ queryKey: bookingKeys.all });
 }
 
 export function invalidateBooking(bookingId: string): void {

@@ -3,12 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { bookingKeys } from './bookingQueries';
 
 import { type Booking, fetchBooking } from '@/services/bookingService';
-import { getRefetchDelay, getStatusDeadline } from '@/utils/bookingDeadlines';
+import { getRefetchDelay, getStatusDeadline, hasParkingPass } from '@/utils/bookingDeadlines';
 
 function listDeadlines(booking: Booking): (string | null)[] {
   const losesAccess = booking.viewerRole === 'driver' && booking.accessInfo !== null;
   return [
     getStatusDeadline(booking),
+    hasParkingPass(booking) ? booking.combinedEnd : null,
     booking.freeCancellationDeadline,
     losesAccess ? booking.accessDeadline : null,
   ];

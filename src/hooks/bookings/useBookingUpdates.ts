@@ -1,7 +1,8 @@
-import { invalidateBooking } from './bookingQueries';
+import { invalidateAllBookings } from './bookingQueries';
 
 import { useSocketEvent } from '@/hooks/realtime/useSocketEvent';
 
 export function useBookingUpdates(): void {
-  useSocketEvent('booking:updated', ({ bookingId }) => invalidateBooking(bookingId));
+  // One event stands for every day of a series and every booking of a chain.
+  useSocketEvent('booking:updated', invalidateAllBookings);
 }

@@ -2,9 +2,11 @@ import { RootStack } from '../RootStack';
 
 import { BookingDetailScreen } from '@/screens/bookings/BookingDetailScreen';
 import { PaymentReturnScreen } from '@/screens/bookings/PaymentReturnScreen';
+import { ExtendBookingScreen } from '@/screens/series/ExtendBookingScreen';
 
 export type BookingParamList = {
   BookingDetail: { bookingId: string; startsPayment?: boolean; checksPayment?: boolean };
+  ExtendBooking: { bookingId: string };
   /** The target of `app://payment-return?booking=ID`. */
   PaymentReturn: { booking?: string } | undefined;
 };
@@ -16,6 +18,7 @@ export const bookingRoutes = (
       component={BookingDetailScreen}
       getId={({ params }) => params.bookingId}
     />
+    <RootStack.Screen name="ExtendBooking" component={ExtendBookingScreen} />
     <RootStack.Screen
       name="PaymentReturn"
       component={PaymentReturnScreen}

@@ -5,16 +5,12 @@ import { setLastVehicle } from '@/stores/lastVehicleStore';
 import { buildBooking } from '@/testing/builders/bookings';
 import { buildVehicle } from '@/testing/builders/profile';
 import { buildInterval, buildPeriod, buildTime } from '@/testing/builders/schedule';
+import { buildSeriesBooking, buildSeriesQuote } from '@/testing/builders/series';
 import { buildSpace } from '@/testing/builders/space';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { advanceTime, renderRoute, setOnline } from '@/testing/render';
-import {
-  filterOverlapping,
-  getDuration,
-  parsePeriod,
-  serializePeriod,
-} from '@/utils/bookingPeriods';
-import { HOUR_MS } from '@/utils/time';
+import { stubAvailability, stubQuote } from '@/testing/spaceStubs';
+import { serializePeriod } from '@/utils/bookingPeriods';
 
 const FREE_DAYS = [buildInterval('free', 0, 72), buildInterval('closed', 72, 96)];
 const TAKEN_AFTERNOON = [
@@ -24,40 +20,6 @@ const TAKEN_AFTERNOON = [
 ];
 const KIA = buildVehicle({ id: 'kia', plate: 'А482КМ797', label: 'Kia Rio', heightCm: null });
 const VAN = buildVehicle({ id: 'van', plate: 'В001ВВ77', label: 'Van', heightCm: 260 });
-
-function stubAvailability(intervals) {
-  fakeServer.onGet('/spaces/space-1/availability').reply(({ params }) => {
-    const windowIntervals = filterOverlapping(intervals, parsePeriod(params));
-    return [
-      200,
-      {
-        intervals: windowIntervals.map((interval) => ({
-          ...interval,
-          ...serializePeriod(interval),
-        })),
-      },
-    ];
-  });
-}
-
-function stubQuote({ pricePerHour = 150_00, ...fields } = {}) {
-  fakeServer.onGet('/spaces/space-1/quote').reply(({ params }) => {
-    const hourCount = Math.ceil(getDuration(parsePeriod(params)) / HOUR_MS);
-    const total = hourCount * pricePerHour;
-    const price = { dayCount: 0, pricePerDay: null, hourCount, pricePerHour, total };
-    return [
-      200,
-      {
-        total,
-        price,
-        isAvailable: true,
-        freeCancellationDeadline: null,
-        fullDayOffer: null,
-        ...fields,
-      },
-    ];
-  });
-}
 
 /** Open the form for today's 13:00–16:00 and wait for its quote. */
 async function renderForm({
@@ -296,5 +258,60 @@ describe('submission', () => {
     setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Connect to book' })).toBeDisabled();
+  });
+});
+
+describe('repeat', () => {
+  const SERIES_QUOTE_PATH = '/spaces/space-1/series-quote';
+
+  async function enableRepeat(states, options = {}) {
+    fakeServer.onGet(SERIES_QUOTE_PATH).reply(200, buildSeriesQuote(states));
+    const user = await renderForm(options);
+    await user.press(screen.getByRole('switch', { name: 'Repeat' }));
+    await screen.findByText(/^Free: /);
+    return user;
+  }
+
+  test('shows a taken day as skipped', async () => {
+    await enableRepeat(['free', 'taken', 'free']);
+
+    expect(screen.getByLabelText('Mon 17 May, Taken')).toBeOnTheScreen();
+    expect(screen.getByText('Total for 2 days')).toBeOnTheScreen();
+  });
+
+  test('books only the free days', async () => {
+    fakeServer.onPost('/bookings').reply(201, buildSeriesBooking({ status: 'requested' }));
+    const user = await enableRepeat(['free', 'closed', 'free']);
+
+    await user.press(getSubmitButton());
+
+    expect(getRequestBodies('post', '/bookings')).toMatchObject([
+      { repeatDates: ['2027-05-14', '2027-05-18'], expectedTotal: 900_00 },
+    ]);
+  });
+
+  test('quotes four weeks of the chosen weekdays', async () => {
+    const user = await enableRepeat(['free', 'free', 'free']);
+
+    await user.press(screen.getByRole('button', { name: 'Tue' }));
+
+    const request = fakeServer.history.get.findLast(({ url }) => url === SERIES_QUOTE_PATH);
+    expect(request.params).toMatchObject({ weekdays: [0, 2, 3, 4], lastDate: '2027-06-08' });
+  });
+
+  test('a taken first day does not prevent the series', async () => {
+    await enableRepeat(['taken', 'free', 'free'], {
+      intervals: TAKEN_AFTERNOON,
+      quote: { isAvailable: false },
+    });
+
+    expect(getSubmitButton()).toBeEnabled();
+  });
+
+  test('needs two free days', async () => {
+    await enableRepeat(['free', 'taken', 'taken']);
+
+    expect(screen.getByText(/needs at least 2 free days/)).toBeOnTheScreen();
+    expect(getSubmitButton()).toBeDisabled();
   });
 });

@@ -8,7 +8,6 @@ import { useAvailability } from '@/hooks/bookingForm/useAvailability';
 import { useSpace } from '@/hooks/space/useSpace';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
 import type { ScreenProps } from '@/navigation/types';
-import type { Booking } from '@/services/bookingService';
 
 const SKELETON = (
   <View className="gap-3 px-5 pt-6">
@@ -21,19 +20,12 @@ const SKELETON = (
   </View>
 );
 
-export function BookingFormScreen({ navigation, route }: ScreenProps<'BookingForm'>) {
+export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>) {
   const { spaceId, period } = route.params;
   const { t } = useTranslation();
   const spaceQuery = useSpace(spaceId);
   const availabilityQuery = useAvailability(spaceId);
   const vehiclesQuery = useVehicles();
-
-  function openBooking({ id, status }: Booking) {
-    navigation.replace('BookingDetail', {
-      bookingId: id,
-      startsPayment: status === 'awaitingPayment',
-    });
-  }
 
   if (!spaceQuery.data) {
     return <SpaceFallback query={spaceQuery} skeleton={SKELETON} />;
@@ -52,7 +44,6 @@ export function BookingFormScreen({ navigation, route }: ScreenProps<'BookingFor
         intervals={availabilityQuery.data}
         vehicles={vehiclesQuery.data}
         searchedPeriod={period}
-        onCreated={openBooking}
       />
     </Screen>
   );

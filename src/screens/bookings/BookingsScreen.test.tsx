@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fakeCheckoutAdapter } from '@/testing/adapters/fakeCheckoutAdapter';
 import { buildBooking } from '@/testing/builders/bookings';
+import { buildSeriesBooking } from '@/testing/builders/series';
 import { buildPage, fakeServer } from '@/testing/fakeServer';
 import { emitServerEvent } from '@/testing/fakeSocket';
 import { advanceTime, renderRoute, setOnline } from '@/testing/render';
@@ -123,4 +124,13 @@ test('drops a booking at its payment deadline without a server event', async () 
   await advanceTime(12 * MINUTE_MS);
 
   expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
+});
+
+test('shows a series as one card with one Pay button for all its days', async () => {
+  serveBookings({ upcoming: [buildSeriesBooking({ status: 'awaitingPayment' })] });
+
+  await renderRoute('Bookings');
+
+  expect(await screen.findByText('3 days · Mon, Tue, Fri · until 18 May')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Pay 1,350/ })).toBeOnTheScreen();
 });

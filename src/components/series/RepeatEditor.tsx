@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QuotedDays } from './QuotedDays';
+
+import { useAdapters } from '@/adapters/Adapters';
+import { Chip, ListGroup, ListRow, Switch } from '@/components/common';
+import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
+import { clampNumber } from '@/utils/bookingPeriods';
+import { countDaysBetween } from '@/utils/calendarDates';
+import {
+  addLocalDays,
+  getInitialRepeat,
+  MAX_LAST_DAY_OFFSET,
+  type Repeat,
+  WEEKDAYS,
+} from '@/utils/series';
+import { formatDay, formatWeekday } from '@/utils/time';
+
+type RepeatProps = { repeat: Repeat; onChange: (repeat: Repeat) => void };
+type StartProps = { start: number; timeZone: string };
+
+function WeekdayChips({ repeat, onChange }: RepeatProps) {
+  function toggleWeekday(toggledWeekday: number) {
+    const weekdays = WEEKDAYS.filter(
+      (weekday) => repeat.weekdays.includes(weekday) !== (weekday === toggledWeekday)
+    );
+    onChange({ ...repeat, weekdays });
+  }
+
+  return (
+    <View className="flex-row gap-1">
+      {WEEKDAYS.map((weekday) => (
+        <Chip
+          key={weekday}
+          label={formatWeekday(weekday)}
+          isSelected={repeat.weekdays.includes(weekday)}
+          onPress={() => toggleWeekday(weekday)}
+          className="flex-1 !px-0"
+        />
+      ))}
+    </View>
+  );
+}
+
+function LastDayRow({ repeat, onChange, start, timeZone }: RepeatProps & StartProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useAdapters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const getDay = (offset: number) => new Date(addLocalDays(start, offset, timeZone));
+
+  function confirmDay(day: Date) {
+    setIsPickerOpen(false);
+    const offset = countDaysBetween(start, day, timeZone);
+    onChange({ ...repeat, lastDayOffset: clampNumber(offset, 1, MAX_LAST_DAY_OFFSET) });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="calendar-outline"
+        title={t('series.repeat.lastDay')}
+        value={formatDay(getDay(repeat.lastDayOffset), timeZone)}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title={t('series.repeat.lastDay')}
+          value={getDay(repeat.lastDayOffset)}
+          timeZone={timeZone}
+          minimumDate={getDay(1)}
+          maximumDate={getDay(MAX_LAST_DAY_OFFSET)}
+          onConfirm={confirmDay}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+type RepeatEditorProps = StartProps & {
+  repeat: Repeat | null;
+  series: QuotedSeries;
+  onChange: (repeat: Repeat | null) => void;
+};
+
+export function RepeatEditor({ repeat, series, onChange, start, timeZone }: RepeatEditorProps) {
+  const { t } = useTranslation();
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="repeat"
+        title={t('series.repeat.title')}
+        subtitle={t('series.repeat.hint')}
+        trailing={
+          <Switch
+            label={t('series.repeat.title')}
+            value={repeat !== null}
+            onChange={(isOn) => onChange(isOn ? getInitialRepeat(start, timeZone) : null)}
+          />
+        }
+      />
+      {repeat && (
+        <LastDayRow repeat={repeat} onChange={onChange} start={start} timeZone={timeZone} />
+      )}
+      {repeat && (
+        <View className="gap-3 p-3">
+          <WeekdayChips repeat={repeat} onChange={onChange} />
+          {!series.problem && <QuotedDays series={series} />}
+        </View>
+      )}
+    </ListGroup>
+  );
+}

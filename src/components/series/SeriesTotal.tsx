@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/common';
+import { formatMoney } from '@/utils/numbers';
+
+export function SeriesTotal({ dayCount, total }: { dayCount: number; total: number }) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row justify-between gap-3">
+      <Text variant="subtitle" className="shrink">
+        {t('series.total', { count: dayCount })}
+      </Text>
+      <Text variant="subtitle">{formatMoney(total)}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+
+import { useCreateBooking } from '@/hooks/bookingForm/useCreateBooking';
+import type { BookingChoice } from '@/hooks/bookingForm/useQuotedBooking';
+import { getSpaceKey } from '@/hooks/space/useSpace';
+import { fetchSeriesQuote } from '@/services/seriesService';
+import { findPeriodProblem, serializePeriod } from '@/utils/bookingPeriods';
+import { getLocalDate } from '@/utils/calendarDates';
+import { addLocalDays, MIN_SERIES_DAY_COUNT, type Repeat } from '@/utils/series';
+
+export type QuotedSeries = ReturnType<typeof useQuotedSeries>;
+
+/** Prices and creates the free days of `repeat`. `quote` is set only when they can be booked. */
+export function useQuotedSeries(choice: BookingChoice, repeat: Repeat | null) {
+  const { schedule, period, details } = choice;
+  const { timeZone } = schedule;
+  const periodProblem = findPeriodProblem(period, schedule);
+  // An unavailable first day is skipped like any other.
+  const problem = periodProblem?.code === 'time_unavailable' ? null : periodProblem;
+  const pattern = repeat && {
+    ...serializePeriod(period),
+    weekdays: repeat.weekdays,
+    lastDate: getLocalDate(addLocalDays(period.start, repeat.lastDayOffset, timeZone), timeZone),
+  };
+  const isQuotable = pattern !== null && pattern.weekdays.length > 0 && !problem;
+
+  const quoteQuery = useQuery({
+    queryKey: [...getSpaceKey(details.spaceId), 'seriesQuote', pattern],
+    queryFn: isQuotable
+      ? ({ signal }) => fetchSeriesQuote(details.spaceId, pattern, signal)
+      : skipToken,
+    placeholderData: keepPreviousData,
+    // After a lost response, a reload would show the driver's own new days as taken.
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const days = isQuotable ? quoteQuery.data?.days : [];
+  const repeatDates = days?.filter(({ state }) => state === 'free').map(({ date }) => date) ?? [];
+  const creation = useCreateBooking({ ...details, ...serializePeriod(period), repeatDates });
+  const quote = repeatDates.length >= MIN_SERIES_DAY_COUNT ? quoteQuery.data : undefined;
+
+  return { problem, days, freeDayCount: repeatDates.length, quote, quoteQuery, creation };
+}

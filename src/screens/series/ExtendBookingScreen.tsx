@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppBar, EmptyView, QueryFallback, Screen, Skeleton } from '@/components/common';
+import { ExtensionForm } from '@/components/series/ExtensionForm';
+import { useAvailability } from '@/hooks/bookingForm/useAvailability';
+import { useBooking } from '@/hooks/bookings/useBooking';
+import { useSpace } from '@/hooks/space/useSpace';
+import type { ScreenProps } from '@/navigation/types';
+import type { Booking } from '@/services/bookingService';
+import { findFreePeriodFrom } from '@/utils/bookingPeriods';
+
+const SKELETON = (
+  <View className="gap-3 px-5">
+    <Skeleton className="h-28" />
+    <Skeleton className="mb-8 h-10" />
+    <Skeleton className="h-9" />
+    <Skeleton className="h-14" />
+  </View>
+);
+
+function ExtensionContent({
+  booking,
+  onFindParking,
+}: {
+  booking: Booking;
+  onFindParking: () => void;
+}) {
+  const { t } = useTranslation();
+  const spaceQuery = useSpace(booking.spaceId);
+  const availabilityQuery = useAvailability(booking.spaceId);
+
+  if (!spaceQuery.data) {
+    return <QueryFallback query={spaceQuery} skeleton={SKELETON} />;
+  }
+  if (!availabilityQuery.data) {
+    return <QueryFallback query={availabilityQuery} skeleton={SKELETON} />;
+  }
+  const freePeriod = findFreePeriodFrom(Date.parse(booking.combinedEnd), availabilityQuery.data);
+  if (!freePeriod) {
+    return (
+      <EmptyView
+        illustration="noBookings"
+        title={t('series.extension.unavailableTitle')}
+        message={t('series.extension.unavailableMessage')}
+        action={{ label: t('bookings.findParking'), icon: 'search', onPress: onFindParking }}
+      />
+    );
+  }
+  return (
+    <ExtensionForm
+      key={freePeriod.start}
+      booking={booking}
+      intervals={availabilityQuery.data}
+      freePeriod={freePeriod}
+      isInstant={spaceQuery.data.instantBooking}
+    />
+  );
+}
+
+export function ExtendBookingScreen({ navigation, route }: ScreenProps<'ExtendBooking'>) {
+  const { t } = useTranslation();
+  const bookingQuery = useBooking(route.params.bookingId);
+  const booking = bookingQuery.data;
+
+  return (
+    <Screen isPlain>
+      <AppBar title={t('series.extension.title')} subtitle={booking?.space.title} />
+      {booking ? (
+        <ExtensionContent
+          booking={booking}
+          onFindParking={() => navigation.popTo('Tabs', { screen: 'Map' })}
+        />
+      ) : (
+        <QueryFallback query={bookingQuery} skeleton={SKELETON} />
+      )}
+    </Screen>
+  );
+}
