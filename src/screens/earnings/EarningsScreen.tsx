@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppBar,
+  QueryFallback,
+  Screen,
+  ScreenScrollView,
+  Skeleton,
+  Text,
+} from '@/components/common';
+import { BalanceSection } from '@/components/earnings/BalanceSection';
+import { EarningsBreakdown } from '@/components/earnings/EarningsBreakdown';
+import { ExportButton } from '@/components/earnings/ExportButton';
+import { MonthCard } from '@/components/earnings/MonthCard';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useEarnings, useMonthReport } from '@/hooks/earnings/useEarnings';
+import { getNow } from '@/utils/clock';
+import { getDayOfMonth, getMonth } from '@/utils/months';
+import { formatMonth } from '@/utils/time';
+
+const skeleton = (
+  <View className="gap-3 px-5">
+    <Skeleton className="h-60" />
+    <Skeleton className="h-56" />
+  </View>
+);
+
+export function EarningsScreen() {
+  const { t } = useTranslation();
+  const currentMonth = getMonth(getNow());
+  const [month, setMonth] = useState(currentMonth);
+  const earningsQuery = useEarnings();
+  const reportQuery = useMonthReport(month);
+  const refresh = usePullToRefresh(() => {
+    void reportQuery.refetch();
+    return earningsQuery.refetch();
+  });
+  const earnings = earningsQuery.data;
+  const report = reportQuery.data;
+
+  return (
+    <Screen>
+      <AppBar title={t('earnings.title')} />
+      {earnings && report ? (
+        <ScreenScrollView refresh={refresh}>
+          <MonthCard
+            report={report}
+            firstMonth={earnings.months.at(-1)?.month ?? currentMonth}
+            lastMonth={currentMonth}
+            onChangeMonth={setMonth}
+          />
+          <BalanceSection balance={earnings.balance} payoutAccount={earnings.payoutAccount} />
+          <EarningsBreakdown
+            title={t('earnings.bySpace', {
+              month: formatMonth(getDayOfMonth(report.month), 'UTC'),
+            })}
+            rows={report.spaces.map((space) => ({ ...space, id: space.spaceId }))}
+          />
+          <EarningsBreakdown
+            title={t('earnings.byMonth')}
+            rows={earnings.months.map((total) => ({
+              ...total,
+              id: total.month,
+              title: formatMonth(getDayOfMonth(total.month), 'UTC'),
+            }))}
+          />
+          <Text variant="caption" className="my-1">
+            {t('earnings.explanation')}
+          </Text>
+          <ExportButton />
+        </ScreenScrollView>
+      ) : (
+        <QueryFallback
+          query={earnings ? reportQuery : earningsQuery}
+          skeleton={skeleton}
+          errorTitle={t('earnings.loadFailed')}
+        />
+      )}
+    </Screen>
+  );
+}
