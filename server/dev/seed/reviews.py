@@ -28,12 +28,26 @@ TEXTS_BY_RATING = {
         "Паркуюсь здесь каждую неделю, место всегда свободно.",
         "Очень выручило: до офиса пять минут пешком.",
         "Спасибо, всё отлично!",
+        "Оставлял машину на весь день, вернулся — всё в порядке.",
+        "Нашла с первого раза, по фотографиям всё понятно.",
+        "Снег убран, выезжать удобно.",
+        "Приезжали в театр: успели и припарковаться, и выпить кофе.",
+        "Понадобился ещё час, продлил прямо из приложения.",
+        "Спокойный двор, соседи не возражают.",
+        "Рядом поликлиника, с ребёнком очень удобно.",
+        "Забронировал за десять минут до приезда, всё сработало.",
+        "Есть где развернуться, двери открываются полностью.",
+        "Второй раз здесь, и снова без сюрпризов.",
+        "За эти деньги лучше в районе не найти.",
         "",
     ],
     4: [
         "Хорошее место, но въезд с первого раза легко пропустить.",
         "Удобно, хотя для большой машины тесновато.",
         "Код сработал со второй попытки, в остальном без замечаний.",
+        "После дождя у въезда лужа, а так всё хорошо.",
+        "Навигатор ведёт к соседнему дому, читайте инструкцию.",
+        "Утром на выезде небольшая очередь.",
         "",
     ],
     3: ["Сосед встал слишком близко, дверь открылась с трудом.", "Узкий проезд и мало света."],
@@ -65,9 +79,16 @@ def build_review(random: Random, *, space: Space, author: User, week_count: int)
         author=author,
         space=space,
         rating=rating,
-        text=random.choice(TEXTS_BY_RATING[rating]),
         created_at=booking.end + timedelta(hours=1),
     )
+
+
+def assign_texts(random: Random, reviews: list[Review]) -> None:
+    """Use each text at most once. The reviews that remain have a rating only."""
+    for rating, texts in TEXTS_BY_RATING.items():
+        rated_reviews = [review for review in reviews if review.rating == rating]
+        for review, text in zip(rated_reviews, random.sample(texts, len(texts)), strict=False):
+            review.text = text
 
 
 def seed_reviews() -> None:
@@ -85,10 +106,12 @@ def seed_reviews() -> None:
             FEATURED_REVIEW_COUNT if is_featured else choose_weighted(random, REVIEW_COUNT_WEIGHTS)
         )
         authors = random.sample([user for user in residents if user != space.owner], review_count)
-        reviews += [
+        space_reviews = [
             build_review(random, space=space, author=author, week_count=week_count)
             for week_count, author in enumerate(authors, start=2)
         ]
+        assign_texts(random, space_reviews)
+        reviews += space_reviews
     save_bookings([review.booking for review in reviews])
     Review.objects.bulk_create(reviews)
     update_ratings(space_ids=[space.id for space in spaces])

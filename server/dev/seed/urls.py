@@ -1,5 +1,6 @@
 from django.urls import path
 
+from dev.seed.earnings_views import CreateDueBookingView
 from dev.seed.staff_views import CreateModeratorView
 from dev.seed.views import CreateSpaceView, CreateUserView
 
@@ -7,4 +8,5 @@ urlpatterns = [
     path("users", CreateUserView.as_view()),
     path("moderators", CreateModeratorView.as_view()),
     path("spaces", CreateSpaceView.as_view()),
+    path("spaces/<uuid:space_id>/due-bookings", CreateDueBookingView.as_view()),
 ]

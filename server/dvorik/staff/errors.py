@@ -23,6 +23,11 @@ MESSAGES_BY_ERROR_CODE = {
     "invalid_refund_amount": _("The refund amount has changed. Check it and confirm again."),
     "thread_read_only": _("This conversation is read-only."),
     "refund_changed": _("The refund amount has changed. Check it and confirm again."),
+    "payout_already_recorded": _(
+        "Nothing was saved: a payout was recorded after you opened this page. Check the list."
+    ),
+    "invalid_payout_amount": _("Nothing was saved: the amount is more than is due."),
+    "payout_account_missing": _("The owner has no payout account."),
 }
 DEFAULT_ERROR_MESSAGE = _("Nothing was saved. Check the page and try again.")
 

@@ -1,16 +1,9 @@
 from datetime import datetime
-from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from django.conf import settings
-from django.utils.formats import date_format, number_format
+from django.utils.formats import date_format
 from tzfpy import get_tz
-
-
-def format_money(kopecks: int) -> str:
-    decimal_count = 2 if kopecks % 100 else 0
-    rubles = number_format(Decimal(kopecks) / 100, decimal_count, force_grouping=True)
-    return f"{rubles}\N{NO-BREAK SPACE}₽"
 
 
 def format_time(instant: datetime, time_zone: str = "") -> str:

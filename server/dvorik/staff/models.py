@@ -29,6 +29,7 @@ class AuditAction(models.TextChoices):
     LIFT_SUSPENSION = "lift_suspension", _("Suspension lifted")
     RESOLVE_DISPUTE = "resolve_dispute", _("Dispute resolved")
     REJECT_DISPUTE = "reject_dispute", _("Dispute rejected")
+    RECORD_PAYOUT = "record_payout", _("Payout recorded")
 
 
 def get_audit_actions() -> list[tuple[str, Any]]:

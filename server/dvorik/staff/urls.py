@@ -12,6 +12,7 @@ from dvorik.staff.views.disputes import DisputePage
 from dvorik.staff.views.documents import serve_document
 from dvorik.staff.views.listings import ContentChangePage, RevisionPage, SpacePage
 from dvorik.staff.views.map import render_map
+from dvorik.staff.views.payouts import PayoutsPage
 from dvorik.staff.views.queues import DashboardPage, QueuePage
 from dvorik.staff.views.reports import ReportPage
 from dvorik.staff.views.search import SearchPage
@@ -33,6 +34,7 @@ MODERATOR_ROUTES = [
     ("threads/<uuid:thread_id>/earlier-messages", render_earlier_messages, "earlier_messages"),
     ("bookings/<uuid:target_id>", BookingPage.as_view(), "booking"),
     ("users/<uuid:target_id>", UserPage.as_view(), "user"),
+    ("payouts/<uuid:target_id>", PayoutsPage.as_view(), "payouts"),
     ("documents/<uuid:upload_id>", serve_document, "document"),
     ("map", render_map, "map"),
     ("search", SearchPage.as_view(), "search"),

@@ -1,6 +1,9 @@
 import { RootStack } from '../RootStack';
 
 import { ClosedDatesScreen } from '@/screens/owner/ClosedDatesScreen';
+import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
+import { PayoutAccountScreen } from '@/screens/earnings/PayoutAccountScreen';
+import { PayoutsScreen } from '@/screens/earnings/PayoutsScreen';
 import { OwnedSpaceScreen } from '@/screens/owner/OwnedSpaceScreen';
 import { OwnerRequestsScreen } from '@/screens/owner/OwnerRequestsScreen';
 
@@ -10,6 +13,9 @@ export type OwnerParamList = {
   OwnerRequests: { spaceId?: string };
   /** `date` is selected at first. */
   ClosedDates: { spaceId?: string; date?: string };
+  Earnings: undefined;
+  PayoutAccount: undefined;
+  Payouts: undefined;
 };
 
 export const ownerRoutes = (
@@ -21,5 +27,8 @@ export const ownerRoutes = (
     />
     <RootStack.Screen name="OwnerRequests" component={OwnerRequestsScreen} />
     <RootStack.Screen name="ClosedDates" component={ClosedDatesScreen} />
+    <RootStack.Screen name="Earnings" component={EarningsScreen} />
+    <RootStack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+    <RootStack.Screen name="Payouts" component={PayoutsScreen} />
   </>
 );

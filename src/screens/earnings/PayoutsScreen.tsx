@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, EmptyView, ListGroup, ListRow, PagedList, Screen, Text } from '@/components/common';
+import {
+  AppBar,
+  EmptyView,
+  ListGroup,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+} from '@/components/common';
 import { usePayouts } from '@/hooks/earnings/useEarnings';
 import { formatMoney } from '@/utils/numbers';
 import { formatDate } from '@/utils/time';

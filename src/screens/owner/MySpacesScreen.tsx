@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyView, ListGroup, PagedList, PageHeader, Screen } from '@/components/common';
+import { EarningsSummary } from '@/components/earnings/EarningsSummary';
+import { PastEarningsCard } from '@/components/earnings/PastEarningsCard';
 import { DraftCard } from '@/components/owner/DraftCard';
 import { OwnedSpaceCard } from '@/components/owner/OwnedSpaceCard';
 import { RequestsRow } from '@/components/owner/RequestsRow';
@@ -29,19 +31,28 @@ export function MySpacesScreen({ navigation }: TabScreenProps<'MySpaces'>) {
       <DraftCard draft={draft} />
     </View>
   );
-  const overview = (spaces.some(isPublished) || query.hasNextPage) && (
-    <View className="pb-3">
-      <ListGroup>
-        <RequestsRow />
-      </ListGroup>
-    </View>
-  );
+  const overview =
+    spaces.some(isPublished) || query.hasNextPage ? (
+      <View className="pb-3">
+        <ListGroup>
+          <EarningsSummary />
+          <RequestsRow />
+        </ListGroup>
+      </View>
+    ) : (
+      <PastEarningsCard />
+    );
 
   return (
     <Screen>
       <PageHeader title={t('common.tabs.MySpaces')} trailing={!isEmpty && addButton} />
       {/* The draft is on the phone, so it also shows while the list is empty or cannot load. */}
-      {spaces.length === 0 && <View className="px-5">{draftCard}</View>}
+      {spaces.length === 0 && (
+        <View className="px-5">
+          {isEmpty && overview}
+          {draftCard}
+        </View>
+      )}
       <PagedList
         query={query}
         errorTitle={t('owner.spaces.loadFailed')}

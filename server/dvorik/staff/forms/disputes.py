@@ -6,7 +6,7 @@ from django import forms
 from django.db.models import TextChoices
 from django.utils.translation import gettext_lazy as _
 
-from dvorik.staff.formatting import format_money
+from dvorik.common.money import format_money
 from dvorik.staff.forms.base import ConsoleForm, MultilineField
 
 SPACING_AND_CURRENCY_PATTERN = re.compile(r"\s|₽|р(уб)?\.?$", re.IGNORECASE)

@@ -2,8 +2,8 @@ from django.db.models import QuerySet
 from django.urls import reverse
 from django.utils.translation import gettext_lazy as _
 
+from dvorik.common.money import format_money
 from dvorik.payments.models import Refund
-from dvorik.staff.formatting import format_money
 from dvorik.staff.labels import Label, get_label
 from dvorik.staff.queues.base import Queue, QueueRow
 from dvorik.staff.selectors.bookings import get_failed_refunds

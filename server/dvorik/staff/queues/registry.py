@@ -3,6 +3,7 @@ from typing import Any
 from dvorik.staff.queues.base import Queue
 from dvorik.staff.queues.disputes import DisputeQueue
 from dvorik.staff.queues.listings import ContentChangeQueue, ListingQueue, RevisionQueue
+from dvorik.staff.queues.payouts import PayoutQueue
 from dvorik.staff.queues.refunds import FailedRefundQueue
 from dvorik.staff.queues.reports import ReportQueue
 from dvorik.staff.queues.support import SupportQueue
@@ -16,4 +17,5 @@ QUEUE_CLASSES: list[type[Queue[Any]]] = [
     RevisionQueue,
     ContentChangeQueue,
     FailedRefundQueue,
+    PayoutQueue,
 ]

@@ -10,7 +10,8 @@ from django.utils.timesince import timesince
 from django.utils.translation import gettext as _
 
 from dvorik.accounts.models import User
-from dvorik.staff.formatting import format_money, format_time
+from dvorik.common.money import format_money
+from dvorik.staff.formatting import format_time
 from dvorik.staff.labels import LABELS_BY_ENUM, get_label
 from dvorik.staff.models import AuditEntry
 from dvorik.staff.queues.base import MAX_COUNTED_SIZE

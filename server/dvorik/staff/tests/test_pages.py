@@ -16,6 +16,7 @@ from dvorik.chat.tests.factories import (
     create_support_thread,
 )
 from dvorik.disputes.tests.factories import create_dispute
+from dvorik.payouts.tests.factories import PayoutAccountFactory, create_earning, pay_out
 from dvorik.reports.tests.factories import report_target
 from dvorik.reviews.tests.factories import ReviewFactory
 from dvorik.spaces.tests.factories import (
@@ -67,8 +68,17 @@ def create_records(*, user, row_count=1):
         "user_spaces": f"/staff/users/{user.id}?tab=spaces",
         "search": f"/staff/search?q={booking.plate}",
         "audit_log": "/staff/audit-log",
+        "owner_payouts": f"/staff/payouts/{create_paid_owner(payout_count=row_count).id}",
         **create_safety_records(booking=booking, row_count=row_count),
     }
+
+
+def create_paid_owner(*, payout_count):
+    owner = PayoutAccountFactory(owner__name=MARKUP, recipient_name=MARKUP).owner
+    create_earning(owner)
+    for _ in range(payout_count):
+        pay_out(owner, 10_00, transfer_reference=MARKUP)
+    return owner
 
 
 def create_safety_records(*, booking, row_count):

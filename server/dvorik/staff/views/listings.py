@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
+from dvorik.common.money import format_money
 from dvorik.spaces.models import (
     PUBLISHED_STATUSES,
     ContentChange,
@@ -13,7 +14,6 @@ from dvorik.spaces.models import (
 )
 from dvorik.spaces.services import moderation
 from dvorik.staff.comparison import compare_texts
-from dvorik.staff.formatting import format_money
 from dvorik.staff.forms.base import ConsoleForm
 from dvorik.staff.forms.listings import (
     ContentRejectionForm,

@@ -32,6 +32,7 @@
     <h2>{% translate "History" %}</h2>
     {% include "staff/partials/user_facts.html" %}
     {% include "staff/partials/decisions.html" %}
+    <a class="link" href="{% url 'staff:payouts' account.id %}">{% translate "Balance and payouts" %}</a>
     <a class="link" href="{% url 'staff:audit_log' %}?affected_user_id={{ account.id }}">{% translate "All entries in the audit log" %}</a>
   </section>
   {% if account != user and account.status != "deleted" %}
