@@ -3321,8 +3321,15 @@ components:
           allOf:
           - $ref: '#/components/schemas/BlockingBooking'
           nullable: true
+        unpaidEarnings:
+          type: integer
+          description: Kopecks, due or upcoming.
+        hasPayoutAccount:
+          type: boolean
       required:
       - blockingBooking
+      - hasPayoutAccount
+      - unpaidEarnings
     Dispute:
       type: object
       description: A dispute as one party sees it. The text and photos go only to

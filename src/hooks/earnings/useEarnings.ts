@@ -12,7 +12,7 @@ import {
 } from '@/services/earningsService';
 
 // Under this prefix, the figures refresh whenever a booking changes.
-export const EARNINGS_KEY = [...bookingKeys.lists, 'earnings'];
+const EARNINGS_KEY = [...bookingKeys.lists, 'earnings'];
 
 export function useEarnings() {
   return useQuery({ queryKey: EARNINGS_KEY, queryFn: ({ signal }) => fetchEarnings(signal) });

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { EARNINGS_KEY } from './useEarnings';
-
 import { requestCode, type SentCode } from '@/hooks/auth/useSendCode';
+import { bookingKeys } from '@/hooks/bookings/bookingQueries';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
 import { changePayoutAccount, sendPayoutAccountCode } from '@/services/earningsService';
 import { hasErrorCode } from '@/utils/apiError';
@@ -52,7 +51,8 @@ export function usePayoutAccountForm(phone: string) {
   const save = useApiMutation({
     mutationFn: async (code: string) => {
       await changePayoutAccount({ ...getValues(), code });
-      await queryClient.invalidateQueries({ queryKey: EARNINGS_KEY, exact: true });
+      // The earnings and the deletion preview are both cached under this prefix.
+      void queryClient.invalidateQueries({ queryKey: bookingKeys.lists });
       return { isSaved: true };
     },
   });

@@ -1,9 +1,9 @@
 import { RootStack } from '../RootStack';
 
-import { ClosedDatesScreen } from '@/screens/owner/ClosedDatesScreen';
 import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
 import { PayoutAccountScreen } from '@/screens/earnings/PayoutAccountScreen';
 import { PayoutsScreen } from '@/screens/earnings/PayoutsScreen';
+import { ClosedDatesScreen } from '@/screens/owner/ClosedDatesScreen';
 import { OwnedSpaceScreen } from '@/screens/owner/OwnedSpaceScreen';
 import { OwnerRequestsScreen } from '@/screens/owner/OwnerRequestsScreen';
 

@@ -4,6 +4,7 @@ import { BlockingBookingCard } from '@/components/account/BlockingBookingCard';
 import { DeletionConfirmation } from '@/components/account/DeletionConfirmation';
 import { DeletionConsequences } from '@/components/account/DeletionConsequences';
 import { AppBar, QueryFallback, Screen, ScreenScrollView, Text } from '@/components/common';
+import { UnpaidEarningsNotice } from '@/components/earnings/UnpaidEarningsNotice';
 import { useDeletionPreview } from '@/hooks/account/useAccountDeletion';
 import { useProfile } from '@/hooks/profile/useProfile';
 
@@ -24,6 +25,7 @@ export function DeleteAccountScreen() {
             {t('account.deletion.warning')}
           </Text>
           <DeletionConsequences />
+          {preview.unpaidEarnings > 0 && <UnpaidEarningsNotice {...preview} />}
           {!preview.blockingBooking && <DeletionConfirmation phone={profile.phone} />}
         </ScreenScrollView>
       ) : (

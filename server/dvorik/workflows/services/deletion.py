@@ -13,6 +13,7 @@ from dvorik.chat.services.messages import anonymize_user_messages
 from dvorik.chat.services.threads import emit_threads_changed_to_counterparts
 from dvorik.disputes.services import erase_dispute_text
 from dvorik.notifications.models import Notification
+from dvorik.payouts.services.payout_accounts import refresh_payout_account
 from dvorik.reports.services import scrub_reports
 from dvorik.search.models import Favourite
 from dvorik.spaces.services.editing import erase_owned_spaces
@@ -46,6 +47,7 @@ def delete_account(*, user_id: UUID) -> None:
     erase_dispute_text(user=user)
     scrub_reports(user=user)
     erase_user_uploads(owner_id=user.id)
+    refresh_payout_account(owner_id=user.id)
 
 
 def erase_profile(*, user: User) -> None:

@@ -39,6 +39,8 @@ class BlockingBookingSerializer(CamelCaseSerializer):
 
 class DeletionPreviewSerializer(CamelCaseSerializer):
     blocking_booking = BlockingBookingSerializer(allow_null=True)
+    unpaid_earnings = serializers.IntegerField(help_text="Kopecks, due or upcoming.")
+    has_payout_account = serializers.BooleanField()
 
 
 class DeletionPreviewView(APIView):

@@ -34,6 +34,16 @@ function showError({ code, details }) {
   getElement('error').hidden = false;
 }
 
+function showUnpaidEarnings({ unpaidEarnings, hasPayoutAccount }) {
+  const notice = getElement('earnings');
+  const message = hasPayoutAccount ? notice.dataset.withAccount : notice.dataset.withoutAccount;
+  const rubles = (unpaidEarnings / 100).toLocaleString(document.documentElement.lang, {
+    minimumFractionDigits: 2,
+  });
+  notice.textContent = message.replace('{amount}', `${rubles}\u00A0₽`);
+  notice.hidden = unpaidEarnings === 0;
+}
+
 async function sendCode() {
   const phone = getElement('phone').value;
   const language = document.documentElement.lang;
@@ -53,6 +63,7 @@ async function verifyCode() {
     return;
   }
   deletionToken = token;
+  showUnpaidEarnings(deletionPreview);
   showStep('confirmation-step');
 }
 

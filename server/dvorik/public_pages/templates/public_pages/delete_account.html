@@ -28,6 +28,9 @@
       <li>{% translate "The text of your messages and reviews is erased, and unpaid bookings are cancelled." %}</li>
       <li>{% translate "Payment records stay, without your personal data. Pending refunds still reach you." %}</li>
     </ul>
+    <p id="earnings" class="notice" hidden
+       data-with-account="{% translate 'You have {amount} of earnings that are not paid out yet. We’ll send them to your payout account and then erase its details.' %}"
+       data-without-account="{% translate 'You have {amount} of earnings that are not paid out yet. Add a payout account in the app first, or we won’t be able to send them.' %}"></p>
     <button class="danger">{% translate "Delete account" %}</button>
     <a class="button" href="?lang={{ language }}">{% translate "Keep my account" %}</a>
   </form>
