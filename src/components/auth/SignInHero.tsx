@@ -9,7 +9,7 @@ import Logo from '@assets/logo.svg';
 
 // The height that the form under the illustration needs at the default font size.
 const FORM_HEIGHT = 460;
-const MIN_ILLUSTRATION_HEIGHT = 170;
+const MIN_ILLUSTRATION_HEIGHT = 110;
 // Extends the illustration's sky upwards, so that the status bar does not cover the roof.
 const SKY_STYLE = { height: 48, marginBottom: -1, backgroundColor: '#BFE4FA' };
 
