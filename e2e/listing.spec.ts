@@ -12,7 +12,7 @@ import {
   goToNextStep,
 } from './support/listing';
 import { moveMapTo, waitForPin } from './support/map';
-import { approveListing, approveRevision, openConsole } from './support/staff';
+import { approveListing, approveRevision, openConsole, rejectListing } from './support/staff';
 
 async function getPinIds(account, { lat, lon }) {
   const bbox = [lon - 0.001, lat - 0.001, lon + 0.001, lat + 0.001].join();
@@ -23,10 +23,12 @@ async function getPinIds(account, { lat, lon }) {
 test('a submitted space appears on the map only after approval', async ({ page, browser }) => {
   test.slow();
   const [owner, driver] = await Promise.all([createAccount(), createAccount()]);
-  await openApp(page, owner, '/space-editor');
+  await openApp(page, owner, '/my-spaces');
+  await page.getByRole('button', { name: 'Add a space' }).click();
 
   const space = await completeListingWizard(page, { title: 'Quiet yard', pricePerHour: '19,99' });
 
+  await expect(page.getByText('Pending review')).toBeVisible();
   expect(space).toMatchObject({ status: 'pending', title: 'Quiet yard', pricePerHour: 1999 });
   expect([space.photos.length, space.documents.length]).toEqual([2, 1]);
   expect(await getPinIds(driver, space)).not.toContain(space.id);
@@ -34,16 +36,34 @@ test('a submitted space appears on the map only after approval', async ({ page, 
   await approveListing(await openConsole(browser), space.id);
 
   expect(await getPinIds(driver, space)).toContain(space.id);
-  await page.goto('/');
+  await expect(page.getByText('Approved')).toBeVisible();
+  await page.getByRole('tab', { name: 'Map' }).click();
   await moveMapTo(page, space);
   await waitForPin(page, space);
+});
+
+test('a rejected space shows the reason and can be resubmitted', async ({ page, browser }) => {
+  test.slow();
+  await openApp(page, await createAccount(), '/my-spaces');
+  await page.getByRole('button', { name: 'Add a space' }).click();
+  const space = await completeListingWizard(page, { title: 'Quiet yard' });
+  await rejectListing(await openConsole(browser), space.id, 'The lease scan is blurred.');
+  await expect(page.getByText('The lease scan is blurred.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Fix' }).click();
+  await page.getByRole('tab', { name: 'Review' }).click();
+  await page.getByRole('button', { name: 'Submit for review' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByText('Pending review')).toBeVisible();
 });
 
 test('drivers see an edited price only after approval', async ({ page, browser }) => {
   const [owner, driver] = await Promise.all([createAccount(), createAccount()]);
   const space = await callApi('POST', '/dev/spaces', { body: { ownerId: owner.user.id } });
   const getDriverView = () => callApi('GET', `/spaces/${space.id}`, { account: driver });
-  await openApp(page, owner, `/space-editor?spaceId=${space.id}`);
+  await openApp(page, owner, `/my-spaces/${space.id}`);
+  await page.getByRole('button', { name: 'Edit space' }).click();
 
   await page.getByRole('tab', { name: 'Prices' }).click();
   await page.getByRole('textbox', { name: 'Price per hour' }).fill('150');
@@ -51,6 +71,8 @@ test('drivers see an edited price only after approval', async ({ page, browser }
   await page.getByRole('button', { name: 'Submit for review' }).click();
 
   await expect(page.getByRole('heading', { name: 'Changes sent for review' })).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText(/The old terms are still live/)).toBeVisible();
   expect(await getDriverView()).toMatchObject({ pricePerHour: 100_00 });
 
   await approveRevision(await openConsole(browser), space.id);

@@ -20,7 +20,7 @@ export function OwnedSpaceCard({ space }: { space: OwnedSpaceSummary }) {
       <SpaceSummaryRow
         status={getDisplayedStatus(space)}
         title={space.title}
-        caption={`${space.address} · ${price}`}
+        caption={`${price} · ${space.address}`}
         coverUrl={space.coverUrl}
         // The list recycles cards, and the key keeps the switch's state with its space.
         trailing={isPublished(space) && <PauseSwitch key={space.id} space={space} />}

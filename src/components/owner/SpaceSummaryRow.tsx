@@ -23,7 +23,7 @@ export function SpaceSummaryRow(props: SpaceSummaryRowProps) {
           <Text variant="bodyBold" numberOfLines={1}>
             {props.title}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={1}>
             {props.caption}
           </Text>
         </View>
