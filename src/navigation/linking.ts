@@ -31,6 +31,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       PaymentReturn: 'payment-return',
       OwnedSpace: 'my-spaces/:spaceId',
       SpaceEditor: 'space-editor',
+      Earnings: 'earnings',
       Thread: 'chats/:threadId',
     },
   },
