@@ -123,7 +123,7 @@
 }
 
 /* The amount applies to a partial refund only. */
-.form:not(:has([value='partial']:checked)) .field:has([name='amount']) {
+.form:has([value='partial']:not(:checked)) .field:has([name='amount']) {
   display: none;
 }
 
