@@ -67,6 +67,7 @@ class VerifiedCodeSerializer(CamelCaseSerializer):
 
 class VehicleSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
+    user_id = serializers.UUIDField()
     plate = serializers.CharField()
     label = serializers.CharField()  # type: ignore[assignment]
     height_cm = serializers.IntegerField(allow_null=True)

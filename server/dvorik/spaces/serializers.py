@@ -9,7 +9,6 @@ from dvorik.spaces.models import ReviewStatus, Space, SpaceRevision, SpaceStatus
 from dvorik.uploads.serializers import (
     DocumentSerializer,
     PublicFileUrlField,
-    PublicPhotoSerializer,
 )
 
 
@@ -33,6 +32,14 @@ class AvailabilityRuleSerializer(CamelCaseSerializer):
         }
 
 
+class SpacePhotoSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(source="upload_id", help_text="The ID of the upload.")
+    space_id = serializers.UUIDField()
+    url = PublicFileUrlField(source="upload.file_key")
+    thumbnail_url = PublicFileUrlField(source="upload.thumbnail_key")
+    order = serializers.IntegerField(help_text="0 is the cover.")
+
+
 class SpaceSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     status = serializers.ChoiceField(SpaceStatus.values)
@@ -50,18 +57,13 @@ class SpaceSerializer(CamelCaseSerializer):
     price_per_day = serializers.IntegerField(allow_null=True)
     instant_booking = serializers.BooleanField()
     rules = serializers.CharField()
-    photos = serializers.SerializerMethodField()
+    photos = SpacePhotoSerializer(many=True)
     availability = AvailabilityRuleSerializer(source="availability_rules", many=True)
     rating_avg = serializers.FloatField()
     rating_count = serializers.IntegerField()
     owner_id = serializers.UUIDField()
     owner = PublicUserSerializer()
     updated_at = serializers.DateTimeField()
-
-    @extend_schema_field(PublicPhotoSerializer(many=True))
-    def get_photos(self, space: Space) -> Any:
-        uploads = [photo.upload for photo in space.photos.all()]
-        return PublicPhotoSerializer(uploads, many=True, context=self.context).data
 
 
 @extend_schema_field(DocumentSerializer(many=True))

@@ -7,6 +7,12 @@ def post_vehicle(user, **fields):
     return create_api_client(user).post("/me/vehicles", fields)
 
 
+def test_vehicle_names_its_user():
+    user = UserFactory()
+
+    assert post_vehicle(user, plate="A123BC77").json()["userId"] == str(user.id)
+
+
 @pytest.mark.parametrize(
     ("typed_plate", "expected_plate"),
     [
@@ -66,7 +72,7 @@ def test_update_may_keep_the_plate():
 
     response = create_api_client(vehicle.user).put(f"/me/vehicles/{vehicle.id}", fields)
 
-    assert response.json() == {"id": str(vehicle.id), **fields}
+    assert response.json() == {"id": str(vehicle.id), "userId": str(vehicle.user_id), **fields}
 
 
 def test_delete_removes_the_vehicle():

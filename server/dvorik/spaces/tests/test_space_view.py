@@ -33,6 +33,15 @@ def test_space_lists_its_photos_in_order():
     assert [photo["id"] for photo in photos] == [str(first.upload_id), str(second.upload_id)]
 
 
+def test_photo_names_its_space_and_order():
+    space = SpaceFactory()
+    SpacePhotoFactory(space=space, order=0)
+
+    (photo,) = get_space(space).json()["photos"]
+
+    assert (photo["spaceId"], photo["order"]) == (str(space.id), 0)
+
+
 def test_space_reveals_no_private_data():
     space = create_complete_space()
 
