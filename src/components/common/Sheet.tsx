@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,7 +16,15 @@ import { Text } from './Text';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
 
-export type SheetProps = PropsWithChildren<{ isOpen: boolean; title: string; onClose: () => void }>;
+const OPEN_INDEX = 0;
+
+export type SheetProps = PropsWithChildren<{
+  isOpen: boolean;
+  title: string;
+  /** Set this when `onClose` may leave the sheet open, so that no gesture slides it away. */
+  isPinned?: boolean;
+  onClose: () => void;
+}>;
 
 /**
  * A modal bottom sheet that is as tall as its content and stays above the keyboard.
@@ -30,32 +38,42 @@ export function Sheet(props: SheetProps) {
   }
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      {/* Without `automaticOffset`, the keyboard covers as much as the offline banner is tall. */}
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={StyleSheet.absoluteFill}>
         <OpenSheet {...props} />
       </KeyboardAvoidingView>
     </Portal>
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
-}
-
-function OpenSheet({ title, onClose, children }: SheetProps) {
+function OpenSheet({ title, isPinned, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding(20);
 
+  // The latest subscription takes the press, so subscribing once gives it to the topmost sheet.
+  const handleBackPress = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={OPEN_INDEX}
+        disappearsOnIndex={-1}
+        pressBehavior={isPinned ? OPEN_INDEX : 'close'}
+      />
+    ),
+    [isPinned]
+  );
 
   return (
     <View
@@ -66,11 +84,11 @@ function OpenSheet({ title, onClose, children }: SheetProps) {
       className="flex-1">
       <BottomSheet
         accessible={false}
-        enablePanDownToClose
+        enablePanDownToClose={!isPinned}
         // Dragging the content would take the gestures of pickers and text fields.
         enableContentPanningGesture={false}
         topInset={insets.top + 16}
-        backdropComponent={Backdrop}
+        backdropComponent={renderBackdrop}
         {...appearance}
         onClose={onClose}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

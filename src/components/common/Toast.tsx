@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
@@ -7,9 +8,12 @@ import { Text } from './Text';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 import { radii, typography } from '@/theme/theme';
 
-
 // Clears the tab bar and the action bar.
 const BOTTOM_OFFSET = 76;
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
 
 export function Toast() {
   const { t } = useTranslation();
@@ -20,7 +24,8 @@ export function Toast() {
   const { message, onRetry } = toast;
 
   return (
-    <KeyboardStickyView style={{ pointerEvents: 'box-none' }}>
+    // TalkBack skips a view that lies outside its parent's bounds.
+    <KeyboardStickyView style={styles.overlay}>
       <Snackbar
         key={message}
         visible

@@ -11,6 +11,7 @@ export * from './Divider';
 export * from './EmptyView';
 export * from './ErrorBoundary';
 export * from './FieldError';
+export * from './FormSheet';
 export * from './FormTextField';
 export * from './Icon';
 export * from './IconActionButton';

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, FormTextField, RefusalAlert } from '@/components/common';
+import { Button, DiscardSheet, FormTextField, RefusalAlert } from '@/components/common';
 
 const nameSchema = z.object({ name: z.string().trim().min(1, 'profile.nameRequired') });
 
 type NameFormProps = {
   initialName?: string;
+  /** Asks before the screen closes with a changed name. */
+  confirmsDiscard?: boolean;
   submitLabel: string;
   isBusy: boolean;
   refusal: Error | null;
@@ -18,7 +20,7 @@ type NameFormProps = {
 
 export function NameForm({ initialName = '', ...props }: NameFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: initialName },
   });
@@ -42,6 +44,12 @@ export function NameForm({ initialName = '', ...props }: NameFormProps) {
       />
       <RefusalAlert error={props.refusal} />
       <Button label={props.submitLabel} isBusy={props.isBusy} onPress={submitForm} />
+      {props.confirmsDiscard && (
+        <DiscardSheet
+          hasChanges={formState.isDirty}
+          texts={t('common.discardChanges', { returnObjects: true })}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, ConfirmationSheet, IconActionButton } from '@/components/common';
+import { AppBar, ConfirmationSheet, DiscardSheet, IconActionButton } from '@/components/common';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import { discardSpaceDraft, useSpaceDraftStore } from '@/stores/spaceDraftStore';
 import { getStepNumber, STEP_NAMES, type StepName } from '@/utils/spaceEditor/steps';
@@ -61,16 +61,8 @@ type EditAppBarProps = { form: SpaceForm; step: StepName; onReview: () => void }
 /** An edit is not stored on the phone, so leaving with changes needs a confirmation. */
 export function EditAppBar({ form, step, onReview }: EditAppBarProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const progress = useProgressLabel(step);
   const { isDirty } = useFormState({ control: form.control });
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty, ({ data }) => setLeaveAction(data.action));
-
-  function discardChanges(action: NavigationAction) {
-    setLeaveAction(null);
-    navigation.dispatch(action);
-  }
 
   return (
     <>
@@ -89,14 +81,9 @@ export function EditAppBar({ form, step, onReview }: EditAppBarProps) {
           )
         }
       />
-      <ConfirmationSheet
-        isOpen={leaveAction !== null}
-        title={t('spaceEditor.discardChanges.title')}
-        message={t('spaceEditor.discardChanges.message')}
-        confirmLabel={t('spaceEditor.discardChanges.confirm')}
-        cancelLabel={t('spaceEditor.discardChanges.cancel')}
-        onConfirm={() => leaveAction && discardChanges(leaveAction)}
-        onClose={() => setLeaveAction(null)}
+      <DiscardSheet
+        hasChanges={isDirty}
+        texts={t('common.discardChanges', { returnObjects: true })}
       />
     </>
   );

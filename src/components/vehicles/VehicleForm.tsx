@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, FormTextField, RefusalAlert } from '@/components/common';
+import { Button, FormTextField, RefusalAlert, useUnsavedInput } from '@/components/common';
 import { useSaveVehicle } from '@/hooks/vehicles/useVehicles';
 import type { Vehicle } from '@/services/vehicleService';
 import { hasErrorCode } from '@/utils/apiError';
@@ -32,7 +32,7 @@ type VehicleFormProps = {
 export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
   const { t } = useTranslation();
   const saveVehicle = useSaveVehicle(vehicle?.id);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(vehicleSchema),
     defaultValues: {
       plate: vehicle?.plate ?? '',
@@ -40,6 +40,7 @@ export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
       heightCm: String(vehicle?.heightCm ?? ''),
     },
   });
+  useUnsavedInput(formState.isDirty);
   const submitForm = handleSubmit((fields) => saveVehicle.mutate(fields, { onSuccess: onSaved }));
   const isPlateRefused = hasErrorCode(saveVehicle.refusal, 'validation_failed');
 

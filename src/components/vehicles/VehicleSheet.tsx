@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { VehicleForm } from './VehicleForm';
 
-import { Button, ConfirmationSheet, Sheet } from '@/components/common';
+import { Button, ConfirmationSheet, FormSheet } from '@/components/common';
 import { useDeleteVehicle } from '@/hooks/vehicles/useVehicles';
 import type { Vehicle } from '@/services/vehicleService';
 
@@ -33,7 +33,7 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps) {
     );
   }
   return (
-    <Sheet isOpen title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')} onClose={onClose}>
+    <FormSheet title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')} onClose={onClose}>
       <VehicleForm vehicle={vehicle} onSaved={onClose} />
       {vehicle && (
         <Button
@@ -43,6 +43,6 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps) {
           onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar, QueryFallback, Screen, ScreenScrollView } from '@/components/common';
@@ -11,6 +12,14 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const profileQuery = useProfile();
   const updateProfile = useUpdateProfile();
   const profile = profileQuery.data;
+  const isSaved = updateProfile.data !== undefined;
+
+  // Leaving from `onSuccess` would come before the render that ends the discard confirmation.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
 
   return (
     <Screen isPlain>
@@ -20,10 +29,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
           <AvatarEditor profile={profile} />
           <NameForm
             initialName={profile.name}
+            confirmsDiscard={!isSaved}
             submitLabel={t('common.save')}
             isBusy={updateProfile.isPending}
             refusal={updateProfile.refusal}
-            onSubmit={(name) => updateProfile.mutate({ name }, { onSuccess: navigation.goBack })}
+            onSubmit={(name) => updateProfile.mutate({ name })}
           />
         </ScreenScrollView>
       ) : (

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { VehicleSheet } from './VehicleSheet';
+
+import { renderWithProviders } from '@/testing/render';
+
+const onClose = jest.fn();
+
+async function closeSheetWithPlate(plate) {
+  const user = await renderWithProviders(<VehicleSheet onClose={onClose} />);
+  await user.paste(screen.getByLabelText('Licence plate'), plate);
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+  return user;
+}
+
+test('closes at once when nothing was typed', async () => {
+  await closeSheetWithPlate('');
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('keeps the typed plate when the driver continues editing', async () => {
+  const user = await closeSheetWithPlate('A482');
+
+  await user.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+  expect(screen.getByLabelText('Licence plate')).toHaveDisplayValue('A482');
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('closes once the driver discards the typed plate', async () => {
+  const user = await closeSheetWithPlate('A482');
+
+  await user.press(await screen.findByRole('button', { name: 'Discard' }));
+
+  expect(onClose).toHaveBeenCalled();
+});
