@@ -4072,8 +4072,7 @@ components:
         photos:
           type: array
           items:
-            $ref: '#/components/schemas/PublicPhoto'
-          readOnly: true
+            $ref: '#/components/schemas/SpacePhoto'
         availability:
           type: array
           items:
@@ -5274,8 +5273,7 @@ components:
         photos:
           type: array
           items:
-            $ref: '#/components/schemas/PublicPhoto'
-          readOnly: true
+            $ref: '#/components/schemas/SpacePhoto'
         availability:
           type: array
           items:
@@ -5451,6 +5449,36 @@ components:
       - bookingCount
       - spaceId
       - title
+    SpacePhoto:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the upload.
+        spaceId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        thumbnailUrl:
+          type: string
+          format: uri
+        order:
+          type: integer
+          description: 0 is the cover.
+      required:
+      - id
+      - order
+      - spaceId
+      - thumbnailUrl
+      - url
     SpaceRevision:
       type: object
       description: |-
@@ -5825,6 +5853,9 @@ components:
         id:
           type: string
           format: uuid
+        userId:
+          type: string
+          format: uuid
         plate:
           type: string
         label:
@@ -5837,6 +5868,7 @@ components:
       - id
       - label
       - plate
+      - userId
     Verification:
       type: object
       description: |-

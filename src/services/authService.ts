@@ -15,6 +15,7 @@ export async function verifyCode(
   return response.data;
 }
 
-export async function revokeSession(): Promise<void> {
-  await httpClient.post('/auth/sign-out');
+export async function revokeSession(token: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${token}` };
+  await httpClient.post('/auth/sign-out', undefined, { headers });
 }

@@ -4,12 +4,14 @@ import '@/locales/i18n';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import moment from 'moment-timezone';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { setLocation } from './fakeLocation';
 import { fakeServer } from './fakeServer';
 
 import { queryClient } from '@/services/queryClient';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useRevocationStore } from '@/stores/revocationStore';
 import { endSession } from '@/stores/sessionStore';
 import { hideToast } from '@/stores/toastStore';
 
@@ -44,6 +46,9 @@ jest.mock(
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 
+// The preset reports version 1000.0.0, for which React Navigation picks deprecated APIs.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
+
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(() => {
@@ -59,6 +64,7 @@ afterEach(() => {
   setLocation();
   queryClient.clear();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useRevocationStore.setState(useRevocationStore.getInitialState());
   onlineManager.setOnline(true);
   fakeServer.reset();
   jest.clearAllMocks();

@@ -22,9 +22,7 @@ export function SignOutRow() {
         title={t('profile.signOutTitle')}
         message={t('profile.signOutMessage')}
         confirmLabel={t('profile.signOut')}
-        isBusy={signOut.isPending}
-        refusal={signOut.refusal}
-        onConfirm={signOut.mutate}
+        onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -4,6 +4,7 @@ import { queryClient } from '@/services/queryClient';
 import { buildProfile, buildVehicle } from '@/testing/builders/profile';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { advanceTime, renderRoute, setOnline } from '@/testing/render';
+import { MINUTE_MS } from '@/utils/time';
 
 async function renderProfile({ profile = buildProfile(), vehicles = [] } = {}) {
   fakeServer.onGet('/me').reply(({ headers }) => (headers.Authorization ? [200, profile] : [401]));
@@ -30,6 +31,12 @@ async function confirmSignOut(user) {
   await user.press(
     within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' })
   );
+}
+
+function listRevokedTokens() {
+  return fakeServer.history.post
+    .filter(({ url }) => url === '/auth/sign-out')
+    .map(({ headers }) => headers.Authorization);
 }
 
 describe('account', () => {
@@ -69,6 +76,16 @@ describe('account', () => {
     await pressButton(user, 'Save');
 
     expect(await screen.findByText('Maria')).toBeOnTheScreen();
+  });
+
+  test('asks before discarding a changed name', async () => {
+    const user = await renderProfile();
+    await pressButton(user, 'Edit profile');
+    await user.paste(screen.getByLabelText('Name'), 'Maria');
+
+    await pressButton(user, 'Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('makes an uploaded photo the avatar', async () => {
@@ -184,13 +201,34 @@ describe('sign-out', () => {
     expect(queryClient.getQueryData(['profile'])).toBeUndefined();
   });
 
-  test('keeps the session when the server cannot revoke it', async () => {
-    fakeServer.onPost('/auth/sign-out').networkError();
+  test('ends the session while offline', async () => {
     const user = await renderProfile();
+    setOnline(false);
 
     await confirmSignOut(user);
 
-    expect(await screen.findByText('The server isn’t answering.')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Phone number')).not.toBeOnTheScreen();
+    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+  });
+
+  test('revokes the token when the connection returns', async () => {
+    const user = await renderProfile();
+    setOnline(false);
+    await confirmSignOut(user);
+
+    setOnline(true);
+    await advanceTime(0);
+
+    expect(listRevokedTokens()).toEqual(['Bearer session-token']);
+  });
+
+  test('repeats the revocation until the server answers', async () => {
+    fakeServer.onPost('/auth/sign-out').networkErrorOnce().onPost('/auth/sign-out').reply(204);
+    const user = await renderProfile();
+    await confirmSignOut(user);
+
+    await advanceTime(MINUTE_MS);
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(listRevokedTokens()).toHaveLength(2);
   });
 });
