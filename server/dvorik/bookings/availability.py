@@ -2,15 +2,25 @@
 
 from collections.abc import Iterable
 from datetime import datetime
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import BooleanField, Func, Q, QuerySet
 from psycopg.types.range import Range
 
 from dvorik.bookings.errors import TimeUnavailableError
 from dvorik.bookings.models import Booking
 from dvorik.bookings.periods import split_into_local_segments
+from dvorik.common.compiled_queries import CompiledQuery
 from dvorik.spaces.models import Space
+
+
+class IsAbsentFrom(Func):
+    """Takes a subquery of one column and a value. Unlike NOT IN, it can run as an anti-join."""
+
+    template = "NOT EXISTS (SELECT FROM %(expressions)s)"
+    arg_joiner = " AS subquery (value) WHERE subquery.value = "
+    output_field = BooleanField()
 
 
 def build_open_condition(*, start: datetime, end: datetime, time_zone: str) -> Q:
@@ -19,6 +29,14 @@ def build_open_condition(*, start: datetime, end: datetime, time_zone: str) -> Q
     required_dates = [segment.start.astimezone(ZoneInfo(time_zone)).date() for segment in segments]
     is_within_hours = Q(time_zone=time_zone, open_minutes__contains=required_minutes)
     return is_within_hours & ~Q(closed_dates__overlap=required_dates)
+
+
+@CompiledQuery
+def select_reserved_space_ids(
+    *, start: datetime, end: datetime, now: datetime
+) -> QuerySet[Any, Any]:
+    reservations = Booking.objects.filter_reserving(now=now)
+    return reservations.filter_overlapping(start=start, end=end).values("space_id")
 
 
 def filter_available_spaces(
@@ -40,12 +58,8 @@ def filter_available_spaces(
     if not open_conditions:
         return spaces.none()
 
-    reservations = (
-        Booking.objects.filter_reserving(now=now)
-        .filter_overlapping(start=start, end=end)
-        .filter(space_id=OuterRef("id"))
-    )
-    return spaces.filter(Q(*open_conditions, _connector=Q.OR), ~Exists(reservations))
+    reserved_ids = select_reserved_space_ids.bind(start=start, end=end, now=now)
+    return spaces.filter(Q(*open_conditions, _connector=Q.OR), IsAbsentFrom(reserved_ids, "id"))
 
 
 def is_space_available(*, space: Space, start: datetime, end: datetime, now: datetime) -> bool:

@@ -4,10 +4,11 @@ They are built directly in their wire format: serializing 300 pins costs more th
 """
 
 import math
-from typing import TypedDict
+from typing import Any, TypedDict
 
-from django.db.models import Avg, Count, F, Q, QuerySet, TextField
-from django.db.models.functions import Cast, Floor
+from django.contrib.postgres.aggregates import BoolOr
+from django.db.models import Avg, Count, F, Min, QuerySet, TextField
+from django.db.models.functions import Cast, Collate, Floor
 
 from dvorik.search.bounding_box import BoundingBox
 from dvorik.spaces.models import Space
@@ -19,6 +20,8 @@ GRID_ROW_COUNT = 7
 MIN_CELL_DEGREES = 1e-6
 # About 0.1 m. Further digits only enlarge the response.
 COORDINATE_DIGITS = 6
+# Reading the ID as text saves building a UUID object and converting it back.
+TEXT_ID = Cast("id", TextField())
 
 
 class Pin(TypedDict):
@@ -42,47 +45,36 @@ class Markers(TypedDict):
 
 def list_markers(*, spaces: QuerySet[Space], bbox: BoundingBox) -> Markers:
     """Return a pin for each of `spaces`, or one marker per grid cell above `MAX_PIN_COUNT`."""
-    pins = list_pins(spaces=spaces, limit=MAX_PIN_COUNT + 1)
-    if len(pins) <= MAX_PIN_COUNT:
-        return {"pins": pins, "clusters": []}
+    rows = spaces.values_list(TEXT_ID, "lat", "lon", "price_per_hour", "ev_charging")
+    first_rows = rows[: MAX_PIN_COUNT + 1]
+    if len(first_rows) <= MAX_PIN_COUNT:
+        return {"pins": [build_pin(*row) for row in first_rows], "clusters": []}
 
-    cells = group_into_cells(spaces=spaces, bbox=bbox)
-    # The mean position of a cell with one space is exactly that space's position.
-    single_space_conditions = [Q(lat=lat, lon=lon) for lat, lon, count in cells if count == 1]
-    single_spaces = (
-        spaces.filter(Q(*single_space_conditions, _connector=Q.OR))
-        if single_space_conditions
-        else spaces.none()
-    )
+    markers: Markers = {"pins": [], "clusters": []}
+    for space_count, space_id, lat, lon, *terms in group_into_cells(spaces=spaces, bbox=bbox):
+        if space_count == 1:
+            markers["pins"].append(build_pin(space_id, lat, lon, *terms))
+        else:
+            markers["clusters"].append(build_cluster(lat, lon, space_count))
+    return markers
+
+
+def build_pin(space_id: str, lat: float, lon: float, price_per_hour: int, ev_charging: bool) -> Pin:
     return {
-        "pins": list_pins(spaces=single_spaces, limit=MAX_PIN_COUNT),
-        "clusters": [
-            {
-                "lat": round(lat, COORDINATE_DIGITS),
-                "lon": round(lon, COORDINATE_DIGITS),
-                "spaceCount": space_count,
-            }
-            for lat, lon, space_count in cells
-            if space_count > 1
-        ],
+        "id": space_id,
+        "lat": round(lat, COORDINATE_DIGITS),
+        "lon": round(lon, COORDINATE_DIGITS),
+        "pricePerHour": price_per_hour,
+        "evCharging": ev_charging,
     }
 
 
-def list_pins(*, spaces: QuerySet[Space], limit: int) -> list[Pin]:
-    # Reading the ID as text saves building a UUID object and converting it back.
-    rows = spaces.values_list(
-        Cast("id", TextField()), "lat", "lon", "price_per_hour", "ev_charging"
-    )
-    return [
-        {
-            "id": space_id,
-            "lat": round(lat, COORDINATE_DIGITS),
-            "lon": round(lon, COORDINATE_DIGITS),
-            "pricePerHour": price_per_hour,
-            "evCharging": ev_charging,
-        }
-        for space_id, lat, lon, price_per_hour, ev_charging in rows[:limit]
-    ]
+def build_cluster(lat: float, lon: float, space_count: int) -> Cluster:
+    return {
+        "lat": round(lat, COORDINATE_DIGITS),
+        "lon": round(lon, COORDINATE_DIGITS),
+        "spaceCount": space_count,
+    }
 
 
 def calculate_cell_size(degrees: float) -> float:
@@ -90,12 +82,21 @@ def calculate_cell_size(degrees: float) -> float:
     return math.pow(2, round(math.log2(max(degrees, MIN_CELL_DEGREES))))
 
 
-def group_into_cells(
-    *, spaces: QuerySet[Space], bbox: BoundingBox
-) -> list[tuple[float, float, int]]:
-    """Return the mean latitude, mean longitude and space count of each non-empty grid cell."""
+def group_into_cells(*, spaces: QuerySet[Space], bbox: BoundingBox) -> list[tuple[Any, ...]]:
+    """Return each non-empty cell's space count, followed by the arguments of `build_pin()`.
+
+    The position is the mean. For a cell with one space, each aggregate is that space's own value.
+    """
+    aggregates = {
+        "space_count": Count("*"),
+        "first_id": Min(Collate(TEXT_ID, "C")),
+        "mean_lat": Avg("lat"),
+        "mean_lon": Avg("lon"),
+        "min_price": Min("price_per_hour"),
+        "has_charger": BoolOr("ev_charging"),
+    }
     cells = spaces.values(
         column=Floor(F("lon") / calculate_cell_size(bbox.width / GRID_COLUMN_COUNT)),
         row=Floor(F("lat") / calculate_cell_size(bbox.height / GRID_ROW_COUNT)),
-    ).annotate(mean_lat=Avg("lat"), mean_lon=Avg("lon"), space_count=Count("*"))
-    return list(cells.values_list("mean_lat", "mean_lon", "space_count"))
+    )
+    return list(cells.annotate(**aggregates).values_list(*aggregates))

@@ -1,20 +1,27 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
 
 from dvorik.accounts.models import Block, User, UserStatus
+from dvorik.common.compiled_queries import CompiledQuery
 from dvorik.common.errors import NotFoundError
 from dvorik.spaces.models import RevisionDocument, Space, SpaceDocument, SpacePhoto, SpaceStatus
 
 
-def get_visible_spaces(*, viewer: User) -> QuerySet[Space]:
-    """Return approved spaces of active owners, except those across a block with `viewer`."""
+@CompiledQuery
+def select_hidden_owner_ids(*, viewer_id: UUID) -> QuerySet[Any, Any]:
     # PostgreSQL hashes each of these small sets once, which is cheaper than joining the owners.
     inactive_user_ids = User.objects.exclude(status=UserStatus.ACTIVE).values("id")
-    blocked_user_ids = Block.objects.filter(blocker=viewer).values("blocked_id")
-    blocker_user_ids = Block.objects.filter(blocked=viewer).values("blocker_id")
-    hidden_owner_ids = inactive_user_ids.union(blocked_user_ids, blocker_user_ids, all=True)
-    return Space.objects.filter(status=SpaceStatus.APPROVED).exclude(owner_id__in=hidden_owner_ids)
+    blocked_user_ids = Block.objects.filter(blocker_id=viewer_id).values("blocked_id")
+    blocker_user_ids = Block.objects.filter(blocked_id=viewer_id).values("blocker_id")
+    return inactive_user_ids.union(blocked_user_ids, blocker_user_ids, all=True)
+
+
+def get_visible_spaces(*, viewer: User) -> QuerySet[Space]:
+    """Return approved spaces of active owners, except those across a block with `viewer`."""
+    hidden_owner_ids = select_hidden_owner_ids.bind(viewer_id=viewer.id)
+    return Space.objects.filter(~Q(owner_id__in=hidden_owner_ids), status=SpaceStatus.APPROVED)
 
 
 def get_owned_spaces(*, owner: User) -> QuerySet[Space]:
