@@ -47,7 +47,7 @@ export function PeriodField({
           borderColor: isInvalid ? colors.error : colors.outline,
           boxShadow: isInvalid ? `0 0 0 1px ${colors.error}` : undefined,
         }}>
-        <Text variant="micro" color="onSurfaceVariant">
+        <Text variant="micro" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
           {`${label} · ${formatDay(value, timeZone)}`}
         </Text>
         <View className="flex-row items-center justify-between">

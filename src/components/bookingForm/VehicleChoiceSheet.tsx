@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LicensePlate, ListGroup, ListRow, Sheet } from '@/components/common';
+import { FormSheet, LicensePlate, ListGroup, ListRow } from '@/components/common';
 import { VehicleForm } from '@/components/vehicles/VehicleForm';
 import type { Vehicle } from '@/services/vehicleService';
 
@@ -27,10 +27,7 @@ export function VehicleChoiceSheet({
   }
 
   return (
-    <Sheet
-      isOpen
-      title={t(isAdding ? 'vehicles.add' : 'bookingForm.chooseVehicle')}
-      onClose={onClose}>
+    <FormSheet title={t(isAdding ? 'vehicles.add' : 'bookingForm.chooseVehicle')} onClose={onClose}>
       {isAdding ? (
         <VehicleForm onSaved={selectVehicle} />
       ) : (
@@ -52,6 +49,6 @@ export function VehicleChoiceSheet({
           />
         </ListGroup>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
