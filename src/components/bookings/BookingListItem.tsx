@@ -92,7 +92,7 @@ export function BookingListItem({ booking }: BookingProps) {
         className="flex-row items-center gap-3">
         <Photo url={space.coverThumbnailUrl} width={76} height={76} />
         <View className="flex-1 gap-0.5">
-          <View className="mb-1 flex-row items-center justify-between gap-2">
+          <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <BookingStatusChip status={status} />
             <Text variant="bodyBold">{formatMoney(getSeriesTotal(booking))}</Text>
           </View>

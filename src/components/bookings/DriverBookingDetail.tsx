@@ -37,7 +37,8 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
   return (
     <Screen>
       <AppBar title={t(hasPass ? 'bookings.pass.title' : 'bookings.title')} />
-      <ScreenScrollView refresh={refresh}>
+      {/* A new key resets the scroll position, which brings a changed status into view. */}
+      <ScreenScrollView key={hasPass ? 'pass' : booking.status} refresh={refresh}>
         {hasPass ? (
           <>
             <ParkingPass booking={booking} />
