@@ -100,6 +100,14 @@ def test_edited_access_instruction_reaches_an_existing_booking():
     assert fetch_booking(booking)["accessInfo"] == "New code 1234"
 
 
+def test_booking_is_not_stored_in_an_http_cache():
+    booking = BookingFactory()
+
+    response = create_api_client(booking.driver).get(f"/bookings/{booking.id}")
+
+    assert "no-store" in response.headers["Cache-Control"]
+
+
 def test_list_omits_the_access_instruction():
     response = create_api_client(BookingFactory().driver).get("/bookings")
 
