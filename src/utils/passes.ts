@@ -25,12 +25,12 @@ export function hasAccessEnded({ accessDeadline }: Pick<Pass, 'accessDeadline'>,
   return now >= Date.parse(accessDeadline);
 }
 
-/** Return `pass` with the status that time has given it since it was stored. */
-export function advancePassStatus(pass: Pass, now: number): Pass {
-  if (now >= Date.parse(pass.combinedEnd)) {
-    return { ...pass, status: 'completed' };
+/** The status of the combined period, which can differ from that of one paid booking in it. */
+export function getPassStatus({ combinedStart, combinedEnd }: BookingSummary, now: number) {
+  if (now >= Date.parse(combinedEnd)) {
+    return 'completed';
   }
-  return { ...pass, status: now >= Date.parse(pass.combinedStart) ? 'active' : 'paid' };
+  return now >= Date.parse(combinedStart) ? 'active' : 'paid';
 }
 
 /** Return the passes that a suspension leaves: it cancels each booking that has not started. */

@@ -5,6 +5,7 @@ import { BOOKING_STATUS_STYLES, BrandGradient, Icon, Text } from '@/components/c
 import { useNow } from '@/hooks/common/useNow';
 import type { BookingSummary } from '@/services/bookingService';
 import { fixedColors } from '@/theme/theme';
+import { getPassStatus } from '@/utils/passes';
 import {
   formatDate,
   formatDay,
@@ -14,10 +15,9 @@ import {
   getZonedTime,
 } from '@/utils/time';
 
-function PassStatus({ start }: { start: string }) {
+function PassStatus({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
-  // The status of the combined period, which can differ from that of one booking in it.
-  const status = useNow(1000) < Date.parse(start) ? 'paid' : 'active';
+  const status = getPassStatus(booking, useNow(1000));
   return (
     <View className="min-h-6 shrink flex-row items-center gap-1 rounded-full bg-onGradient pl-2 pr-2.5">
       <Icon name={BOOKING_STATUS_STYLES[status].icon} size={14} color="gradientEnd" />
@@ -67,7 +67,7 @@ export function ParkingPassHeader({ booking }: { booking: BookingSummary }) {
     <View className="overflow-hidden rounded-t-sheet p-5">
       <BrandGradient />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <PassStatus start={start} />
+        <PassStatus booking={booking} />
         <Text variant="label" color="onGradient">
           {dayParts.filter(Boolean).join(' · ')}
         </Text>

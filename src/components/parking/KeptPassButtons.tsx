@@ -10,10 +10,10 @@ export function KeptPassButtons() {
   const navigation = useNavigation();
   const passes = usePassStore((state) => state.passes);
 
-  return passes.map(({ id, plate }) => (
+  return passes.map(({ id, space }) => (
     <Button
       key={id}
-      label={t('parking.openKeptPass', { plate })}
+      label={t('parking.openKeptPass', { address: space.address })}
       icon="ticket"
       variant="tonal"
       onPress={() => navigation.navigate('KeptPass', { bookingId: id })}

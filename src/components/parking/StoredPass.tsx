@@ -5,11 +5,7 @@ import { PassActions } from './PassActions';
 import { ParkingPass } from '@/components/bookings/ParkingPass';
 import { TextCard } from '@/components/bookings/TextCard';
 import { AppBar, Button, InlineAlert, Screen, ScreenScrollView } from '@/components/common';
-import { useNow } from '@/hooks/common/useNow';
 import type { Pass } from '@/services/passService';
-import { advancePassStatus } from '@/utils/passes';
-
-const CLOCK_INTERVAL_MS = 5_000;
 
 type StoredPassProps = {
   pass: Pass;
@@ -20,13 +16,12 @@ type StoredPassProps = {
 /** The pass as it is stored on the phone, without the actions that need the server. */
 export function StoredPass({ pass, onRetry }: StoredPassProps) {
   const { t } = useTranslation();
-  const now = useNow(CLOCK_INTERVAL_MS);
 
   return (
     <Screen>
       <AppBar title={t('bookings.pass.title')} />
       <ScreenScrollView>
-        <ParkingPass booking={advancePassStatus(pass, now)} />
+        <ParkingPass booking={pass} />
         <PassActions booking={pass} />
         {onRetry && (
           <InlineAlert

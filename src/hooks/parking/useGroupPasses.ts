@@ -2,7 +2,7 @@ import { useNow } from '@/hooks/common/useNow';
 import type { BookingGroup } from '@/services/bookingService';
 import type { Pass } from '@/services/passService';
 import { usePassStore } from '@/stores/passStore';
-import { advancePassStatus, listUnfinishedPasses } from '@/utils/passes';
+import { getPassStatus, listUnfinishedPasses } from '@/utils/passes';
 import { MINUTE_MS } from '@/utils/time';
 
 const STATUSES_BY_GROUP = { upcoming: 'paid', active: 'active', past: 'completed' } as const;
@@ -13,6 +13,6 @@ export function useGroupPasses(group: BookingGroup): Pass[] {
   const passes = usePassStore((state) => state.passes);
 
   return listUnfinishedPasses(passes, now)
-    .map((pass) => advancePassStatus(pass, now))
+    .map((pass) => ({ ...pass, status: getPassStatus(pass, now) }) as const)
     .filter(({ status }) => status === STATUSES_BY_GROUP[group]);
 }

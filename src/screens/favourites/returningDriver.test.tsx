@@ -23,6 +23,12 @@ function serveFavourites(results) {
   fakeServer.onGet('/me/favourites').reply(200, { results });
 }
 
+function serveAvailability(state) {
+  fakeServer
+    .onGet('/spaces/space-1/availability')
+    .reply(({ params }) => [200, { intervals: [{ ...params, state }] }]);
+}
+
 async function renderSpace(favourites = []) {
   serveFavourites(favourites);
   const user = await renderRoute('Space', { spaceId: 'space-1' });
@@ -88,14 +94,8 @@ describe('favourites', () => {
 });
 
 describe('Book again', () => {
-  function serveFreeTime() {
-    fakeServer
-      .onGet('/spaces/space-1/availability')
-      .reply(({ params }) => [200, { intervals: [{ ...params, state: 'free' }] }]);
-  }
-
   test('opens the form with the next matching period', async () => {
-    serveFreeTime();
+    serveAvailability('free');
     fakeServer.onGet('/me/vehicles').reply(200, []);
     const user = await renderCompletedBooking();
 
@@ -107,7 +107,7 @@ describe('Book again', () => {
   });
 
   test('is disabled offline', async () => {
-    serveFreeTime();
+    serveAvailability('free');
     await renderCompletedBooking();
     await screen.findByRole('button', { name: 'Book again' });
 
@@ -123,6 +123,18 @@ describe('Book again', () => {
 
     expect(screen.queryByRole('button', { name: 'Book again' })).not.toBeOnTheScreen();
   });
+});
+
+test('the form offers nearby free spaces when the chosen time is taken', async () => {
+  serveAvailability('taken');
+  fakeServer.onGet('/me/vehicles').reply(200, []);
+  const nearbySpace = buildSpaceCard({ id: 'space-2', title: 'Garage' });
+  fakeServer.onGet('/spaces/search').reply(200, { results: [nearbySpace] });
+  const period = { start: buildTimestamp(10), end: buildTimestamp(13) };
+
+  await renderRoute('BookingForm', { spaceId: 'space-1', period });
+
+  expect(await screen.findByText('Garage')).toBeOnTheScreen();
 });
 
 describe('shared link', () => {
