@@ -136,4 +136,5 @@ def describe_booking(*, booking: Booking, day_count: int = 1) -> str:
         parts.append(ngettext("%(count)d day", "%(count)d days", day_count) % {"count": day_count})
     if booking.original_booking_id:
         parts.append(gettext("extension"))
-    return " · ".join(parts)
+    # The title is empty after the owner has deleted their account.
+    return " · ".join(filter(None, parts))

@@ -3,8 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 
-from dvorik.accounts.authentication import require_active_user
-from dvorik.accounts.locks import lock_users
+from dvorik.accounts.locks import lock_active_user
 from dvorik.accounts.models import User
 from dvorik.search.cards import MAX_CARD_COUNT
 from dvorik.search.errors import FavouriteLimitError
@@ -21,7 +20,7 @@ def get_favourite_spaces(*, user: User) -> QuerySet[Space]:
 
 @transaction.atomic
 def add_favourite(*, user: User, space_id: UUID) -> None:
-    require_active_user(user=lock_users(user.id)[user.id])
+    lock_active_user(user_id=user.id)
     space = get_space(get_visible_spaces(viewer=user), space_id=space_id)
     # The user cannot remove a favourite that is hidden, so only visible ones count.
     if get_favourite_spaces(user=user).exclude(id=space_id).count() >= MAX_CARD_COUNT:

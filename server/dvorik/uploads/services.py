@@ -5,12 +5,14 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
+from django.contrib.auth import get_user_model
 from django.core.files import File
 from django.core.files.base import ContentFile
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from dvorik.common.errors import NotFoundError
 from dvorik.uploads.errors import FileDamagedError, FileTooLargeError
 from dvorik.uploads.file_formats import (
     EXTENSIONS_BY_MIME,
@@ -42,7 +44,18 @@ def create_upload(*, owner_id: UUID, purpose: str, file: "File[Any]") -> Upload:
         upload.file_key = store_content(upload=upload, content=photo.content)
         upload.thumbnail_key = store_content(upload=upload, content=photo.thumbnail)
     upload.save()
+
+    # A deletion of the account that ran while the file was being encoded did not see this row.
+    if not is_owner_active(owner_id=owner_id):
+        delete_uploads(Upload.objects.filter(id=upload.id))
+        raise NotFoundError(f"owner_id={owner_id} is not an active user")
     return upload
+
+
+@transaction.atomic
+def is_owner_active(*, owner_id: UUID) -> bool:
+    """Read the status under the user's lock, which waits for a deletion in progress."""
+    return get_user_model().objects.select_for_update(no_key=True).get(id=owner_id).is_active
 
 
 def read_file(file: "File[Any]", *, max_bytes: int) -> bytes:

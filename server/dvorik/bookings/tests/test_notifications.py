@@ -4,7 +4,7 @@ import pytest
 
 from dvorik.accounts.models import UserStatus
 from dvorik.bookings.models import BookingActor
-from dvorik.bookings.notifications import TITLES_BY_EVENT
+from dvorik.bookings.notifications import TITLES_BY_EVENT, describe_booking
 from dvorik.bookings.services.cancellation import cancel_booking
 from dvorik.bookings.state_table import BookingEvent
 from dvorik.bookings.tests.api import (
@@ -84,3 +84,9 @@ def test_deleted_party_gets_no_push():
     cancel_booking(booking_id=booking.id, actor=BookingActor.STAFF)
 
     assert Notification.objects.get().user == booking.owner
+
+
+def test_description_of_an_erased_space_has_no_separator():
+    booking = BookingFactory(space__title="")
+
+    assert "·" not in describe_booking(booking=booking)

@@ -139,7 +139,11 @@ def hide_message(*, message: Message) -> None:
 
 @transaction.atomic
 def anonymize_user_messages(*, user: User) -> None:
-    """Erase what the user wrote, which can hold their name, phone or plate, and its pushes."""
+    """Erase the user's messages, staff replies to them and the pushes of both.
+
+    Each can hold the user's name, phone or plate.
+    """
     user.messages.filter(is_from_staff=False).update(text="", attachment=None)
+    Message.objects.filter(thread__user=user, is_from_staff=True).update(text="")
     Thread.objects.filter(user=user, is_awaiting_staff=True).update(is_awaiting_staff=False)
     delete_message_pushes(user=user)

@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from dvorik.accounts.models import UserStatus
 from dvorik.accounts.tests.factories import UserFactory
+from dvorik.common.errors import NotFoundError
 from dvorik.spaces.tests.factories import SpacePhotoFactory
 from dvorik.uploads.models import Upload
 from dvorik.uploads.services import delete_unattached_uploads, erase_user_uploads
@@ -42,3 +44,14 @@ def test_erasure_deletes_the_files_of_one_user(tmp_path, django_capture_on_commi
         erase_user_uploads(owner_id=owner.id)
 
     assert list(tmp_path.rglob("*.*")) == [tmp_path / "private" / other_document.file_key]
+
+
+def test_upload_that_ends_after_account_deletion_leaves_no_file(
+    tmp_path, django_capture_on_commit_callbacks
+):
+    owner = UserFactory(status=UserStatus.DELETED)
+
+    with django_capture_on_commit_callbacks(execute=True), pytest.raises(NotFoundError):
+        create_stored_photo(owner=owner)
+
+    assert list(tmp_path.rglob("*.*")) == []

@@ -70,6 +70,7 @@ def erase_booking_details(*, user: User) -> None:
     user.driver_bookings.update(plate="", note="")
     user.owner_bookings.update(address="", lat=0, lon=0, rules="")
 
-    # A push that the other party has received can quote a reason or a plate.
+    # The body of a push can quote a reason, a plate or a space's title. An unsent push still goes
+    # out, because its title tells the other party about a cancellation.
     links = bookings.values(link=Concat(Value("dvorik://bookings/"), Cast("id", CharField())))
-    Notification.objects.filter(link__in=links, sent_at__isnull=False).delete()
+    Notification.objects.filter(link__in=links).update(body="")

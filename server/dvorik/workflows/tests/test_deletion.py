@@ -12,13 +12,21 @@ from dvorik.accounts.services.sessions import register_user
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.accounts.tokens import issue_deletion_token
 from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.services.plates import change_plate
 from dvorik.bookings.tests.factories import BookingFactory
-from dvorik.chat.tests.factories import create_booking_thread, create_message
+from dvorik.chat.tests.factories import (
+    create_booking_thread,
+    create_message,
+    create_staff_message,
+    create_support_thread,
+)
 from dvorik.disputes.services import resolve_dispute
 from dvorik.disputes.tests.factories import create_dispute
 from dvorik.payments.models import Payment
 from dvorik.reports.tests.factories import report_target
 from dvorik.reviews.tests.factories import ReviewFactory
+from dvorik.search.favourites import add_favourite
+from dvorik.search.models import Favourite
 from dvorik.spaces.tests.factories import SpaceFactory, SpacePhotoFactory
 from dvorik.uploads.models import UploadPurpose
 from dvorik.uploads.tests.files import create_stored_document, create_stored_photo
@@ -58,6 +66,12 @@ def create_user_with_data_in_every_app():
     create_message(thread, text=PERSONAL_TEXT, attachment_id=photo.id)
     report_target(thread, reporter=thread.owner)
     report_target(thread, reporter=user)
+    create_staff_message(create_support_thread(user=user), text=PERSONAL_TEXT)
+
+    # Both leave an unsent push for the other party: one with the title, one with the plate.
+    BookingFactory(space=space, status=BookingStatus.AWAITING_PAYMENT)
+    unpaid_booking = BookingFactory(driver=user, status=BookingStatus.AWAITING_PAYMENT)
+    change_plate(booking_id=unpaid_booking.id, plate=PLATE)
     return user
 
 
@@ -132,6 +146,23 @@ def test_deletion_cancels_unpaid_bookings():
 
     booking.refresh_from_db()
     assert booking.status == BookingStatus.CANCELLED
+
+
+def test_other_party_is_told_of_the_cancellation():
+    booking = BookingFactory(status=BookingStatus.AWAITING_PAYMENT)
+
+    request_deletion(booking.owner)
+
+    assert booking.driver.notifications.get(sent_at=None).title == "Booking cancelled"
+
+
+def test_deletion_erases_favourites():
+    user = UserFactory()
+    add_favourite(user=user, space_id=SpaceFactory().id)
+
+    request_deletion(user)
+
+    assert not Favourite.objects.exists()
 
 
 def test_deletion_keeps_payments():
