@@ -1,6 +1,6 @@
 import asyncio
-from collections.abc import Awaitable, Callable
-from contextlib import suppress
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
@@ -15,11 +15,13 @@ from dvorik.chat.selectors import get_message_with_recipients
 from dvorik.chat.serializers import JoinSerializer, MessageInputSerializer, MessageSerializer
 from dvorik.chat.services.messages import MESSAGE_CREATED_EVENT, send_message
 from dvorik.chat.services.presence import join_thread, leave_threads
-from dvorik.common.errors import DomainError
+from dvorik.common.errors import DomainError, RateLimitedError
 from dvorik.common.exception_handler import build_error_body
 from dvorik.common.serializers import parse_input
 from dvorik.notifications.event_listener import event_listener
 from dvorik.notifications.socket_server import get_user_room, run_in_database_thread, socket_server
+
+MAX_PENDING_EVENT_COUNT = 50
 
 
 @dataclass(frozen=True)
@@ -39,6 +41,22 @@ def build_handshake_request(socket_id: str) -> ASGIRequest:
     return ASGIRequest({**scope, "method": "GET", "scheme": scheme}, BytesIO())
 
 
+@asynccontextmanager
+async def acquire_event_lock(session: dict[str, Any]) -> AsyncIterator[None]:
+    """Keep one socket's events in order and bound their queue. Socket.IO does neither."""
+    if session.setdefault("pending_event_count", 0) >= MAX_PENDING_EVENT_COUNT:
+        raise RateLimitedError(
+            f"The socket has {MAX_PENDING_EVENT_COUNT} unacknowledged events",
+            details={"retryAfterSeconds": 1},
+        )
+    session["pending_event_count"] += 1
+    try:
+        async with session.setdefault("event_lock", asyncio.Lock()):
+            yield
+    finally:
+        session["pending_event_count"] -= 1
+
+
 def register_client_event(name: str) -> Callable[[ClientEventHandler], ClientEventHandler]:
     """Acknowledge event `name` with `{ok: true, …}`, or `{ok: false, error}` after a refusal."""
 
@@ -47,8 +65,7 @@ def register_client_event(name: str) -> Callable[[ClientEventHandler], ClientEve
             session = await socket_server.get_session(socket_id)
             caller = Caller(socket_id, session["user_id"], build_handshake_request(socket_id))
             try:
-                # Socket.IO runs handlers concurrently. The lock keeps one socket's events in order.
-                async with session.setdefault("event_lock", asyncio.Lock()):
+                async with acquire_event_lock(session):
                     return {"ok": True, **await handler(caller, data)}
             except (DomainError, ValidationError) as error:
                 return {"ok": False, "error": build_error_body(error)}

@@ -5,7 +5,7 @@ from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
 from dvorik.accounts.authentication import authenticate_session_token
 from dvorik.accounts.services.sessions import SESSION_REVOKED_EVENT
-from dvorik.common.errors import DomainError
+from dvorik.common.errors import DomainError, RateLimitedError
 from dvorik.notifications.event_listener import event_listener
 from dvorik.notifications.services import USER_EVENT
 from dvorik.notifications.socket_server import (
@@ -17,6 +17,8 @@ from dvorik.notifications.socket_server import (
 )
 
 LISTENER_TIMEOUT_SECONDS = 5
+# The app opens one socket. A lost one remains until its ping times out.
+MAX_SOCKETS_PER_SESSION = 10
 
 
 async def accept_connection(socket_id: str, environ: dict[str, Any], auth: Any = None) -> None:
@@ -36,7 +38,10 @@ socket_server.on("connect", accept_connection)
 
 async def attach_session(*, socket_id: str, raw_token: str) -> None:
     session = await run_in_database_thread(authenticate_session_token, raw_token=raw_token)
-    await socket_server.enter_room(socket_id, get_session_room(session.id))
+    room = get_session_room(session.id)
+    if len(list(socket_server.manager.get_participants("/", room))) >= MAX_SOCKETS_PER_SESSION:
+        raise RateLimitedError(f"session_id={session.id} has {MAX_SOCKETS_PER_SESSION} sockets")
+    await socket_server.enter_room(socket_id, room)
     # A revocation that committed before the socket entered the room did not disconnect it.
     await run_in_database_thread(authenticate_session_token, raw_token=raw_token)
     await socket_server.save_session(socket_id, {"user_id": session.user_id})

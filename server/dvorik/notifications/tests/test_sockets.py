@@ -7,6 +7,7 @@ from dvorik.accounts.services.sessions import revoke_user_sessions
 from dvorik.accounts.tests.factories import UserFactory, create_session_token
 from dvorik.common.events import publish_event
 from dvorik.notifications.services import emit_to_users
+from dvorik.notifications.sockets import MAX_SOCKETS_PER_SESSION
 from dvorik.notifications.tests.socket_fixtures import run_server
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -135,3 +136,13 @@ def test_lost_listener_connection_makes_clients_reconnect(connect_socket, user):
 
     assert event_after_loss == "disconnect"
     assert reconnected_socket.receive_event() == EXPECTED_EVENT
+
+
+def test_socket_past_the_session_limit_is_refused(connect_socket, user):
+    token = create_session_token(user)
+    for _ in range(MAX_SOCKETS_PER_SESSION):
+        connect_socket(token)
+
+    name, refusal = connect_socket(token).receive_event()
+
+    assert (name, refusal["data"]["code"]) == ("connect_error", "rate_limited")

@@ -11,8 +11,9 @@ from django.shortcuts import get_object_or_404, redirect, render
 from django.views.generic import TemplateView
 
 from dvorik.accounts.models import User
-from dvorik.common.errors import DomainError
+from dvorik.common.errors import DomainError, RateLimitedError
 from dvorik.common.models import BaseModel
+from dvorik.common.write_limit import consume_write_limit
 from dvorik.staff.errors import describe_error
 from dvorik.staff.models import AuditAction
 from dvorik.staff.queues.base import Queue
@@ -32,7 +33,11 @@ class ConsolePage(TemplateView):
 
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         try:
+            if request.method == "POST":
+                consume_write_limit(user_id=self.moderator.id)
             return super().dispatch(request, *args, **kwargs)
+        except RateLimitedError as error:
+            return HttpResponse(describe_error(error), status=error.http_status)
         except Http404:
             context = self.get_layout_context()
             return render(request, "staff/pages/not_found.html", context, status=404)
