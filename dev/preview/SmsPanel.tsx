@@ -1,6 +1,5 @@
 import './smsPanel.css';
 
-
 import { buildServerUrl, httpClient } from '@/services/httpClient';
 import { formatPhone } from '@/utils/phones';
 import { useEffect, useState } from 'react';
@@ -49,7 +48,7 @@ function SmsSidebar() {
   );
 }
 
-/** Appears where a phone's keyboard would suggest the code, after each request for one. */
+/** Appears at the top, as a phone's notification does, after each request for a code. */
 function SmsBanner() {
   const [sms, setSms] = useState<Sms | null>(null);
 

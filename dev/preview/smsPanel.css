@@ -13,9 +13,10 @@
   margin: 0;
 }
 
+/* The left inset keeps the back button visible. */
 .sms-banner {
   position: fixed;
-  inset: auto 20px 20px;
+  inset: 8px 8px auto 56px;
   pointer-events: none;
 }
 

@@ -10,7 +10,9 @@ import type { Booking } from '@/services/bookingService';
 /** A card for each dispute of the booking, newest first. */
 export function BookingDisputes({ booking }: { booking: Booking }) {
   const { data } = useBookingDisputes(booking);
-  return data?.disputes.map((dispute) => <DisputeCard key={dispute.id} dispute={dispute} />);
+  return data?.disputes.map((dispute) => (
+    <DisputeCard key={dispute.id} dispute={dispute} timeZone={booking.timeZone} />
+  ));
 }
 
 /** "Open dispute", while the server permits it. */

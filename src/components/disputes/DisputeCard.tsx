@@ -65,7 +65,7 @@ function Decision({ dispute: { resolution, refundAmount } }: { dispute: Dispute 
   );
 }
 
-export function DisputeCard({ dispute }: { dispute: Dispute }) {
+export function DisputeCard({ dispute, timeZone }: { dispute: Dispute; timeZone: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, text, photos, threadId } = dispute;
@@ -75,7 +75,7 @@ export function DisputeCard({ dispute }: { dispute: Dispute }) {
     <Card className="gap-3">
       <View className="flex-row items-center justify-between gap-2">
         <StatusChip {...STATUS_STYLES[status]} label={t(`disputes.statuses.${status}`)} />
-        <Text variant="caption">{formatDate(dispute.createdAt)}</Text>
+        <Text variant="caption">{formatDate(dispute.createdAt, timeZone)}</Text>
       </View>
       <View className="gap-1">
         <Text role="heading" variant="subtitle">

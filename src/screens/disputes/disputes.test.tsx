@@ -10,8 +10,10 @@ import { renderRoute, setOnline } from '@/testing/render';
 
 const DISPUTES_PATH = '/bookings/booking-1/disputes';
 
-function stubBooking({ status = 'active', disputes = [], canOpen = disputes.length === 0 } = {}) {
-  fakeServer.onGet('/bookings/booking-1').reply(200, buildBooking({ status }));
+function stubBooking({ disputes = [], canOpen = disputes.length === 0, ...booking } = {}) {
+  fakeServer
+    .onGet('/bookings/booking-1')
+    .reply(200, buildBooking({ status: 'active', ...booking }));
   fakeServer.onGet(DISPUTES_PATH).reply(200, { disputes, canOpen });
 }
 
@@ -48,6 +50,14 @@ describe('booking detail', () => {
 
     expect(await screen.findByText('Half.')).toBeOnTheScreen();
     expect(screen.getByText(/Refund to the driver: 225\s₽/)).toBeOnTheScreen();
+  });
+
+  test('shows the date of a dispute in the time zone of the space', async () => {
+    const dispute = buildDispute({ createdAt: '2027-05-02T15:00:00Z' });
+
+    await renderBooking({ timeZone: 'Asia/Vladivostok', disputes: [dispute] });
+
+    expect(await screen.findByText('3 May')).toBeOnTheScreen();
   });
 
   test('does not offer "I can’t park" days before the start', async () => {
