@@ -4,7 +4,6 @@ import { startSession, useSessionStore } from '@/stores/sessionStore';
 import { buildErrorBody, fakeServer } from '@/testing/fakeServer';
 import { getNow } from '@/utils/clock';
 
-
 beforeEach(() => startSession({ token: 'first-token', userId: 'first-user' }));
 
 test('sends the session token', async () => {

@@ -6,7 +6,6 @@ import { endSession, useSessionStore } from '@/stores/sessionStore';
 import { ApiError } from '@/utils/apiError';
 import { synchronizeClock } from '@/utils/clock';
 
-
 const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });

@@ -5,7 +5,6 @@ import { createPersistOptions } from './deviceStorage';
 
 import type { Language } from '@/locales/i18n';
 
-
 export type Appearance = 'system' | 'light' | 'dark';
 
 type Preferences = {

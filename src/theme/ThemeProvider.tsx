@@ -4,7 +4,6 @@ import { type PropsWithChildren, useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-
 import { createPaperTheme } from './libraryThemes';
 import { ThemeContext, themes } from './theme';
 

@@ -5,7 +5,6 @@ import moment from 'moment-timezone';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 /** Stands in for the phone's pickers with the browser's date and time inputs. */
 export function PreviewDateTimePicker(props: DateTimePickerProps) {
   const { mode, title, timeZone } = props;

@@ -13,7 +13,6 @@ import { convertToCoordinates, convertToPosition, type Viewport } from '@/utils/
 import { type GeoJSONSource, Map, type MapMouseEvent, setWorkerUrl } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 function readViewport(map: Map): Viewport {

@@ -9,7 +9,6 @@ import { Button, Sheet } from '@/components/common';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import { useTheme } from '@/theme/theme';
 
-
 // The locale selects the clock format on iOS; both of these use 24 hours.
 const PICKER_LOCALES = { en: 'en_GB', ru: 'ru_RU' };
 

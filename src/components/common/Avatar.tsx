@@ -4,7 +4,6 @@ import { Photo } from './Photo';
 
 import { tones, typography, useTheme } from '@/theme/theme';
 
-
 const AVATAR_TONES = [tones.tertiary, tones.success, tones.primary, tones.warning];
 
 type AvatarProps = { name: string; url?: string | null; size?: number };

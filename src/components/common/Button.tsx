@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-
 import { BrandGradient } from './BrandGradient';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

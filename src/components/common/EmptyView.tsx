@@ -11,7 +11,6 @@ import NoResultsIllustration from '@assets/illustrations/no-results.svg';
 import NoSpacesIllustration from '@assets/illustrations/no-spaces.svg';
 import OfflineIllustration from '@assets/illustrations/offline.svg';
 
-
 const ILLUSTRATIONS = {
   error: ErrorIllustration,
   noBookings: NoBookingsIllustration,

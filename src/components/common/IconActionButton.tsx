@@ -1,4 +1,3 @@
-
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -7,7 +7,6 @@ import { Text } from './Text';
 import { type Tone, tones, useTheme } from '@/theme/theme';
 import { getErrorMessage } from '@/utils/apiError';
 
-
 type InlineAlertProps = { message: string; tone: Tone; icon?: IconName; action?: ReactNode };
 
 export function InlineAlert({ message, tone, icon, action }: InlineAlertProps) {

@@ -10,7 +10,6 @@ import { Text } from './Text';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useTheme } from '@/theme/theme';
 
-
 /** While offline, shows a banner that takes over the top inset and pushes `children` down. */
 export function OfflineBannerLayout({ children }: PropsWithChildren) {
   const { t } = useTranslation();

@@ -12,7 +12,6 @@ import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { Page } from '@/services/apiTypes';
 
-
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> &

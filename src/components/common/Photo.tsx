@@ -5,7 +5,6 @@ import { Icon } from './Icon';
 
 import { durationsMs, radii } from '@/theme/theme';
 
-
 type PhotoProps = {
   url: string | null | undefined;
   width: DimensionValue;

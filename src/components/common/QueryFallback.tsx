@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { EmptyView } from './EmptyView';
 import { CardListSkeleton, LoadingView } from './Skeleton';
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { Icon } from './Icon';
 import { Text } from './Text';
 

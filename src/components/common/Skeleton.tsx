@@ -15,7 +15,6 @@ import { Card } from './Card';
 
 import { durationsMs } from '@/theme/theme';
 
-
 const APPEARANCE_DELAY_MS = 200;
 
 /** One grey block, sized by `className`. */

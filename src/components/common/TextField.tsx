@@ -1,7 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
