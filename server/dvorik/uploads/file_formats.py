@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from dvorik.uploads.errors import FileDamagedError, ImageTooLargeError, UnsupportedFileTypeError
 
@@ -62,7 +62,7 @@ def decode_image(content: bytes, *, formats: tuple[str, ...]) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size={image.size}")
         image.draft(None, PHOTO_SIZE)
-        ImageOps.exif_transpose(image, in_place=True)
+        apply_orientation(image)
     except UnidentifiedImageError as error:
         raise UnsupportedFileTypeError(f"The bytes match none of formats={formats}") from error
     except Image.DecompressionBombError as error:
@@ -74,6 +74,14 @@ def decode_image(content: bytes, *, formats: tuple[str, ...]) -> Image.Image:
     except (OSError, SyntaxError, ValueError) as error:
         raise FileDamagedError(f"The image cannot be decoded: {error}") from error
     return image
+
+
+def apply_orientation(image: Image.Image) -> None:
+    # exif_transpose() serializes the other tags again, which fails on one with a wrong data type.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

@@ -1,7 +1,8 @@
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from dvorik.uploads.errors import FileDamagedError, ImageTooLargeError, UnsupportedFileTypeError
 from dvorik.uploads.file_formats import encode_photo, identify_document
@@ -53,6 +54,15 @@ def test_rotated_photo_is_stored_upright():
     content = build_image(size=(64, 48), exif=build_exif(ExifTags.Base.Orientation, 6))
 
     assert open_encoded_photo(content).size == (48, 64)
+
+
+@pytest.mark.parametrize("tag", [ExifTags.Base.XResolution, ExifTags.Base.ResolutionUnit])
+def test_rotated_photo_with_text_in_a_numeric_exif_tag_is_stored_upright(tag):
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    mistyped_tag = struct.pack("<HHI4s", tag, TiffTags.ASCII, 3, b"72")
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2) + orientation + mistyped_tag + bytes(4)
+
+    assert open_encoded_photo(build_image(size=(64, 48), exif=exif)).size == (48, 64)
 
 
 def test_photo_loses_its_metadata():
