@@ -17,6 +17,7 @@ from dvorik.spaces.services.review_items import (
     withdraw_review_items,
 )
 from dvorik.spaces.weekly_schedule import replace_availability_rules
+from dvorik.uploads.errors import UploadNotFoundError
 from dvorik.uploads.models import UploadPurpose
 from dvorik.uploads.selectors import get_own_uploads
 
@@ -58,11 +59,21 @@ def update_space(*, space: Space, listing: Listing) -> None:
 
 
 def require_own_uploads(*, owner_id: UUID, listing: Listing) -> None:
+    """Report missing photos and documents in one error, so that the app resends them together."""
+    missing_ids: list[str] = []
     for purpose, upload_ids in (
         (UploadPurpose.SPACE_PHOTO, listing.content.photo_ids),
         (UploadPurpose.SPACE_DOCUMENT, listing.terms.document_ids),
     ):
-        get_own_uploads(owner_id=owner_id, purpose=purpose, upload_ids=list(upload_ids))
+        try:
+            get_own_uploads(owner_id=owner_id, purpose=purpose, upload_ids=list(upload_ids))
+        except UploadNotFoundError as error:
+            missing_ids += error.details["uploadIds"]
+    if missing_ids:
+        raise UploadNotFoundError(
+            f"owner_id={owner_id} cannot attach upload_ids={missing_ids}",
+            details={"uploadIds": missing_ids},
+        )
 
 
 def pause_space(*, owner: User, space_id: UUID) -> None:

@@ -114,6 +114,14 @@ def test_another_users_document_cannot_be_attached(owner):
     assert (error["code"], error["details"]) == ("upload_not_found", {"uploadIds": document_ids})
 
 
+def test_expired_photos_and_documents_are_reported_together(owner):
+    photo_id, document_id = str(uuid.uuid4()), str(uuid.uuid4())
+
+    error = submit_listing(owner, photoIds=[photo_id], documentIds=[document_id]).json()
+
+    assert error["details"] == {"uploadIds": [photo_id, document_id]}
+
+
 def test_public_photo_cannot_be_attached_as_a_document(owner):
     response = submit_listing(owner, documentIds=[str(UploadFactory(owner=owner).id)])
 
