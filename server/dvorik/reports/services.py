@@ -7,6 +7,8 @@ from django.db.models import Q
 from dvorik.accounts.authentication import require_active_user
 from dvorik.accounts.locks import lock_users
 from dvorik.accounts.models import User
+from dvorik.bookings.models import Booking
+from dvorik.bookings.services.cancellation import cancel_unpaid_bookings
 from dvorik.chat.models import Message
 from dvorik.chat.services.messages import hide_message
 from dvorik.common.rate_limits import consume_rate_limit
@@ -75,12 +77,19 @@ def hide_reported_content(*, moderator: User, report: Report, reason: str) -> No
     hide_target(moderator=moderator, report=report, reason=reason)
 
 
+@transaction.atomic
+def take_down_space(*, moderator: User, space_id: UUID, reason: str) -> None:
+    """Unpublish the space and cancel its unpaid bookings, so that no further driver pays for it."""
+    unpublish_space(moderator=moderator, space_id=space_id, reason=reason)
+    cancel_unpaid_bookings(bookings=Booking.objects.filter(space_id=space_id))
+
+
 def hide_target(*, moderator: User, report: Report, reason: str) -> None:
     target_id = report.target_id
     match report.target_type:
         case ReportTargetType.SPACE:
             if Space.objects.filter(id=target_id, status__in=PUBLISHED_STATUSES).exists():
-                unpublish_space(moderator=moderator, space_id=target_id, reason=reason)
+                take_down_space(moderator=moderator, space_id=target_id, reason=reason)
         case ReportTargetType.REVIEW:
             hide_review(review=Review.objects.get(id=target_id))
         case ReportTargetType.MESSAGE:

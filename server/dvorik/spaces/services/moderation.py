@@ -50,7 +50,7 @@ def reject_listing(*, moderator: User, space_id: UUID, version: int, reason: str
 
 @transaction.atomic
 def unpublish_space(*, moderator: User, space_id: UUID, reason: str) -> Space:
-    """Reject a published space. Its bookings remain, and its owner can fix and resubmit it."""
+    """Reject a published space. Its owner can resubmit it. The caller handles its bookings."""
     space = lock_space_for_moderator(moderator=moderator, space_id=space_id)
     if space.status not in PUBLISHED_STATUSES:
         raise ReviewOutdatedError(f"space_id={space_id} has status={space.status}")

@@ -1,6 +1,8 @@
 import pytest
 
 from dvorik.accounts.tests.factories import UserFactory
+from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.tests.factories import BookingFactory
 from dvorik.common.tests.concurrency import run_concurrently
 from dvorik.notifications.models import Notification
 from dvorik.spaces.models import SpaceStatus
@@ -126,6 +128,23 @@ def test_published_space_can_be_taken_off_the_map(console):
     post_decision(console, space, "unpublish_space", comment="Not a parking space")
 
     assert space.status == SpaceStatus.REJECTED
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_status"),
+    [
+        (BookingStatus.REQUESTED, BookingStatus.CANCELLED),
+        (BookingStatus.AWAITING_PAYMENT, BookingStatus.CANCELLED),
+        (BookingStatus.PAID, BookingStatus.PAID),
+    ],
+)
+def test_take_down_cancels_only_unpaid_bookings(clock, console, status, expected_status):
+    booking = BookingFactory(status=status)
+
+    post_decision(console, booking.space, "unpublish_space", comment="Fraud")
+
+    booking.refresh_from_db()
+    assert booking.status == expected_status
 
 
 def test_page_shows_earlier_decisions_about_the_owner(console):

@@ -5,6 +5,7 @@ from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from dvorik.common.money import format_money
+from dvorik.reports.services import take_down_space
 from dvorik.spaces.models import (
     PUBLISHED_STATUSES,
     ContentChange,
@@ -97,7 +98,7 @@ class SpacePage(QueueItemPage[Space]):
 
     def unpublish_space(self, form: RejectionForm) -> None:
         reason = form.build_reason(language=self.target.owner.language)
-        moderation.unpublish_space(moderator=self.moderator, space_id=self.target.id, reason=reason)
+        take_down_space(moderator=self.moderator, space_id=self.target.id, reason=reason)
 
 
 class RevisionPage(QueueItemPage[SpaceRevision]):

@@ -49,7 +49,7 @@
     <details class="card" {% if forms.unpublish_space.is_bound %}open{% endif %}>
       <summary>{% translate "Take off the map" %}</summary>
       <div class="stack">
-        <p class="text-subtle">{% translate "Existing bookings stay. The owner can fix the listing and resubmit it." %}</p>
+        <p class="text-subtle">{% translate "Paid bookings stay, and unpaid ones are cancelled. The owner can fix the listing and resubmit it." %}</p>
         {% include "staff/partials/action_form.html" with action="unpublish_space" form=forms.unpublish_space label=_("Take off the map") variant="danger-button" %}
         {% include "staff/partials/language_hint.html" %}
       </div>
