@@ -1,7 +1,7 @@
 import type { OwnedSpaceSummary } from '@/services/ownedSpaceService';
 
-export function isPublished({ status }: OwnedSpaceSummary): boolean {
-  return status === 'approved' || status === 'paused';
+export function isPublished(space: OwnedSpaceSummary | undefined): boolean {
+  return space?.status === 'approved' || space?.status === 'paused';
 }
 
 /** The owner sees `pending` while staff review a revision, although the space stays `approved`. */

@@ -9,6 +9,8 @@ export type Instant = string | number | Date | Moment;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+/** 0 is Monday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 // Importing a moment locale also makes it the global one.
 moment.locale('en');

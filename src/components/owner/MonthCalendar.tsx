@@ -7,10 +7,9 @@ import { CalendarDay, type DayState } from './CalendarDay';
 
 import { Card, IconActionButton, Text } from '@/components/common';
 import { addMonths, formatCalendarMonth } from '@/utils/calendarDates';
-import { formatWeekday } from '@/utils/time';
+import { formatWeekday, WEEKDAYS } from '@/utils/time';
 
 const MONDAY = 1;
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 // The library reads its theme once, so the colours belong to `CalendarDay`.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 

@@ -39,7 +39,7 @@ function AccessReminder({ spaceId }: { spaceId: string }) {
           label={t('owner.booking.editAccess')}
           variant="text"
           size="small"
-          onPress={() => navigation.navigate('SpaceEditor', { spaceId })}
+          onPress={() => navigation.navigate('SpaceEditor', { spaceId, step: 'details' })}
         />
       }
     />

@@ -4,11 +4,16 @@ import { View } from 'react-native';
 import { Text } from '@/components/common';
 import type { Space } from '@/services/spaceService';
 import { useTheme } from '@/theme/theme';
-import { formatTimeZoneLabel, formatWeekday, getZonedTime, type Instant } from '@/utils/time';
+import {
+  formatTimeZoneLabel,
+  formatWeekday,
+  getZonedTime,
+  type Instant,
+  WEEKDAYS,
+} from '@/utils/time';
 
 type Rule = Space['availability'][number];
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const MIDNIGHT = '00:00';
 
 const CELL_COLORS = {

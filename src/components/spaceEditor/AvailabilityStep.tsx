@@ -19,8 +19,8 @@ import {
   getDayHours,
   PRESET_NAMES,
   replaceHours,
-  WEEKDAYS,
 } from '@/utils/spaceEditor/availability';
+import { WEEKDAYS } from '@/utils/time';
 
 type AvailabilityStepProps = { form: SpaceForm; spaceId: string | undefined };
 

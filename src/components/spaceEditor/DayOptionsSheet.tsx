@@ -11,9 +11,8 @@ import {
   MAX_RULES_PER_DAY,
   replaceHours,
   suggestNextHours,
-  WEEKDAYS,
 } from '@/utils/spaceEditor/availability';
-import { formatWeekday } from '@/utils/time';
+import { formatWeekday, WEEKDAYS } from '@/utils/time';
 
 type DayOptionsSheetProps = {
   weekday: number;

@@ -11,10 +11,11 @@ import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import type { UploadItem } from '@/hooks/uploads/useUploads';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { parseHundredths } from '@/utils/decimalInput';
+import { isPublished } from '@/utils/listingStatus';
 import { formatMoney } from '@/utils/numbers';
 import { formatWeeklyHours } from '@/utils/spaceEditor/availability';
 import { buildTermValues, type SpaceFormValues } from '@/utils/spaceEditor/formValues';
-import { findModeratedChanges, isPublished } from '@/utils/spaceEditor/moderation';
+import { findModeratedChanges } from '@/utils/spaceEditor/moderation';
 import type { StepName } from '@/utils/spaceEditor/steps';
 
 function buildSummaries(values: SpaceFormValues, t: TFunction) {
@@ -86,7 +87,7 @@ export function ReviewStep(props: ReviewStepProps) {
   return (
     <>
       <UploadList items={props.uploadItems.filter(({ status }) => status !== 'uploaded')} />
-      {isPublished(space) && <ChangeSummary {...props} space={space} />}
+      {space && isPublished(space) && <ChangeSummary {...props} space={space} />}
       {space && <BookingConflicts spaceId={space.id} availability={values.availability} />}
       <Card padding="compact" className="flex-row items-center gap-3">
         {cover && <UploadPreview file={cover} width={76} height={76} />}

@@ -19,15 +19,20 @@ import { useFormUploads } from '@/hooks/spaceEditor/useFormUploads';
 import { useSpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import { useSubmitListing } from '@/hooks/spaceEditor/useSubmitListing';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
+import { isPublished } from '@/utils/listingStatus';
 import type { SpaceFormValues } from '@/utils/spaceEditor/formValues';
-import { findModeratedChanges, isPublished } from '@/utils/spaceEditor/moderation';
+import { findModeratedChanges } from '@/utils/spaceEditor/moderation';
 import type { StepName } from '@/utils/spaceEditor/steps';
 
-type SpaceWizardProps = { space?: OwnedSpace; onSubmitted: (space: OwnedSpace) => void };
+type SpaceWizardProps = {
+  space?: OwnedSpace;
+  initialStep?: StepName;
+  onSubmitted: (space: OwnedSpace) => void;
+};
 
-export function SpaceWizard({ space, onSubmitted }: SpaceWizardProps) {
+export function SpaceWizard({ space, initialStep, onSubmitted }: SpaceWizardProps) {
   const { t } = useTranslation();
-  const { form, step, goToStep, idempotencyKey } = useSpaceForm(space);
+  const { form, step, goToStep, showFirstError, idempotencyKey } = useSpaceForm(space, initialStep);
   // useWatch() types every field as optional, although each has a default value.
   const values = useWatch({ control: form.control }) as SpaceFormValues;
   // Uploads belong to the wizard, so they continue while the owner is on another step.
@@ -52,7 +57,7 @@ export function SpaceWizard({ space, onSubmitted }: SpaceWizardProps) {
       {space ? (
         <EditAppBar form={form} step={step} onReview={() => goToStep('review')} />
       ) : (
-        <DraftAppBar step={step} />
+        <DraftAppBar form={form} step={step} />
       )}
       <WizardProgress step={step} onSelect={goToStep} />
       <ScreenScrollView key={step} gap={16}>
@@ -65,7 +70,7 @@ export function SpaceWizard({ space, onSubmitted }: SpaceWizardProps) {
         uploadItems={uploadItems}
         submitLabel={t(needsModeration ? 'spaceEditor.submit' : 'spaceEditor.saveChanges')}
         submission={submission}
-        onSubmit={form.handleSubmit((listing) => submission.mutate(listing))}
+        onSubmit={form.handleSubmit((listing) => submission.mutate(listing), showFirstError)}
       />
     </>
   );

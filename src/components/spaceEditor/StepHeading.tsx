@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { InlineAlert, Text } from '@/components/common';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
-import { isPublished, MODERATED_STEPS } from '@/utils/spaceEditor/moderation';
+import { isPublished } from '@/utils/listingStatus';
+import { MODERATED_STEPS } from '@/utils/spaceEditor/moderation';
 import type { StepName } from '@/utils/spaceEditor/steps';
 
 /** The step's question, the moderator's last objection, and whether a change needs approval. */

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppBar, ConfirmationSheet, DiscardSheet, IconActionButton } from '@/components/common';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import { discardSpaceDraft, useSpaceDraftStore } from '@/stores/spaceDraftStore';
+import { EMPTY_FORM_VALUES } from '@/utils/spaceEditor/formValues';
 import { getStepNumber, STEP_NAMES, type StepName } from '@/utils/spaceEditor/steps';
 
 function useProgressLabel(step: StepName): string {
@@ -14,7 +15,7 @@ function useProgressLabel(step: StepName): string {
 }
 
 /** Closing keeps the draft, so only deleting it needs a confirmation. */
-export function DraftAppBar({ step }: { step: StepName }) {
+export function DraftAppBar({ form, step }: { form: SpaceForm; step: StepName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const progress = useProgressLabel(step);
@@ -24,6 +25,8 @@ export function DraftAppBar({ step }: { step: StepName }) {
   function deleteDraft() {
     setIsConfirming(false);
     navigation.goBack();
+    // The form stays mounted during the closing transition and would save a finishing upload.
+    form.reset(EMPTY_FORM_VALUES);
     discardSpaceDraft();
   }
 

@@ -44,6 +44,15 @@ export function useOwnedSpace(spaceId: string) {
   });
 }
 
+/** Never returns a cached copy: an edit replaces the whole listing and would undo later changes. */
+export function useEditableSpace(spaceId: string) {
+  return useQuery({
+    queryKey: [...buildOwnedSpaceKey(spaceId), 'editable'],
+    queryFn: ({ signal }) => fetchOwnedSpace(spaceId, signal),
+    gcTime: 0,
+  });
+}
+
 export function useSetSpacePaused(spaceId: string) {
   return useApiMutation({
     mutationFn: (isPaused: boolean) => setSpacePaused(spaceId, isPaused),

@@ -4,12 +4,13 @@ import { useAdapters } from '@/adapters/Adapters';
 import { subscribeToSignOut } from '@/stores/sessionStore';
 import { getDraftFileKeys } from '@/stores/spaceDraftStore';
 
-/** Deletes copies of picked files: at startup those outside the draft, at sign-out all of them. */
+/** At startup, sign-in and sign-out, deletes the copies of picked files outside the draft. */
 export function useStoredFileCleanup(): void {
   const { files: adapter } = useAdapters();
 
   useEffect(() => {
-    void adapter.deleteStoredFilesExcept(getDraftFileKeys());
-    return subscribeToSignOut(() => void adapter.deleteStoredFilesExcept([]));
+    const deleteUnusedFiles = () => void adapter.deleteStoredFilesExcept(getDraftFileKeys());
+    deleteUnusedFiles();
+    return subscribeToSignOut(deleteUnusedFiles);
   }, [adapter]);
 }

@@ -1,8 +1,9 @@
 import { RootStack } from '../RootStack';
 
 import { SpaceEditorScreen } from '@/screens/spaceEditor/SpaceEditorScreen';
+import type { StepName } from '@/utils/spaceEditor/steps';
 
-export type SpaceEditorParamList = { SpaceEditor: { spaceId?: string } };
+export type SpaceEditorParamList = { SpaceEditor: { spaceId?: string; step?: StepName } };
 
 export const spaceEditorRoutes = (
   <RootStack.Screen

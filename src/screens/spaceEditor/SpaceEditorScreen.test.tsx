@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
-import { endSession } from '@/stores/sessionStore';
+import { queryClient } from '@/services/queryClient';
+import { endSession, startSession } from '@/stores/sessionStore';
 import { saveSpaceDraft, useSpaceDraftStore } from '@/stores/spaceDraftStore';
 import { buildPickedFile, fakeFilesAdapter } from '@/testing/adapters/fakeFilesAdapter';
 import { panMap } from '@/testing/adapters/fakeMapAdapter';
 import { buildOwnedSpace } from '@/testing/builders/ownedSpaces';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
-import { advanceTime, renderRoute, setOnline } from '@/testing/render';
+import { advanceTime, CURRENT_USER_ID, renderRoute, setOnline } from '@/testing/render';
 import { buildFormValues } from '@/utils/spaceEditor/formValues';
 
 const PLACE = { label: 'Тверская улица, 7', lat: 55.758, lon: 37.612, kind: 'address' };
@@ -17,9 +18,13 @@ function buildPhoto(key, uploadId = key) {
   return { key, name: `${key}.jpg`, mime: 'image/jpeg', uploadId };
 }
 
-function openDraft(step, values = {}) {
+function saveDraft(step, values) {
   const completeValues = buildFormValues(buildOwnedSpace());
   saveSpaceDraft({ idempotencyKey: 'draft-key', step, values: { ...completeValues, ...values } });
+}
+
+function openDraft(step, values = {}) {
+  saveDraft(step, values);
   return renderRoute('SpaceEditor', {});
 }
 
@@ -40,6 +45,17 @@ function selectStep(user, name) {
 
 function getDraftValues() {
   return useSpaceDraftStore.getState().draft.values;
+}
+
+/** Delay the response to `POST /media` until the returned function is called. */
+function holdUploadResponse() {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  fakeServer.onPost('/media').reply(() => response);
+  return () => {
+    resolveResponse([201, { id: 'upload-1' }]);
+    return advanceTime(0);
+  };
 }
 
 beforeEach(() => {
@@ -78,6 +94,14 @@ describe('address', () => {
 
     await screen.findByRole('button', { name: `Use ${PLACE.label}` });
     expect(screen.getByDisplayValue('Yard behind the bakery')).toBeOnTheScreen();
+  });
+
+  test('erasing the only input leaves no draft', async () => {
+    const user = await openDraft('address', { position: null });
+
+    await user.clear(screen.getByDisplayValue(PLACE.label));
+
+    expect(useSpaceDraftStore.getState().draft).toBeNull();
   });
 
   test('an address without a pin is not enough', async () => {
@@ -156,6 +180,18 @@ describe('photos', () => {
     await pressButton(user, 'Settings');
 
     expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('a finishing upload leaves the Android back button to the open sheet', async () => {
+    const photos = [buildPhoto('a'), buildPhoto('b'), buildPhoto('c', null)];
+    const finishUpload = holdUploadResponse();
+    const user = await openDraft('photos', { photos });
+    await pressButton(user, 'Photo 2');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+
+    await finishUpload();
+
+    expect(addListener).not.toHaveBeenCalled();
   });
 
   test('another photo becomes the cover', async () => {
@@ -258,8 +294,60 @@ describe('submission', () => {
     expect(await screen.findByText('Enter a price from 1 to 10,000 ₽.')).toBeOnTheScreen();
   });
 
+  test('submitting after the last photo was removed opens the photo step', async () => {
+    fakeServer.onPost('/media').reply(400, buildErrorBody('file_damaged'));
+    const user = await openDraft('review', { photos: [buildPhoto('a', null)] });
+    await pressButton(user, 'Remove a.jpg');
+
+    await pressButton(user, 'Submit for review');
+
+    expect(await screen.findByText('Add at least one photo.')).toBeOnTheScreen();
+  });
+});
+
+describe('draft', () => {
+  const TOKEN_EXPIRY = { code: 'invalid_token', details: {} };
+
+  function renderWithDraft() {
+    saveDraft('details', { photos: [buildPhoto('a')] });
+    return renderRoute('MySpaces');
+  }
+
+  test('an upload that finishes after the deletion does not restore the draft', async () => {
+    const finishUpload = holdUploadResponse();
+    const user = await openDraft('photos', { photos: [buildPhoto('a', null)] });
+    await pressButton(user, 'Delete draft');
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    await finishUpload();
+
+    expect(useSpaceDraftStore.getState().draft).toBeNull();
+  });
+
+  test('an expired token keeps the draft and its files for the same user', async () => {
+    await renderWithDraft();
+
+    act(() => endSession(TOKEN_EXPIRY));
+    act(() => startSession({ token: 'new-token', userId: CURRENT_USER_ID }));
+    await advanceTime(0);
+
+    expect(getDraftValues().photos).toEqual([buildPhoto('a')]);
+    expect(fakeFilesAdapter.deleteStoredFilesExcept).not.toHaveBeenCalledWith([]);
+  });
+
+  test('the draft of an expired session is erased when another user signs in', async () => {
+    await renderWithDraft();
+    act(() => endSession(TOKEN_EXPIRY));
+
+    act(() => startSession({ token: 'new-token', userId: 'other-user' }));
+    await advanceTime(0);
+
+    expect(useSpaceDraftStore.getState().draft).toBeNull();
+    expect(fakeFilesAdapter.deleteStoredFilesExcept).toHaveBeenLastCalledWith([]);
+  });
+
   test('signing out erases the draft and its files', async () => {
-    await openDraft('details', { photos: [buildPhoto('a')] });
+    await renderWithDraft();
 
     act(() => endSession());
 
@@ -315,6 +403,33 @@ describe('editing', () => {
     await openSpace({ confirmedBookingCount: 1 });
 
     expect(screen.getByDisplayValue(PLACE.label)).toBeDisabled();
+  });
+
+  test('a locked address is the live one, not that of a rejected move', async () => {
+    const revision = { ...buildOwnedSpace(), status: 'rejected', address: 'Арбат, 1' };
+
+    await openSpace({ revision, confirmedBookingCount: 1 });
+
+    expect(screen.getByDisplayValue(PLACE.label)).toBeOnTheScreen();
+  });
+
+  test('a cached copy is not edited when the space fails to load', async () => {
+    queryClient.setQueryData(['spaces', 'owned', 'space-1'], buildOwnedSpace());
+    fakeServer.onGet('/me/spaces/space-1').reply(503);
+
+    await renderRoute('SpaceEditor', { spaceId: 'space-1' });
+    await advanceTime(5000);
+
+    expect(screen.queryByText('Where is it?')).not.toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Edit space' })).toBeOnTheScreen();
+  });
+
+  test('the wizard opens at the requested step', async () => {
+    fakeServer.onGet('/me/spaces/space-1').reply(200, buildOwnedSpace());
+
+    await renderRoute('SpaceEditor', { spaceId: 'space-1', step: 'details' });
+
+    expect(await screen.findByDisplayValue('Gate code 4816')).toBeOnTheScreen();
   });
 
   test('a rejected space shows the reason', async () => {

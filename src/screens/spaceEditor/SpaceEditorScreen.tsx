@@ -4,18 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { AppBar, QueryFallback, Screen } from '@/components/common';
 import { SpaceWizard } from '@/components/spaceEditor/SpaceWizard';
 import { SubmissionResult } from '@/components/spaceEditor/SubmissionResult';
-import { useOwnedSpace } from '@/hooks/spaceEditor/useOwnedSpaces';
+import { useEditableSpace } from '@/hooks/spaceEditor/useOwnedSpaces';
 import type { ScreenProps } from '@/navigation/types';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
+import { STEP_NAMES, type StepName } from '@/utils/spaceEditor/steps';
 
-type ExistingSpaceWizardProps = { spaceId: string; onSubmitted: (space: OwnedSpace) => void };
+type ExistingSpaceWizardProps = {
+  spaceId: string;
+  initialStep?: StepName;
+  onSubmitted: (space: OwnedSpace) => void;
+};
 
-function ExistingSpaceWizard({ spaceId, onSubmitted }: ExistingSpaceWizardProps) {
+function ExistingSpaceWizard({ spaceId, ...wizardProps }: ExistingSpaceWizardProps) {
   const { t } = useTranslation();
-  const query = useOwnedSpace(spaceId);
+  const query = useEditableSpace(spaceId);
 
-  // An edit replaces the whole listing, so a cached copy could undo a later change.
-  if (!query.data || !query.isFetchedAfterMount) {
+  if (!query.data) {
     return (
       <>
         <AppBar title={t('spaceEditor.editTitle')} leadingAction="close" />
@@ -23,11 +27,13 @@ function ExistingSpaceWizard({ spaceId, onSubmitted }: ExistingSpaceWizardProps)
       </>
     );
   }
-  return <SpaceWizard space={query.data} onSubmitted={onSubmitted} />;
+  return <SpaceWizard space={query.data} {...wizardProps} />;
 }
 
 export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEditor'>) {
   const spaceId = route.params?.spaceId;
+  // A deep link can carry any text as `step`.
+  const step = STEP_NAMES.find((name) => name === route.params?.step);
   const [submittedSpace, setSubmittedSpace] = useState<OwnedSpace | null>(null);
 
   if (submittedSpace) {
@@ -40,7 +46,7 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
   return (
     <Screen>
       {spaceId ? (
-        <ExistingSpaceWizard spaceId={spaceId} onSubmitted={setSubmittedSpace} />
+        <ExistingSpaceWizard spaceId={spaceId} initialStep={step} onSubmitted={setSubmittedSpace} />
       ) : (
         <SpaceWizard onSubmitted={setSubmittedSpace} />
       )}

@@ -1,11 +1,11 @@
 import i18next from 'i18next';
 
 import type { Schemas } from '@/services/apiTypes';
+import { WEEKDAYS } from '@/utils/time';
 
 export type AvailabilityRule = Schemas['AvailabilityRule'];
 export type Hours = Omit<AvailabilityRule, 'weekday'>;
 
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_RULES_PER_DAY = 4;
 export const ALL_DAY: Hours = { from: '00:00', to: '00:00' };
 export const DAYTIME: Hours = { from: '08:00', to: '19:00' };

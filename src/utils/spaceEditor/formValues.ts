@@ -5,7 +5,6 @@ import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { formatHundredths } from '@/utils/decimalInput';
 import type { UploadFile } from '@/utils/uploadFile';
 
-
 /** The wizard's fields as typed. Prices are rubles and dimensions are metres. */
 export type SpaceFormValues = {
   address: string;
@@ -62,10 +61,19 @@ export function buildTermValues(terms: OwnedSpace | Schemas['SpaceRevision']) {
   };
 }
 
+/** The server refuses to resubmit a rejected move while paid bookings lock the address. */
+function getEditedTerms(space: OwnedSpace): OwnedSpace | Schemas['SpaceRevision'] {
+  const { revision, address, lat, lon } = space;
+  if (revision?.status === 'rejected' && space.confirmedBookingCount > 0) {
+    return { ...revision, address, lat, lon };
+  }
+  return revision ?? space;
+}
+
 /** An edit continues from the owner's last submission, including a revision that is not live. */
 export function buildFormValues(space: OwnedSpace): SpaceFormValues {
   return {
-    ...buildTermValues(space.revision ?? space),
+    ...buildTermValues(getEditedTerms(space)),
     title: space.title,
     type: space.type,
     evCharging: space.evCharging,

@@ -3,13 +3,10 @@ import type { StepName } from './steps';
 
 import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { parseHundredths } from '@/utils/decimalInput';
+import { isPublished } from '@/utils/listingStatus';
 
 /** The steps whose changes to a published space wait for approval. */
 export const MODERATED_STEPS = ['address', 'prices', 'documents'] as const satisfies StepName[];
-
-export function isPublished(space: OwnedSpace | undefined): space is OwnedSpace {
-  return space?.status === 'approved' || space?.status === 'paused';
-}
 
 function joinSorted(ids: (string | null)[]): string {
   return [...ids].sort().join();
@@ -20,7 +17,7 @@ export function findModeratedChanges(
   space: OwnedSpace | undefined,
   values: SpaceFormValues
 ): StepName[] {
-  if (!isPublished(space)) {
+  if (!space || !isPublished(space)) {
     return [];
   }
   const isChanged = {
