@@ -5,7 +5,6 @@ import type { BookingSummary } from '@/services/bookingService';
 /** `lastDayOffset` counts days from the start, so a new start keeps the length of the series. */
 export type Repeat = { weekdays: number[]; lastDayOffset: number };
 
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MIN_SERIES_DAY_COUNT = 2;
 export const MAX_LAST_DAY_OFFSET = 29;
 

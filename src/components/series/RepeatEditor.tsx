@@ -9,14 +9,8 @@ import { Chip, ListGroup, ListRow, Switch } from '@/components/common';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { clampNumber } from '@/utils/bookingPeriods';
 import { countDaysBetween } from '@/utils/calendarDates';
-import {
-  addLocalDays,
-  getInitialRepeat,
-  MAX_LAST_DAY_OFFSET,
-  type Repeat,
-  WEEKDAYS,
-} from '@/utils/series';
-import { formatDay, formatWeekday } from '@/utils/time';
+import { addLocalDays, getInitialRepeat, MAX_LAST_DAY_OFFSET, type Repeat } from '@/utils/series';
+import { formatDay, formatWeekday, WEEKDAYS } from '@/utils/time';
 
 type RepeatProps = { repeat: Repeat; onChange: (repeat: Repeat) => void };
 type StartProps = { start: number; timeZone: string };

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName, Text, Touchable } from '@/components/common';
 import { type Tone, tones, useTheme } from '@/theme/theme';
 import { formatCalendarDate, getDayOfMonth, listWeeks } from '@/utils/calendarDates';
-import { WEEKDAYS } from '@/utils/series';
-import { formatWeekday } from '@/utils/time';
+import { formatWeekday, WEEKDAYS } from '@/utils/time';
 
 export type CalendarDay = {
   date: string;
