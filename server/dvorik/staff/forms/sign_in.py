@@ -4,6 +4,7 @@ from django.utils.translation import gettext_lazy as _
 from dvorik.accounts.phones import normalize_phone
 from dvorik.accounts.services.codes import CODE_LENGTH
 from dvorik.staff.forms.base import ConsoleForm
+from dvorik.staff.password_validation import MAX_PASSWORD_LENGTH
 
 
 class CredentialsForm(ConsoleForm):
@@ -14,7 +15,7 @@ class CredentialsForm(ConsoleForm):
     )
     password = forms.CharField(
         label=_("Password"),
-        max_length=200,
+        max_length=MAX_PASSWORD_LENGTH,
         strip=False,
         widget=forms.PasswordInput({"autocomplete": "current-password"}),
     )

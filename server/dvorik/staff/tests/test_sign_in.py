@@ -8,6 +8,7 @@ from dev.messaging.sms import get_latest_code
 from dvorik.accounts.models import User, UserRole, UserStatus
 from dvorik.accounts.tests.code_requests import build_wrong_code, request_code
 from dvorik.staff.models import AuditAction, AuditEntry
+from dvorik.staff.password_validation import MAX_PASSWORD_LENGTH
 from dvorik.staff.services.moderators import create_moderator
 
 PHONE = "+79990000009"
@@ -195,3 +196,13 @@ def test_password_change_replaces_the_password(console, moderator):
 
     moderator.refresh_from_db()
     assert moderator.check_password(password)
+
+
+def test_password_that_is_too_long_for_sign_in_cannot_be_set(console, moderator):
+    password = "x" * (MAX_PASSWORD_LENGTH + 1)
+    fields = {"old_password": PASSWORD, "new_password1": password, "new_password2": password}
+
+    console.post("/staff/password", fields)
+
+    moderator.refresh_from_db()
+    assert moderator.check_password(PASSWORD)
