@@ -1285,7 +1285,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ClosureConflicts'
+                $ref: '#/components/schemas/BookingConflicts'
           description: ''
         default:
           description: Error
@@ -2816,7 +2816,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BookingSummary'
+          description: The earliest conflicts.
+        bookingCount:
+          type: integer
+          description: The number of all conflicts.
       required:
+      - bookingCount
       - bookings
     BookingCounts:
       type: object
@@ -3121,23 +3126,6 @@ components:
       - firstDate
       - isClosed
       - lastDate
-    ClosureConflicts:
-      type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
-      properties:
-        bookings:
-          type: array
-          items:
-            $ref: '#/components/schemas/BookingSummary'
-        bookingCount:
-          type: integer
-      required:
-      - bookingCount
-      - bookings
     Cluster:
       type: object
       description: |-

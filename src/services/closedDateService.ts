@@ -16,6 +16,6 @@ export async function changeClosedDates(change: ClosedDatesChange): Promise<Spac
 export async function fetchClosureConflicts(
   params: Closure,
   signal: AbortSignal
-): Promise<Schemas['ClosureConflicts']> {
+): Promise<Schemas['BookingConflicts']> {
   return (await httpClient.get('/owner/closed-dates/conflicts', { params, signal })).data;
 }

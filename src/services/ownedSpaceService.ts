@@ -37,7 +37,7 @@ export async function findBookingConflicts(
   spaceId: string,
   availability: Schemas['AvailabilityRuleRequest'][],
   signal: AbortSignal
-): Promise<Schemas['BookingSummary'][]> {
+): Promise<Schemas['BookingConflicts']> {
   const path = `/owner/spaces/${spaceId}/conflicts`;
-  return (await httpClient.post(path, { availability }, { signal })).data.bookings;
+  return (await httpClient.post(path, { availability }, { signal })).data;
 }

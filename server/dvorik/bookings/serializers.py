@@ -29,6 +29,8 @@ from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.payments.models import PaymentStatus, RefundReason, RefundStatus
 from dvorik.uploads.serializers import PublicFileUrlField
 
+MAX_LISTED_CONFLICT_COUNT = 20
+
 
 class PriceSerializer(CamelCaseSerializer):
     day_count = serializers.IntegerField()
@@ -257,4 +259,5 @@ class RequestSummarySerializer(CamelCaseSerializer):
 
 
 class BookingConflictsSerializer(CamelCaseSerializer):
-    bookings = BookingSummarySerializer(many=True)
+    bookings = BookingSummarySerializer(many=True, help_text="The earliest conflicts.")
+    booking_count = serializers.IntegerField(help_text="The number of all conflicts.")

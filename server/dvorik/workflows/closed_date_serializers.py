@@ -4,7 +4,6 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
-from dvorik.bookings.serializers import BookingConflictsSerializer
 from dvorik.common.serializers import CamelCaseSerializer
 
 # The app offers 365 days from the phone's date, which can be a day ahead of the server's.
@@ -42,7 +41,3 @@ class SpaceClosedDatesSerializer(CamelCaseSerializer):
 
 class ClosedDatesSerializer(CamelCaseSerializer):
     spaces = SpaceClosedDatesSerializer(many=True)
-
-
-class ClosureConflictsSerializer(BookingConflictsSerializer):
-    booking_count = serializers.IntegerField()

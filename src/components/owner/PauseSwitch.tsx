@@ -13,7 +13,7 @@ import { getErrorMessage, isTransientError } from '@/utils/apiError';
 
 function PauseConflicts({ spaceId }: { spaceId: string }) {
   const query = useBookingConflicts(spaceId);
-  return <RemainingBookings query={query} bookings={query.data} />;
+  return <RemainingBookings query={query} {...query.data} />;
 }
 
 function showRefusal(error: Error): void {

@@ -5,13 +5,11 @@ import { OwnerBookingRow } from './OwnerBookingRow';
 import { InlineAlert, ListGroup } from '@/components/common';
 import type { BookingSummary } from '@/services/bookingService';
 
-const MAX_LISTED_BOOKINGS = 20;
-
 type RemainingBookingsProps = {
   query: { isError: boolean; isPaused: boolean };
   /** `undefined` until `query` succeeds. */
   bookings?: BookingSummary[];
-  /** The total, when `bookings` holds only the first ones. */
+  /** The total. `bookings` holds only the earliest ones. */
   bookingCount?: number;
   onBookingPress?: (bookingId: string) => void;
 };
@@ -40,10 +38,10 @@ export function RemainingBookings(props: RemainingBookingsProps) {
       <InlineAlert
         tone="warning"
         icon="warning"
-        message={t('owner.remaining.count', { count: bookingCount ?? bookings.length })}
+        message={t('owner.remaining.count', { count: bookingCount })}
       />
       <ListGroup>
-        {bookings.slice(0, MAX_LISTED_BOOKINGS).map((booking) => (
+        {bookings.map((booking) => (
           <OwnerBookingRow
             key={booking.id}
             booking={booking}

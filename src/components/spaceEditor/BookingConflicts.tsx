@@ -12,12 +12,12 @@ type BookingConflictsProps = { spaceId: string; availability: AvailabilityRule[]
 /** Lists the bookings that `availability` no longer covers. */
 export function BookingConflicts({ spaceId, availability }: BookingConflictsProps) {
   const { t } = useTranslation();
-  const { data: bookings = [], isError } = useBookingConflicts(spaceId, availability);
+  const { data: conflicts, isError } = useBookingConflicts(spaceId, availability);
 
   if (isError) {
     return <InlineAlert tone="warning" message={t('spaceEditor.availability.conflictsUnknown')} />;
   }
-  if (bookings.length === 0) {
+  if (!conflicts?.bookingCount) {
     return null;
   }
   return (
@@ -25,10 +25,10 @@ export function BookingConflicts({ spaceId, availability }: BookingConflictsProp
       <InlineAlert
         tone="warning"
         icon="warning"
-        message={t('spaceEditor.availability.conflicts', { count: bookings.length })}
+        message={t('spaceEditor.availability.conflicts', { count: conflicts.bookingCount })}
       />
       <ListGroup>
-        {bookings.slice(0, MAX_LISTED_BOOKINGS).map((booking) => (
+        {conflicts.bookings.slice(0, MAX_LISTED_BOOKINGS).map((booking) => (
           <ListRow
             key={booking.id}
             icon="calendar-outline"

@@ -134,7 +134,9 @@ describe('waiting requests', () => {
 describe('the switch', () => {
   test('lists the bookings that remain before pausing', async () => {
     const bookings = [buildOwnerBooking()];
-    fakeServer.onPost('/owner/spaces/space-1/conflicts').reply(200, { bookings });
+    fakeServer
+      .onPost('/owner/spaces/space-1/conflicts')
+      .reply(200, { bookings, bookingCount: bookings.length });
     const user = await renderMySpaces();
 
     await user.press(screen.getByRole('switch', SWITCH));

@@ -389,8 +389,10 @@ describe('editing', () => {
     const bookings = [
       { id: 'booking-1', status: 'paid', space: { timeZone: 'Europe/Moscow' }, ...period },
     ];
-    fakeServer.onPost('/owner/spaces/space-1/conflicts').replyOnce(200, { bookings: [] });
-    fakeServer.onPost('/owner/spaces/space-1/conflicts').reply(200, { bookings });
+    fakeServer
+      .onPost('/owner/spaces/space-1/conflicts')
+      .replyOnce(200, { bookings: [], bookingCount: 0 });
+    fakeServer.onPost('/owner/spaces/space-1/conflicts').reply(200, { bookings, bookingCount: 1 });
     const user = await openSpace();
 
     await selectStep(user, 'Availability');

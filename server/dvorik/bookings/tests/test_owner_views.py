@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.serializers import MAX_LISTED_CONFLICT_COUNT
 from dvorik.bookings.tests.api import create_request
 from dvorik.bookings.tests.factories import BookingFactory, build_period
 from dvorik.spaces.tests.factories import SpaceFactory
@@ -118,3 +119,13 @@ def test_conflicts_of_another_owners_space_are_not_found(space):
     response = client.post(f"/owner/spaces/{space.id}/conflicts", {"availability": []})
 
     assert response.status_code == 404
+
+
+def test_conflicts_past_the_limit_are_counted_but_not_listed(space, client):
+    for hour in range(MAX_LISTED_CONFLICT_COUNT + 1):
+        BookingFactory(space=space, **build_period(hour, hour + 1))
+
+    conflicts = client.post(f"/owner/spaces/{space.id}/conflicts", {"availability": []}).json()
+
+    assert len(conflicts["bookings"]) == MAX_LISTED_CONFLICT_COUNT
+    assert conflicts["bookingCount"] == MAX_LISTED_CONFLICT_COUNT + 1

@@ -5,6 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from dvorik.accounts.authentication import get_request_user
+from dvorik.bookings.serializers import MAX_LISTED_CONFLICT_COUNT, BookingConflictsSerializer
 from dvorik.common.serializers import parse_input
 from dvorik.spaces.models import PUBLISHED_STATUSES
 from dvorik.spaces.selectors import get_owned_spaces, select_owned_spaces
@@ -12,12 +13,9 @@ from dvorik.spaces.services.closed_dates import set_dates_closed
 from dvorik.workflows.closed_date_serializers import (
     ClosedDatesChangeSerializer,
     ClosedDatesSerializer,
-    ClosureConflictsSerializer,
     DateRangeSerializer,
 )
 from dvorik.workflows.selectors import get_bookings_within_dates
-
-MAX_LISTED_CONFLICT_COUNT = 20
 
 
 def render_closed_dates(request: Request) -> Response:
@@ -52,7 +50,7 @@ class ClosureConflictsView(APIView):
         operation_id="list_closure_conflicts",
         summary="Count the unfinished bookings within a range of dates, and list the first 20",
         parameters=[DateRangeSerializer],
-        responses=ClosureConflictsSerializer,
+        responses=BookingConflictsSerializer,
     )
     def get(self, request: Request) -> Response:
         query = parse_input(DateRangeSerializer, request.query_params)
@@ -64,4 +62,4 @@ class ClosureConflictsView(APIView):
             "bookings": bookings[:MAX_LISTED_CONFLICT_COUNT],
             "booking_count": bookings.count(),
         }
-        return Response(ClosureConflictsSerializer(conflicts, context={"request": request}).data)
+        return Response(BookingConflictsSerializer(conflicts, context={"request": request}).data)
