@@ -4,7 +4,7 @@ from typing import Any, NamedTuple
 
 from django.db.models import Count, Min
 
-from dvorik.places.geometry import METERS_PER_DEGREE, Point, build_squared_distance
+from dvorik.places.geometry import METERS_PER_DEGREE, Point, SquaredDistance
 from dvorik.places.matching import (
     build_lookup_keys,
     score_house,
@@ -47,12 +47,12 @@ def find_candidate_places(*, words: Sequence[str], origin: Point) -> list[Any]:
     best_place_ids = (
         PlaceKey.objects.filter(key__in=keys)
         .values("place")
-        .alias(key_count=Count("*"), squared_distance=Min(build_squared_distance(origin)))
+        .alias(key_count=Count("*"), squared_distance=Min(SquaredDistance(origin)))
         .order_by("-key_count", "squared_distance")[:CANDIDATE_LIMIT]
     )
     return list(
         Place.objects.filter(id__in=best_place_ids)
-        .annotate(squared_distance=build_squared_distance(origin))
+        .annotate(squared_distance=SquaredDistance(origin))
         .values_list("id", "kind", "name", "words", "lat", "lon", "squared_distance", named=True)
     )
 
@@ -86,7 +86,7 @@ def suggest_addresses(*, matches: Sequence[NameMatch], origin: Point) -> list[Su
     addresses = Address.objects.filter(
         street__in={match.place.id for match, _ in lookups},
         base_number__in={house.base_number for _, house in lookups},
-    ).annotate(squared_distance=build_squared_distance(origin))
+    ).annotate(squared_distance=SquaredDistance(origin))
     return [
         Suggestion(
             label=format_address(match.place.name, address.house_number),
@@ -147,7 +147,7 @@ def find_nearest_address(*, point: Point) -> Address | None:
             lat__range=(point.lat - radius, point.lat + radius),
             lon__range=(point.lon - radius / point.lon_scale, point.lon + radius / point.lon_scale),
         )
-        .alias(squared_distance=build_squared_distance(point))
+        .alias(squared_distance=SquaredDistance(point))
         .filter(squared_distance__lte=radius**2)
         .select_related("street")
         .order_by("squared_distance")

@@ -12,7 +12,7 @@ from django.db.models.functions import Least, Sqrt
 
 from dvorik.bookings.pricing import calculate_price
 from dvorik.common.errors import NotFoundError
-from dvorik.places.geometry import METERS_PER_DEGREE, Point, build_squared_distance
+from dvorik.places.geometry import METERS_PER_DEGREE, Point, SquaredDistance
 from dvorik.spaces.models import Space
 from dvorik.spaces.selectors import select_cover_thumbnail_key
 
@@ -79,7 +79,7 @@ def get_card(
 def build_distance_meters(origin: Point) -> Expression:
     """Measure both ways around the globe, for spaces across the antimeridian from `origin`."""
     wrapped_origin = origin._replace(lon=origin.lon - math.copysign(360, origin.lon))
-    squared_distance = Least(build_squared_distance(origin), build_squared_distance(wrapped_origin))
+    squared_distance = Least(SquaredDistance(origin), SquaredDistance(wrapped_origin))
     return Sqrt(squared_distance) * METERS_PER_DEGREE
 
 

@@ -6,7 +6,7 @@ from statistics import quantiles
 from django.db.models import Q
 
 from dvorik.accounts.models import User
-from dvorik.places.geometry import METERS_PER_DEGREE, Point, build_squared_distance
+from dvorik.places.geometry import METERS_PER_DEGREE, Point, SquaredDistance
 from dvorik.spaces.models import SpaceType
 from dvorik.spaces.selectors import get_visible_spaces
 
@@ -43,7 +43,7 @@ def find_typical_prices(*, owner: User, origin: Point, space_type: str) -> Typic
     prices = list(
         get_visible_spaces(viewer=owner)
         .exclude(owner=owner)
-        .alias(squared_distance=build_squared_distance(origin))
+        .alias(squared_distance=SquaredDistance(origin))
         .filter(
             is_open_air if space_type == SpaceType.OPEN else ~is_open_air,
             lat__range=(origin.lat - RADIUS_DEGREES, origin.lat + RADIUS_DEGREES),
