@@ -5,7 +5,7 @@ from datetime import timedelta
 
 import time_machine
 from django.db import transaction
-from django.db.models import Sum
+from django.db.models import Exists, OuterRef, Sum
 from django.utils import timezone
 from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
@@ -21,7 +21,8 @@ from hypothesis.stateful import (
 
 from dev.checkout.models import FakeCheckout, FakeRefund
 from dvorik.accounts.tests.factories import UserFactory
-from dvorik.bookings.models import BookingActor
+from dvorik.bookings.models import LIVE_STATUSES, PAID_STATUSES, Booking, BookingActor
+from dvorik.bookings.series import get_local_date, list_series_days
 from dvorik.bookings.services.cancellation import cancel_booking, refund_booking
 from dvorik.bookings.services.checkout import start_checkout
 from dvorik.bookings.services.confirmation import confirm_checkout
@@ -34,7 +35,10 @@ from dvorik.payments.models import PaymentStatus, Refund, RefundStatus
 from dvorik.payouts.tests.factories import PayoutAccountFactory, get_current_balance, pay_out
 from dvorik.spaces.tests.factories import SpaceFactory
 
+BOOKING_DURATION = timedelta(hours=2)
 BOOKING_TOTAL = 200_00
+SERIES_DAY_COUNT = 3
+LEAD_HOURS = st.sampled_from([2, 30])
 AMOUNTS = st.sampled_from([1, 70_00, BOOKING_TOTAL, 2 * BOOKING_TOTAL])
 OUTCOMES = st.sampled_from([PaymentStatus.SUCCEEDED, PaymentStatus.FAILED, PaymentStatus.PENDING])
 ACTORS = st.sampled_from([BookingActor.DRIVER, BookingActor.OWNER, BookingActor.STAFF])
@@ -43,6 +47,10 @@ DELAYS = st.sampled_from([timedelta(minutes=16), timedelta(hours=24), timedelta(
 
 def sum_amounts(rows):
     return rows.aggregate(total=Sum("amount", default=0))["total"]
+
+
+def build_draft(*, space, start, **fields):
+    return BookingDraft(space.id, start, start + BOOKING_DURATION, "А482КМ797", **fields)
 
 
 def report_outcome(checkout_id, outcome):
@@ -77,18 +85,48 @@ class MoneyMachine(RuleBasedStateMachine):
         self.clock.shift(timedelta(hours=52))
         return booking
 
-    @rule(target=bookings, lead_hours=st.sampled_from([2, 30]))
+    @rule(target=bookings, lead_hours=LEAD_HOURS)
     def book(self, lead_hours):
         start = timezone.now() + timedelta(hours=lead_hours)
-        space = SpaceFactory(owner=self.owner)
-        draft = BookingDraft(space.id, start, start + timedelta(hours=2), "А482КМ797")
+        draft = build_draft(space=SpaceFactory(owner=self.owner), start=start)
         return create_booking(driver=UserFactory(), draft=draft, expected_total=BOOKING_TOTAL)
 
-    @rule(target=bookings, lead_hours=st.sampled_from([2, 30]))
+    @rule(target=bookings, lead_hours=LEAD_HOURS)
     def book_and_pay(self, lead_hours):
         booking = self.book(lead_hours)
         self.pay(booking, PaymentStatus.SUCCEEDED)
         return booking
+
+    @rule(target=bookings, lead_hours=LEAD_HOURS, outcome=OUTCOMES)
+    def book_series(self, lead_hours, outcome):
+        space = SpaceFactory(owner=self.owner)
+        start = timezone.now() + timedelta(hours=lead_hours)
+        first_date = get_local_date(instant=start, time_zone=space.time_zone)
+        first_day = create_booking(
+            driver=UserFactory(),
+            draft=build_draft(space=space, start=start),
+            expected_total=SERIES_DAY_COUNT * BOOKING_TOTAL,
+            repeat_dates=[first_date + timedelta(days=index) for index in range(SERIES_DAY_COUNT)],
+        )
+        self.pay(first_day, outcome)
+        return multiple(*list_series_days(booking=first_day))
+
+    @rule(target=bookings, booking=bookings, outcome=OUTCOMES)
+    def extend(self, booking, outcome):
+        original_id = booking.original_booking_id or booking.id
+        draft = build_draft(space=booking.space, start=booking.end, original_booking_id=original_id)
+        with suppress(DomainError):
+            extension = create_booking(
+                driver=booking.driver, draft=draft, expected_total=BOOKING_TOTAL
+            )
+            self.pay(extension, outcome)
+            return extension
+        return multiple()
+
+    @rule(target=bookings, lead_hours=LEAD_HOURS, outcome=OUTCOMES)
+    def book_and_extend(self, lead_hours, outcome):
+        booking = self.book_and_pay(lead_hours)
+        return multiple(booking, self.extend(booking, outcome))
 
     @rule(target=checkouts, booking=bookings, outcome=OUTCOMES)
     def pay(self, booking, outcome):
@@ -98,7 +136,7 @@ class MoneyMachine(RuleBasedStateMachine):
             return checkout_id
         return multiple()
 
-    @rule(target=checkouts, lead_hours=st.sampled_from([2, 30]), retry_outcome=OUTCOMES)
+    @rule(target=checkouts, lead_hours=LEAD_HOURS, retry_outcome=OUTCOMES)
     def retry_failed_payment(self, lead_hours, retry_outcome):
         booking = self.book(lead_hours)
         return multiple(self.pay(booking, PaymentStatus.FAILED), self.pay(booking, retry_outcome))
@@ -153,6 +191,24 @@ class MoneyMachine(RuleBasedStateMachine):
         balance = get_current_balance(self.owner)
 
         assert paid == refunded + balance.upcoming + balance.due + balance.paid_out
+
+    @invariant()
+    def check_series_is_paid_for_all_days_or_none(self):
+        days = Booking.objects.filter(series__isnull=False)
+        paid_series_ids = days.filter(payment__isnull=False).values("series_id")
+
+        assert not days.filter(payment=None, series_id__in=paid_series_ids).exists()
+
+    @invariant()
+    def check_each_live_extension_follows_a_paid_booking(self):
+        extensions = Booking.objects.filter(
+            original_booking__isnull=False, status__in=LIVE_STATUSES
+        )
+        previous_bookings = Booking.objects.filter(
+            space_id=OuterRef("space_id"), end=OuterRef("start"), status__in=PAID_STATUSES
+        )
+
+        assert not extensions.exclude(Exists(previous_bookings)).exists()
 
     @invariant()
     def check_each_payout_counts_once(self):
