@@ -46,5 +46,5 @@ test('an owner adds a payout account, is paid out and exports the earnings', asy
   await page.getByRole('button', { name: /Paid out/ }).click();
 
   await expect(page.getByText('Bank transfer 1042')).toBeVisible();
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/Двор у парка.*200\.00,0\.00/);
+  expect(await readFile(await download.path(), 'utf16le')).toMatch(/Двор у парка.*"200"\t"0"/);
 });

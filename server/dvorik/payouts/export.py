@@ -1,5 +1,6 @@
 """The CSV export of an owner's earnings, and the signed link that a phone's browser opens."""
 
+import codecs
 import csv
 from collections.abc import AsyncIterator, Iterable
 from datetime import datetime, timedelta
@@ -22,10 +23,9 @@ LINK_LIFETIME = timedelta(minutes=5)
 SIGNING_SALT = "dvorik.payouts.export"
 BATCH_SIZE = 1_000
 
-# Without this mark, Excel decodes the file with the system's legacy code page.
-BYTE_ORDER_MARK = "\ufeff"
-# Excel splits columns at the list separator of its locale.
-DELIMITERS_BY_LANGUAGE = {"en": ",", "ru": ";"}
+# Excel splits a UTF-16 file with a byte order mark at tabs in every region. It splits a UTF-8 file
+# at the region's list separator, which the server does not know.
+ENCODING = "utf-16-le"
 
 COLUMN_TITLES = [
     *(_("Booking ID"), _("Space"), _("Address"), _("Starts"), _("Ends")),
@@ -69,22 +69,24 @@ def build_row(earning: dict[str, Any]) -> list[str]:
         escape_text(earning["space__title"]),
         escape_text(earning["address"]),
         *(f"{earning[name].astimezone(zone):%Y-%m-%d %H:%M}" for name in ("start", "end")),
-        *(number_format(Decimal(amount) / 100, decimal_pos=2) for amount in amounts),
+        # A whole amount has no decimal separator, so it is a number in every region.
+        *(number_format(Decimal(amount) / 100) for amount in amounts),
         str(STATE_LABELS[earning["earning_state"]]),
     ]
 
 
-def render_rows(*, rows: Iterable[Iterable[object]], language: str) -> str:
+def render_rows(*, rows: Iterable[Iterable[object]], language: str) -> bytes:
     """Return CSV lines. Lazy `rows` and cells are evaluated in `language`."""
     buffer = StringIO()
     with translation.override(language):
-        csv.writer(buffer, delimiter=DELIMITERS_BY_LANGUAGE[language]).writerows(rows)
-    return buffer.getvalue()
+        # The quotes keep a cell whole in a spreadsheet that also splits at commas or semicolons.
+        csv.writer(buffer, dialect=csv.excel_tab, quoting=csv.QUOTE_ALL).writerows(rows)
+    return buffer.getvalue().encode(ENCODING)
 
 
-async def stream_export(*, owner: User, now: datetime) -> AsyncIterator[str]:
+async def stream_export(*, owner: User, now: datetime) -> AsyncIterator[bytes]:
     """Yield the file in batches. Under ASGI, Django would read a sync iterator into memory."""
-    yield BYTE_ORDER_MARK + render_rows(rows=[COLUMN_TITLES], language=owner.language)
+    yield codecs.BOM_UTF16_LE + render_rows(rows=[COLUMN_TITLES], language=owner.language)
 
     earnings = get_earnings(owner_id=owner.id, now=now).order_by("-start").values(*EXPORTED_FIELDS)
     batch = []

@@ -3,7 +3,6 @@ from datetime import timedelta
 from django.db.models import QuerySet
 from django.http import StreamingHttpResponse
 from django.utils import timezone
-from django.utils.cache import patch_cache_control
 from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -121,10 +120,8 @@ class ExportView(PublicView):
             window=timedelta(hours=1),
         )
         filename = f"dvorik-earnings-{now:%Y-%m-%d}.csv"
-        response = StreamingHttpResponse(
+        return StreamingHttpResponse(
             stream_export(owner=owner, now=now),
-            content_type="text/csv; charset=utf-8",
+            content_type="text/csv; charset=utf-16",
             headers={"Content-Disposition": content_disposition_header(True, filename)},
         )
-        patch_cache_control(response, private=True, no_store=True)
-        return response
