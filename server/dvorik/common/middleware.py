@@ -35,4 +35,7 @@ class ApiDispatchMiddleware:
             return self.get_response(request)
         request.resolver_match = match
         response: HttpResponseBase = match.func(request, *match.args, **match.kwargs)
+        # The phone's HTTP cache is on disk and outlasts a sign-out, so it would keep access
+        # instructions, messages and earnings. A cacheable view sets its own header.
+        response.setdefault("Cache-Control", "no-store")
         return response.render() if isinstance(response, SimpleTemplateResponse) else response

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.utils import timezone
-from django.utils.cache import add_never_cache_headers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -16,10 +15,7 @@ def render_booking(request: Request, *, booking_id: UUID, status: int = 200) -> 
     now = timezone.now()
     booking = get_booking_detail(party=get_request_user(request), booking_id=booking_id, now=now)
     context = {"request": request, "now": now}
-    response = Response(BookingSerializer(booking, context=context).data, status=status)
-    # The phone's HTTP cache must not keep the access instruction after its deadline.
-    add_never_cache_headers(response)
-    return response
+    return Response(BookingSerializer(booking, context=context).data, status=status)
 
 
 def render_booking_page(

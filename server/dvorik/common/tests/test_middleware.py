@@ -3,6 +3,8 @@ from django.http import HttpResponse
 from django.test import Client
 from django.urls import path
 
+from dvorik.accounts.tests.factories import UserFactory, create_api_client
+
 urlpatterns = [path("page", lambda request: HttpResponse())]
 
 
@@ -18,6 +20,13 @@ def test_api_response_keeps_security_headers(client):
     response = client.get("/config")
 
     assert response.headers["X-Content-Type-Options"] == "nosniff"
+
+
+@pytest.mark.parametrize("url", ["/passes", "/me/spaces", "/owner/earnings", "/threads"])
+def test_api_response_is_not_stored_in_an_http_cache(url):
+    response = create_api_client(UserFactory()).get(url)
+
+    assert (response.status_code, response["Cache-Control"]) == (200, "no-store")
 
 
 @pytest.mark.urls(__name__)
