@@ -20,8 +20,8 @@ function UrgentDispute({ booking }: { booking: Booking }) {
 }
 
 function ReplacementSpaces({ booking }: { booking: Booking }) {
-  const { space } = booking;
-  const period = getReplacementPeriod(parsePeriod(booking), useNow(MINUTE_MS));
+  const { space, combinedStart: start, combinedEnd: end } = booking;
+  const period = getReplacementPeriod(parsePeriod({ start, end }), useNow(MINUTE_MS));
 
   return (
     <NearbyFreeSpaces

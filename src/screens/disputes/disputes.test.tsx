@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { savePasses } from '@/stores/passStore';
 import { buildPickedFile, fakeFilesAdapter } from '@/testing/adapters/fakeFilesAdapter';
 import { buildBooking } from '@/testing/builders/bookings';
 import { buildThread } from '@/testing/builders/chat';
 import { buildDispute } from '@/testing/builders/disputes';
+import { buildExtendedPasses } from '@/testing/builders/passes';
+import { buildTime } from '@/testing/builders/schedule';
 import { buildSpaceCard } from '@/testing/builders/search';
 import { buildErrorBody, buildPage, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { renderRoute, setOnline } from '@/testing/render';
@@ -203,5 +206,42 @@ describe('I can’t park', () => {
     await renderCannotPark();
 
     expect(await screen.findByText(/No space nearby is free/)).toBeOnTheScreen();
+  });
+});
+
+describe('I can’t park, on an extended booking', () => {
+  async function openCannotPark(passes, bookingId) {
+    fakeServer.onGet('/passes').reply(200, { results: passes });
+    fakeServer.onGet('/spaces/search').reply(200, { results: [] });
+    fakeServer.onGet(/disputes$/).reply(200, { disputes: [], canOpen: true });
+    fakeServer.onPost(/disputes$/).reply(201, buildDispute({ isUrgent: true }));
+    passes.forEach((pass) => fakeServer.onGet(`/bookings/${pass.id}`).reply(200, pass));
+    savePasses(passes);
+    const user = await renderRoute('BookingDetail', { bookingId });
+    await user.press(await screen.findByRole('button', { name: /I can’t park/ }));
+    await screen.findByText(/No space nearby is free/);
+    return user;
+  }
+
+  test.each([
+    { openedId: 'booking-1', extensionHour: 8, expectedId: 'extension-1' },
+    { openedId: 'extension-1', extensionHour: 12, expectedId: 'booking-1' },
+  ])(
+    'disputes the running $expectedId from the pass of $openedId',
+    async ({ openedId, extensionHour, expectedId }) => {
+      const user = await openCannotPark(buildExtendedPasses(7, extensionHour, 14), openedId);
+
+      await user.press(getButton('Get urgent help'));
+
+      expect(getRequestBodies('post', `/bookings/${expectedId}/disputes`)).toHaveLength(1);
+    }
+  );
+
+  test('searches for spaces that are free until the combined end', async () => {
+    await openCannotPark(buildExtendedPasses(7, 12, 14), 'booking-1');
+
+    const search = fakeServer.history.get.findLast(({ url }) => url === '/spaces/search');
+
+    expect(Date.parse(search.params.end)).toBe(buildTime(14));
   });
 });
