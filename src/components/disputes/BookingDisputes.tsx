@@ -11,7 +11,7 @@ import type { Booking } from '@/services/bookingService';
 export function BookingDisputes({ booking }: { booking: Booking }) {
   const { data } = useBookingDisputes(booking);
   return data?.disputes.map((dispute) => (
-    <DisputeCard key={dispute.id} dispute={dispute} timeZone={booking.timeZone} />
+    <DisputeCard key={dispute.id} dispute={dispute} timeZone={booking.space.timeZone} />
   ));
 }
 

@@ -16,7 +16,11 @@ import { MINUTE_MS } from '@/utils/time';
 function UrgentDispute({ booking }: { booking: Booking }) {
   const { data } = useBookingDisputes(booking);
   const dispute = data?.disputes.find(({ status }) => status === 'open');
-  return dispute ? <DisputeCard dispute={dispute} /> : <CannotParkForm bookingId={booking.id} />;
+  return dispute ? (
+    <DisputeCard dispute={dispute} timeZone={booking.space.timeZone} />
+  ) : (
+    <CannotParkForm bookingId={booking.id} />
+  );
 }
 
 function ReplacementSpaces({ booking }: { booking: Booking }) {

@@ -57,8 +57,9 @@ describe('booking detail', () => {
 
   test('shows the date of a dispute in the time zone of the space', async () => {
     const dispute = buildDispute({ createdAt: '2027-05-02T15:00:00Z' });
+    const space = { ...buildBooking().space, timeZone: 'Asia/Vladivostok' };
 
-    await renderBooking({ timeZone: 'Asia/Vladivostok', disputes: [dispute] });
+    await renderBooking({ space, disputes: [dispute] });
 
     expect(await screen.findByText('3 May')).toBeOnTheScreen();
   });
