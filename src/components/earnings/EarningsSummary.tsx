@@ -8,7 +8,7 @@ import { DailyChart } from './DailyChart';
 import { Icon, ListRow, Skeleton, Text } from '@/components/common';
 import { useNow } from '@/hooks/common/useNow';
 import { useMonthReport } from '@/hooks/earnings/useEarnings';
-import { getMonth } from '@/utils/months';
+import { getMonth, getToday } from '@/utils/calendarDates';
 import { formatMoney } from '@/utils/numbers';
 import { getZonedTime, HOUR_MS } from '@/utils/time';
 
@@ -19,7 +19,7 @@ export function EarningsSummary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = getZonedTime(useNow(HOUR_MS));
-  const { data: report, isFetching } = useMonthReport(getMonth(today));
+  const { data: report, isFetching } = useMonthReport(getMonth(getToday()));
   const monthNames = t('earnings.summary.monthNames', { returnObjects: true });
   const lastChartDay = Math.max(today.date(), CHART_DAY_COUNT);
 

@@ -5,9 +5,9 @@ import { DailyChart } from './DailyChart';
 
 import { Card, IconActionButton, Text } from '@/components/common';
 import type { MonthReport } from '@/services/earningsService';
-import { addMonths, getDayOfMonth } from '@/utils/months';
+import { addDays, addMonths, formatCalendarMonth } from '@/utils/calendarDates';
 import { formatMoney } from '@/utils/numbers';
-import { formatDate, formatMonth } from '@/utils/time';
+import { formatDate } from '@/utils/time';
 
 const LABELLED_DAYS = [1, 8, 15, 22, 29];
 const LABEL_WIDTH = 32;
@@ -45,13 +45,13 @@ export function MonthCard({ report, firstMonth, lastMonth, onChangeMonth }: Mont
   const { t } = useTranslation();
   const { month, dailyAmounts } = report;
   const largestAmount = Math.max(...dailyAmounts);
-  const bestDay = getDayOfMonth(month, dailyAmounts.indexOf(largestAmount) + 1);
+  const bestDay = addDays(`${month}-01`, dailyAmounts.indexOf(largestAmount));
 
   return (
     <Card padding="none" className="px-4 pb-3 pt-1">
       <View className="-mr-3 flex-row items-center">
         <Text role="heading" variant="subtitle" className="flex-1">
-          {formatMonth(getDayOfMonth(month), 'UTC')}
+          {formatCalendarMonth(month)}
         </Text>
         <IconActionButton
           icon="chevron-back"
@@ -74,7 +74,7 @@ export function MonthCard({ report, firstMonth, lastMonth, onChangeMonth }: Mont
           ? t('earnings.month.empty')
           : t('earnings.month.details', {
               bookings: t('earnings.bookingCount', { count: report.bookingCount }),
-              day: formatDate(bestDay, 'UTC'),
+              day: formatDate(`${bestDay}T00:00:00Z`, 'UTC'),
               amount: formatMoney(largestAmount),
             })}
       </Text>

@@ -16,9 +16,7 @@ import { ExportButton } from '@/components/earnings/ExportButton';
 import { MonthCard } from '@/components/earnings/MonthCard';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useEarnings, useMonthReport } from '@/hooks/earnings/useEarnings';
-import { getNow } from '@/utils/clock';
-import { getDayOfMonth, getMonth } from '@/utils/months';
-import { formatMonth } from '@/utils/time';
+import { formatCalendarMonth, getMonth, getToday } from '@/utils/calendarDates';
 
 const skeleton = (
   <View className="gap-3 px-5">
@@ -29,7 +27,7 @@ const skeleton = (
 
 export function EarningsScreen() {
   const { t } = useTranslation();
-  const currentMonth = getMonth(getNow());
+  const currentMonth = getMonth(getToday());
   const [month, setMonth] = useState(currentMonth);
   const earningsQuery = useEarnings();
   const reportQuery = useMonthReport(month);
@@ -53,9 +51,7 @@ export function EarningsScreen() {
           />
           <BalanceSection balance={earnings.balance} payoutAccount={earnings.payoutAccount} />
           <EarningsBreakdown
-            title={t('earnings.bySpace', {
-              month: formatMonth(getDayOfMonth(report.month), 'UTC'),
-            })}
+            title={t('earnings.bySpace', { month: formatCalendarMonth(report.month) })}
             rows={report.spaces.map((space) => ({ ...space, id: space.spaceId }))}
           />
           <EarningsBreakdown
@@ -63,7 +59,7 @@ export function EarningsScreen() {
             rows={earnings.months.map((total) => ({
               ...total,
               id: total.month,
-              title: formatMonth(getDayOfMonth(total.month), 'UTC'),
+              title: formatCalendarMonth(total.month),
             }))}
           />
           <Text variant="caption" className="my-1">
