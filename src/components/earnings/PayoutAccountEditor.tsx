@@ -1,12 +1,12 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { BankDetailsStep } from './BankDetailsStep';
 
 import { CodeEntry } from '@/components/auth/CodeEntry';
-import { ConfirmationSheet, ListRow, ScreenScrollView, Text } from '@/components/common';
+import { DiscardSheet, ListRow, ScreenScrollView, Text } from '@/components/common';
 import { usePayoutAccountForm } from '@/hooks/earnings/usePayoutAccountForm';
 import { showToast } from '@/stores/toastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
@@ -16,16 +16,11 @@ export function PayoutAccountEditor({ phone }: { phone: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = usePayoutAccountForm(phone);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const isSaved = form.save.data?.isSaved;
 
-  usePreventRemove(form.isDirty && !isSaved, ({ data }) => {
+  usePreventRemove(Boolean(form.sentCode) && !isSaved, () => {
     Keyboard.dismiss();
-    if (form.sentCode) {
-      form.editDetails();
-    } else {
-      setLeaveAction(data.action);
-    }
+    form.editDetails();
   });
 
   useEffect(() => {
@@ -56,20 +51,10 @@ export function PayoutAccountEditor({ phone }: { phone: string }) {
   return (
     <>
       <BankDetailsStep form={form} />
-      {leaveAction && (
-        <ConfirmationSheet
-          isOpen
-          title={t('earnings.account.discard.title')}
-          message={t('earnings.account.discard.message')}
-          confirmLabel={t('earnings.account.discard.confirm')}
-          cancelLabel={t('earnings.account.discard.cancel')}
-          onConfirm={() => {
-            setLeaveAction(null);
-            navigation.dispatch(leaveAction);
-          }}
-          onClose={() => setLeaveAction(null)}
-        />
-      )}
+      <DiscardSheet
+        hasChanges={form.isDirty && !isSaved}
+        texts={t('earnings.account.discard', { returnObjects: true })}
+      />
     </>
   );
 }
