@@ -1,13 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 
 import { fetchConfig } from '@/services/configService';
 import { HOUR_MS } from '@/utils/time';
 
+const configQueryOptions = queryOptions({
+  queryKey: ['config'],
+  queryFn: ({ signal }) => fetchConfig(signal),
+  staleTime: HOUR_MS,
+  meta: { isPersisted: true },
+});
+
 export function useConfig() {
-  return useQuery({
-    queryKey: ['config'],
-    queryFn: ({ signal }) => fetchConfig(signal),
-    staleTime: HOUR_MS,
-    meta: { isPersisted: true },
-  });
+  return useQuery(configQueryOptions);
+}
+
+export function usePrefetchConfig(): void {
+  usePrefetchQuery(configQueryOptions);
 }

@@ -7,6 +7,7 @@ import { SignInHero } from '@/components/auth/SignInHero';
 import { SignOutNotice } from '@/components/auth/SignOutNotice';
 import { Button, Icon, Screen, ScreenScrollView, Text, TextField } from '@/components/common';
 import { useSendCode } from '@/hooks/auth/useSendCode';
+import { usePrefetchConfig } from '@/hooks/common/useConfig';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorMessage, hasErrorCode } from '@/utils/apiError';
 import {
@@ -30,6 +31,8 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const [hasSubmittedInvalidPhone, setHasSubmittedInvalidPhone] = useState(false);
   const sendCode = useSendCode('signIn');
   const phone = parsePhoneInput(text);
+  // The map, which opens after sign-in, needs the default city before it can request pins.
+  usePrefetchConfig();
 
   function changeText(newText: string) {
     setText(formatPhoneInput(newText));

@@ -196,3 +196,10 @@ describe('name screen', () => {
     expect(await screen.findByRole('button', { name: 'Start again' })).toBeOnTheScreen();
   });
 });
+
+test("requests the map's default city before sign-in", async () => {
+  await renderSignedOut();
+  await advanceTime(0);
+
+  expect(fakeServer.history.get.map(({ url }) => url)).toEqual(['/config']);
+});
