@@ -6,12 +6,19 @@ import { SpaceListItem } from './SpaceListItem';
 
 import { InlineAlert, ListGroup, QueryFallback, Skeleton, Text } from '@/components/common';
 import { type NearbySearch, useNearbyFreeSpaces } from '@/hooks/search/useNearbyFreeSpaces';
+import { storeSpaceCard } from '@/hooks/space/spaceCardCache';
+import type { SpaceCard } from '@/services/searchService';
 import { formatPeriod } from '@/utils/time';
 
 function SpaceList(search: NearbySearch) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useNearbyFreeSpaces(search);
+
+  function openSpace(card: SpaceCard) {
+    storeSpaceCard(card);
+    navigation.navigate('Space', { spaceId: card.id, period: search.period });
+  }
 
   if (!query.data) {
     return (
@@ -27,12 +34,7 @@ function SpaceList(search: NearbySearch) {
     <ListGroup>
       {query.data.map((space) => (
         <View key={space.id} className="px-3">
-          <SpaceListItem
-            space={space}
-            onPress={() =>
-              navigation.navigate('Space', { spaceId: space.id, period: search.period })
-            }
-          />
+          <SpaceListItem space={space} onPress={openSpace} />
         </View>
       ))}
     </ListGroup>

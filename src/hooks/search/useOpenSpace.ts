@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { SearchOrigin } from './useSearchParameters';
 
+import { storeSpaceCard } from '@/hooks/space/spaceCardCache';
 import type { SpaceCard } from '@/services/searchService';
 import { useSearchStore } from '@/stores/searchStore';
 import { serializePeriod } from '@/utils/bookingPeriods';
@@ -11,11 +12,13 @@ export function useOpenSpace(origin: SearchOrigin) {
   const navigation = useNavigation();
   const period = useSearchStore((state) => state.filters.period);
 
-  return ({ id, distanceMeters }: SpaceCard) =>
+  return (card: SpaceCard) => {
+    storeSpaceCard(card);
     navigation.navigate('Space', {
-      spaceId: id,
+      spaceId: card.id,
       period: period && serializePeriod(period),
       // That screen presents the distance as the distance from the user.
-      distanceMeters: origin?.isUser ? (distanceMeters ?? undefined) : undefined,
+      distanceMeters: origin?.isUser ? (card.distanceMeters ?? undefined) : undefined,
     });
+  };
 }

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { fetchSpace } from '@/services/spaceService';
 
@@ -7,14 +7,10 @@ export function getSpaceKey(spaceId: string) {
   return ['space', spaceId] as const;
 }
 
-export function getSpaceQueryOptions(spaceId: string) {
-  return queryOptions({
+export function useSpace(spaceId: string) {
+  return useQuery({
     queryKey: getSpaceKey(spaceId),
     queryFn: ({ signal }) => fetchSpace(spaceId, signal),
     meta: { isPersisted: true },
   });
-}
-
-export function useSpace(spaceId: string) {
-  return useQuery(getSpaceQueryOptions(spaceId));
 }

@@ -145,6 +145,26 @@ describe('pins', () => {
     expect(supersededRequest.signal.aborted).toBe(true);
   });
 
+  test('keeps the previous pins until the response arrives', async () => {
+    await renderMap();
+    fakeServer.onGet('/spaces').reply(answerNever);
+
+    panMap(OTHER_AREA);
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Marker 150 ₽' })).toBeOnTheScreen();
+  });
+
+  test('requests the pins of the last viewport without waiting for another response', async () => {
+    fakeServer.onGet().reply(answerNever);
+    setViewport({ center: OTHER_AREA, zoom: 16, bounds: [37.49, 55.79, 37.51, 55.81] });
+
+    await renderRoute('Map');
+    await advanceTime(100);
+
+    expect(getRequests('/spaces')).toHaveLength(1);
+  });
+
   test('keeps the pins and offers a retry when a request fails', async () => {
     await renderMap();
     fakeServer.onGet('/spaces').networkError();
@@ -241,6 +261,16 @@ describe('results list', () => {
 
     expect(await screen.findByText('450 ₽')).toBeOnTheScreen();
     expect(screen.getByText('Totals for Fri 14 May, 10:00–13:00')).toBeOnTheScreen();
+  });
+
+  test("shows a result's title on the Space screen before the space loads", async () => {
+    fakeServer.onGet('/spaces/space-1').reply(answerNever);
+    const user = await renderMap();
+    await user.press(await screen.findByRole('button', { name: 'List · 1' }));
+
+    await user.press(await screen.findByRole('button', { name: /Courtyard by Chistye Prudy/ }));
+
+    expect(screen.getByRole('heading', { name: 'Courtyard by Chistye Prudy' })).toBeOnTheScreen();
   });
 
   test('requests the chosen order', async () => {

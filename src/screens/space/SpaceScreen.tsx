@@ -6,7 +6,9 @@ import { SpaceActionBar } from '@/components/space/SpaceActionBar';
 import { SpaceDetails } from '@/components/space/SpaceDetails';
 import { SpaceFallback } from '@/components/space/SpaceFallback';
 import { SpaceHeader } from '@/components/space/SpaceHeader';
+import { SpaceLoadingView } from '@/components/space/SpaceLoadingView';
 import { PHOTO_HEIGHT, SpacePhotos } from '@/components/space/SpacePhotos';
+import { getStoredSpaceCard } from '@/hooks/space/spaceCardCache';
 import { useSpace } from '@/hooks/space/useSpace';
 import type { ScreenProps } from '@/navigation/types';
 import { hasErrorCode } from '@/utils/apiError';
@@ -30,7 +32,11 @@ export function SpaceScreen({ navigation, route }: ScreenProps<'Space'>) {
   const spaceQuery = useSpace(spaceId);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
   const space = spaceQuery.data;
+  const card = getStoredSpaceCard(spaceId);
 
+  if (spaceQuery.isLoading && card) {
+    return <SpaceLoadingView card={card} distanceMeters={distanceMeters} />;
+  }
   // A failed refetch keeps the saved space, unless it shows that the space is no longer listed.
   if (!space || hasErrorCode(spaceQuery.error, 'not_found')) {
     return <SpaceFallback query={spaceQuery} skeleton={<SpaceSkeleton />} />;
