@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { DateSelector } from './DateSelector';
@@ -22,7 +22,9 @@ type PeriodEditorProps = {
   onChange: (period: Period) => void;
 };
 
-export function PeriodEditor({ schedule, period, problem, onChange }: PeriodEditorProps) {
+// Memoized because the form renders on every keystroke in the note.
+export const PeriodEditor = memo(function PeriodEditor(props: PeriodEditorProps) {
+  const { schedule, period, problem, onChange } = props;
   const [draggedPeriod, setDraggedPeriod] = useState<Period | null>(null);
   const shownPeriod = draggedPeriod ?? period;
   const shownProblem = draggedPeriod ? findPeriodProblem(draggedPeriod, schedule) : problem;
@@ -59,4 +61,4 @@ export function PeriodEditor({ schedule, period, problem, onChange }: PeriodEdit
       <DurationChips period={period} intervals={schedule.intervals} onChange={onChange} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ const CLOCK_INTERVAL_MS = 10_000;
 const IMMINENT_START_MS = 3 * HOUR_MS;
 
 /** Opens the current or imminent pass from the Map. Offline, it opens the next one at any time. */
-export function PassShortcut() {
+export const PassShortcut = memo(function PassShortcut() {
   const { t } = useTranslation();
   const { floatingShadow } = useTheme();
   const navigation = useNavigation();
@@ -64,4 +65,4 @@ export function PassShortcut() {
       </View>
     </Touchable>
   );
-}
+});

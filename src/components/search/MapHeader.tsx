@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type PropsWithChildren, useState } from 'react';
+import { memo, type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +17,8 @@ import { countActiveFilters } from '@/utils/search/filters';
 // Fades the map behind the controls, where price pins would read as filter chips.
 const SCRIM_HEIGHT = 132;
 
-/** The search bar and the filters over the map, with `children` below them. */
-export function MapHeader({ children }: PropsWithChildren) {
+// Memoized because the parent renders on every pan.
+const SearchControls = memo(function SearchControls() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -27,7 +27,7 @@ export function MapHeader({ children }: PropsWithChildren) {
   const [openSection, setOpenSection] = useState<FilterSection | null>(null);
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
+    <>
       <LinearGradient
         pointerEvents="none"
         colors={[`${colors.background}F2`, `${colors.background}B3`, `${colors.background}00`]}
@@ -60,8 +60,17 @@ export function MapHeader({ children }: PropsWithChildren) {
         </View>
       </View>
       {isOnline && <FilterChips onOpenSection={setOpenSection} />}
-      {children}
       {openSection && <FilterSheet section={openSection} onClose={() => setOpenSection(null)} />}
+    </>
+  );
+});
+
+/** The search bar and the filters over the map, with `children` below them. */
+export function MapHeader({ children }: PropsWithChildren) {
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
+      <SearchControls />
+      {children}
     </View>
   );
 }

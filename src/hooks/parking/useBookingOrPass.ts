@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { PASSES_KEY } from './usePassDownload';
 
 import { useBooking } from '@/hooks/bookings/useBooking';
-import { useNow } from '@/hooks/common/useNow';
+import { useClockCondition } from '@/hooks/common/useClockCondition';
 import { eraseBookingPasses, usePassStore } from '@/stores/passStore';
 import { findPass, hasAccessEnded } from '@/utils/passes';
 
@@ -15,7 +15,6 @@ export function useBookingOrPass(bookingId: string) {
   const queryClient = useQueryClient();
   const query = useBooking(bookingId);
   const pass = usePassStore(({ passes }) => findPass(passes, bookingId));
-  const now = useNow(CLOCK_INTERVAL_MS);
   const booking = query.data;
   const hasAccess = booking?.viewerRole === 'driver' && booking.accessInfo !== null;
   const isPassMissing = hasAccess && !pass;
@@ -34,6 +33,9 @@ export function useBookingOrPass(bookingId: string) {
     }
   }, [isCancelled, bookingId]);
 
-  const isOutdated = hasAccess && hasAccessEnded(booking, now);
+  const isOutdated = useClockCondition(
+    (now) => hasAccess && hasAccessEnded(booking, now),
+    CLOCK_INTERVAL_MS
+  );
   return { query, pass, booking: isOutdated ? undefined : booking };
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
 import { setLastVehicle } from '@/stores/lastVehicleStore';
+import { fakeCheckoutAdapter } from '@/testing/adapters/fakeCheckoutAdapter';
 import { buildBooking } from '@/testing/builders/bookings';
 import { buildVehicle } from '@/testing/builders/profile';
 import { buildInterval, buildPeriod, buildTime } from '@/testing/builders/schedule';
@@ -173,6 +174,21 @@ describe('submission', () => {
     await user.press(screen.getByText('Add a note for the owner'));
     await user.paste(screen.getByLabelText('Note for the owner'), ' Blue car ');
   }
+
+  test('an instant booking opens the checkout without waiting for a GET response', async () => {
+    fakeServer.onPost('/bookings').reply(201, buildBooking({ status: 'awaitingPayment' }));
+    fakeServer.onPost('/bookings/booking-1/pay').reply(200, { checkoutUrl: 'https://pay.test/1' });
+    const user = await renderForm({ space: { instantBooking: true } });
+    fakeServer.onGet().reply(() => new Promise(() => undefined));
+
+    await user.press(getSubmitButton());
+
+    await waitFor(() => expect(fakeCheckoutAdapter.openCheckout).toHaveBeenCalled());
+    expect(fakeServer.history.post.map(({ url }) => url)).toEqual([
+      '/bookings',
+      '/bookings/booking-1/pay',
+    ]);
+  });
 
   test('a request is sent with the quoted total and opens the booking', async () => {
     fakeServer.onPost('/bookings').reply(201, buildBooking({ status: 'requested' }));
