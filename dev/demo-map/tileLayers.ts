@@ -3,7 +3,7 @@ import type { Feature } from 'geojson';
 import { getCenter, type OsmFeature, type OsmTags } from './sourceFeatures';
 
 /** Selects and converts OpenStreetMap features for one layer of the OpenMapTiles schema. */
-export type TileLayer = {
+type TileLayer = {
   minZoom: number;
   geometry: 'line' | 'area' | 'center';
   /** Returns a falsy value for a feature that is not part of the layer. */

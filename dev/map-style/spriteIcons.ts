@@ -3,7 +3,7 @@ import tokens from '../../src/theme/tokens.json';
 import type { ThemeName } from './mapStyle';
 
 /** An SVG fragment with its size in points. Stretchable icons also state their text box. */
-export type SpriteIcon = {
+type SpriteIcon = {
   width: number;
   height: number;
   markup: string;

@@ -9,7 +9,7 @@ function getMapElement(page) {
   return page.getByTestId('map').first();
 }
 
-export function getMapCenter(page) {
+function getMapCenter(page) {
   return getMapElement(page).evaluate(({ map }) => {
     const { lat, lng } = map.getCenter();
     return { lat, lon: lng };

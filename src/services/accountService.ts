@@ -1,7 +1,7 @@
 import type { Schemas } from './apiTypes';
 import { buildServerUrl, httpClient } from './httpClient';
 
-export type DeletionPreview = Schemas['DeletionPreview'];
+type DeletionPreview = Schemas['DeletionPreview'];
 export type PublicPage = 'terms' | 'privacy' | 'delete-account';
 
 export async function fetchDeletionPreview(signal: AbortSignal): Promise<DeletionPreview> {

@@ -3,7 +3,7 @@ import { httpClient } from './httpClient';
 
 export type Booking = Schemas['Booking'];
 export type BookingSummary = Schemas['BookingSummary'];
-export type BookingCounts = Schemas['BookingCounts'];
+type BookingCounts = Schemas['BookingCounts'];
 export type BookingGroup = NonNullable<QueryParameters<'listBookings'>['group']>;
 export type BookingInput = Schemas['CreateBookingRequest'];
 export type Cancellation = Schemas['CancelBookingRequest'];

@@ -2,7 +2,7 @@ import type { QueryParameters, Schemas } from './apiTypes';
 import { httpClient } from './httpClient';
 
 export type SpaceClosedDates = Schemas['SpaceClosedDates'];
-export type ClosedDatesChange = Schemas['ClosedDatesChangeRequest'];
+type ClosedDatesChange = Schemas['ClosedDatesChangeRequest'];
 export type Closure = QueryParameters<'listClosureConflicts'>;
 
 export async function fetchClosedDates(signal: AbortSignal): Promise<SpaceClosedDates[]> {

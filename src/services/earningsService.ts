@@ -4,7 +4,7 @@ import { httpClient } from './httpClient';
 export type Earnings = Schemas['Earnings'];
 export type MonthReport = Schemas['MonthReport'];
 export type Payout = Schemas['Payout'];
-export type BankDetails = Schemas['BankDetailsRequest'];
+type BankDetails = Schemas['BankDetailsRequest'];
 
 export async function fetchEarnings(signal: AbortSignal): Promise<Earnings> {
   const response = await httpClient.get<Earnings>('/owner/earnings', { signal });

@@ -3,7 +3,7 @@ import type { Booking, BookingSummary } from './bookingService';
 import { httpClient } from './httpClient';
 
 export type IncomingBooking = Schemas['IncomingBooking'];
-export type RequestSummary = Schemas['RequestSummary'];
+type RequestSummary = Schemas['RequestSummary'];
 
 export async function fetchOwnerRequests(
   params: QueryParameters<'listOwnerRequests'>,

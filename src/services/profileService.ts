@@ -2,7 +2,7 @@ import type { Schemas } from './apiTypes';
 import { httpClient } from './httpClient';
 
 export type Profile = Schemas['Profile'];
-export type ProfileChanges = Schemas['PatchedUpdateProfileRequest'];
+type ProfileChanges = Schemas['PatchedUpdateProfileRequest'];
 
 export async function fetchProfile(signal: AbortSignal): Promise<Profile> {
   const response = await httpClient.get<Profile>('/me', { signal });

@@ -2,8 +2,8 @@ import type { QueryParameters, Schemas } from './apiTypes';
 import { httpClient } from './httpClient';
 import { buildSpacePath } from './spaceService';
 
-export type SeriesQuote = Schemas['SeriesQuote'];
-export type SeriesPattern = QueryParameters<'getSeriesQuote'>;
+type SeriesQuote = Schemas['SeriesQuote'];
+type SeriesPattern = QueryParameters<'getSeriesQuote'>;
 
 export async function fetchSeriesQuote(
   spaceId: string,

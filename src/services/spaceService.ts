@@ -4,7 +4,7 @@ import { httpClient } from './httpClient';
 import { type Period, serializePeriod } from '@/utils/bookingPeriods';
 
 export type Space = Schemas['Space'];
-export type Quote = Schemas['Quote'];
+type Quote = Schemas['Quote'];
 
 export function buildSpacePath(spaceId: string): string {
   // The ID can come from a deep link.

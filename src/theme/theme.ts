@@ -4,7 +4,7 @@ import tokens from './tokens.json';
 
 export const { typography, radii, shadows, durationsMs } = tokens;
 
-export type ColorScheme = keyof typeof tokens.colors;
+type ColorScheme = keyof typeof tokens.colors;
 export type Palette = typeof tokens.colors.light;
 export type ColorName = keyof Palette;
 export type TextVariant = keyof typeof typography;

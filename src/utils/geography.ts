@@ -1,6 +1,6 @@
 export type Coordinates = { lat: number; lon: number };
 
-export type Bounds = [west: number, south: number, east: number, north: number];
+type Bounds = [west: number, south: number, east: number, north: number];
 
 export type MapCamera = { center: Coordinates; zoom: number };
 
@@ -14,7 +14,7 @@ export function convertToPosition({ lat, lon }: Coordinates): [number, number] {
 }
 
 /** Bring `lon` into [-180, 180]. A map reports larger values after a pan across the antimeridian. */
-export function wrapLongitude(lon: number): number {
+function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
 }
 

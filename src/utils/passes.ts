@@ -44,7 +44,7 @@ export function listStartedPasses(passes: Pass[], now: number): Pass[] {
   });
 }
 
-export function formatCombinedPeriod(booking: BookingSummary): string {
+function formatCombinedPeriod(booking: BookingSummary): string {
   const period = { start: booking.combinedStart, end: booking.combinedEnd };
   return formatPeriod(period, booking.space.timeZone);
 }

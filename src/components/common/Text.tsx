@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type ColorName, type TextVariant, typography, useTheme } from '@/theme/theme';
 
-export type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
+type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
 export function Text({ variant = 'body', color, style, ...props }: TextProps) {
   const { colors } = useTheme();

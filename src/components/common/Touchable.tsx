@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
+type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
 };
 

@@ -18,9 +18,9 @@ import { hasErrorCode } from '@/utils/apiError';
 import { getNow } from '@/utils/clock';
 import { playErrorHaptic } from '@/utils/haptics';
 
-export type MessageContent = Pick<OutgoingMessage, 'text' | 'photo'>;
+type MessageContent = Pick<OutgoingMessage, 'text' | 'photo'>;
 
-export type SendAttempt = { isPending: boolean; error?: unknown };
+type SendAttempt = { isPending: boolean; error?: unknown };
 
 export type Outbox = ReturnType<typeof useOutbox>;
 

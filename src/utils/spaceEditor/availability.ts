@@ -24,7 +24,7 @@ export const AVAILABILITY_PRESETS = {
   nights: buildRules(WEEKDAYS, [{ from: '20:00', to: '08:00' }]),
 };
 
-export type AvailabilityPreset = keyof typeof AVAILABILITY_PRESETS;
+type AvailabilityPreset = keyof typeof AVAILABILITY_PRESETS;
 
 export const PRESET_NAMES = Object.keys(AVAILABILITY_PRESETS) as AvailabilityPreset[];
 
