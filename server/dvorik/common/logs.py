@@ -22,9 +22,10 @@ current_request_id: ContextVar[str | None] = ContextVar("current_request_id", de
 SENSITIVE_PATTERNS = (
     # PostgreSQL quotes the refused row or parameter, on as many lines as its text has.
     r"\b(?:DETAIL|CONTEXT): (?s:.*?)(?=\n\n(?:The above exception|During handling)|\Z)",
-    # A session token, and the token of a signed URL.
+    # A session token, and the tokens of signed URLs.
     r"\beyJ[\w.-]+",
     r"(?<=/attachments/)\S+",
+    r"(?<=/earnings/export/)\S+",
     # Tile numbers and query strings hold coordinates and searched addresses.
     r"(?<=/map/tiles/)\S+",
     r"(?<=\?)\w+=\S*",

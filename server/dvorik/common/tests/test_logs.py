@@ -49,6 +49,7 @@ def test_malformed_request_id_is_replaced(client, caplog):
         ("SMS to +79990000001 failed", "SMS to [redacted] failed"),
         ("code=042519", "code=[redacted]"),
         ("Error: /attachments/abc:1x:Zz", "Error: /attachments/[redacted]"),
+        ("Error: /owner/earnings/export/Ij:1x:Zz", "Error: /owner/earnings/export/[redacted]"),
         ("Error: /map/tiles/14/9904/5121", "Error: /map/tiles/[redacted]"),
         ("GET /places?q=Lesnaya&lat=55.75 failed", "GET /places?[redacted] failed"),
         ("id=12345678-1234-1234-1234-123456789012", "id=12345678-1234-1234-1234-123456789012"),
