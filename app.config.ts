@@ -47,7 +47,11 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
-    ['expo-notifications', { color: tokens.colors.light.primary }],
+    [
+      'expo-notifications',
+      // Android draws only the icon's alpha channel, which makes the launcher icon a solid shape.
+      { icon: './assets/notification-icon.png', color: tokens.colors.light.primary },
+    ],
     ['expo-build-properties', { android: { extraProguardRules: IN_APP_BROWSER_PROGUARD_RULES } }],
     [
       'expo-splash-screen',

@@ -46,22 +46,25 @@ function subscribeToOpenedLinks(listener: (link: string) => void): () => void {
   return () => subscription.remove();
 }
 
+function scheduleReminder({ time, title, body, link }: Reminder): Promise<string> {
+  const phoneClockOffsetMs = Date.now() - getNow();
+  return Notifications.scheduleNotificationAsync({
+    content: { title, body, sound: true, data: { link } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: time + phoneClockOffsetMs,
+    },
+  });
+}
+
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
   // iOS refuses to schedule without the permission.
   if (!(await Notifications.getPermissionsAsync()).granted) {
     return;
   }
-  const phoneClockOffsetMs = Date.now() - getNow();
-  for (const { time, title, body, link } of reminders) {
-    await Notifications.scheduleNotificationAsync({
-      content: { title, body, sound: true, data: { link } },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: time + phoneClockOffsetMs,
-      },
-    });
-  }
+  // iOS rejects a time that has just passed, which must not cancel the later reminders.
+  await Promise.allSettled(reminders.map(scheduleReminder));
 }
 
 export const nativeNotificationsAdapter: NotificationsAdapter = {
