@@ -8,6 +8,7 @@ import { type DateTimePickerProps, MINUTE_INTERVAL } from './DateTimePickerAdapt
 import { Button, Sheet } from '@/components/common';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import { useTheme } from '@/theme/theme';
+import { clampNumber } from '@/utils/bookingPeriods';
 
 // The locale selects the clock format on iOS; both of these use 24 hours.
 const PICKER_LOCALES = { en: 'en_GB', ru: 'ru_RU' };
@@ -31,7 +32,15 @@ function PickerForm({
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const language = useLanguage();
-  const [selectedValue, setSelectedValue] = useState(value);
+  const [wheelValue, setWheelValue] = useState(value);
+  // For a value outside the range, iOS shows the nearest bound and emits no change.
+  const selectedValue = new Date(
+    clampNumber(
+      wheelValue.getTime(),
+      minimumDate?.getTime() ?? -Infinity,
+      maximumDate?.getTime() ?? Infinity
+    )
+  );
 
   return (
     <>
@@ -46,7 +55,7 @@ function PickerForm({
           minuteInterval={MINUTE_INTERVAL}
           locale={PICKER_LOCALES[language]}
           themeVariant={scheme}
-          onValueChange={(_event, date) => setSelectedValue(date)}
+          onValueChange={(_event, date) => setWheelValue(date)}
         />
       </View>
       <Button label={t('common.done')} variant="solid" onPress={() => onConfirm(selectedValue)} />
