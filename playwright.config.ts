@@ -13,7 +13,10 @@ if (!chromiumPath) {
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  // The report marks a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -36,7 +39,8 @@ export default defineConfig({
     command: 'tsx dev/runner/startEndToEnd.ts',
     url: previewUrl,
     reuseExistingServer: !process.env.CI,
-    timeout: 600_000,
+    // The first build of the preview takes minutes.
+    timeout: 1_200_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
   },
 });
