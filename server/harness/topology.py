@@ -3,6 +3,7 @@
 import os
 import secrets
 import shutil
+import signal
 import subprocess
 import sys
 from collections.abc import Iterator
@@ -134,6 +135,8 @@ def run_topology() -> Iterator[Topology]:
         raise RuntimeError(f"The harness needs {', '.join(missing_programs)} on PATH")
     shutil.rmtree(LOG_DIRECTORY, ignore_errors=True)
     LOG_DIRECTORY.mkdir(parents=True)
+    # The programs are in their own process groups, so only the cleanup below ends them.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
 
     with ExitStack() as cleanup:
         topology = Topology(Path(cleanup.enter_context(TemporaryDirectory(prefix="dvorik-"))))

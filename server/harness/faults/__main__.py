@@ -18,7 +18,8 @@ from harness.faults.invariants import RECORD_QUERIES, count_rows, count_violatio
 from harness.locations import LOG_DIRECTORY, PUBLIC_URL
 from harness.topology import Topology, run_topology
 
-BOOKING_CLIENT_COUNT = 16
+BOOKING_CLIENT_COUNT = 20
+CHAT_CLIENT_COUNT = 4
 
 
 def print_counts(title: str, counts: Mapping[str, int]) -> None:
@@ -38,7 +39,7 @@ async def run_workload(
             lambda _: time.monotonic() < started_at + max_seconds, range(attempt_count)
         )
         injection = tasks.create_task(inject_faults(topology, is_finished=is_finished))
-        space_ids = bookings.owner_tokens_by_space_id
+        space_ids = list(bookings.owner_tokens_by_space_id)[:CHAT_CLIENT_COUNT]
         for token, space_id in zip(bookings.driver_tokens, space_ids, strict=False):
             tasks.create_task(
                 chat.send_messages(token=token, space_id=space_id, is_finished=is_finished)

@@ -10,12 +10,12 @@ from typing import Any
 
 from harness.faults.client import ApiResponse, RetryingClient
 
-DRIVER_COUNT = 100
-INSTANT_SPACE_COUNT = 6
-REQUEST_SPACE_COUNT = 2
+DRIVER_COUNT = 200
+INSTANT_SPACE_COUNT = 16
+REQUEST_SPACE_COUNT = 4
 PRICE_PER_HOUR = 100_00
 # The contested hours advance by one after this many attempts, so free hours keep appearing.
-ATTEMPTS_PER_HOUR = 100
+ATTEMPTS_PER_HOUR = 350
 MAX_WEBHOOK_DELAY_SECONDS = 20
 CITY_BOX = "71.2,51.0,71.7,51.3"
 
