@@ -9,14 +9,17 @@ import { useAppReadiness } from '@/hooks/app/useAppReadiness';
 import { useQueryLifecycle } from '@/hooks/app/useQueryLifecycle';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { queryClient } from '@/services/queryClient';
-import { persistOptions } from '@/services/queryPersistence';
+import { invalidateRestoredQueries, persistOptions } from '@/services/queryPersistence';
 
 export function App({ adapters }: { adapters: Adapters }) {
   const isReady = useAppReadiness();
   useQueryLifecycle();
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={invalidateRestoredQueries}>
       {isReady && (
         <AppProviders adapters={adapters}>
           <AppNavigation />

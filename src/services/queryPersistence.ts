@@ -5,7 +5,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
-import { CACHE_LIFETIME_MS } from './queryClient';
+import { CACHE_LIFETIME_MS, queryClient } from './queryClient';
 
 // Android cannot read an AsyncStorage entry near 2 MB. At up to 3 bytes each, this stays under 1 MB.
 export const MAX_PERSISTED_CHARACTERS = 300_000;
@@ -41,3 +41,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
       query.meta?.isPersisted === true && query.state.data !== undefined,
   },
 };
+
+/** Saving is throttled, so even a recent saved response can predate the user's last write. */
+export function invalidateRestoredQueries(): void {
+  void queryClient.invalidateQueries();
+}
