@@ -90,7 +90,7 @@ test('a photo whose upload was interrupted survives a restart', async ({ page })
   await page.unroute('**/media');
 
   await page.reload();
-  await expect(page.getByText('Cover')).toBeVisible();
+  await expect(page.getByText('Cover', { exact: true })).toBeVisible();
   await goToNextStep(page);
   const space = await addDocumentAndSubmit(page);
 
