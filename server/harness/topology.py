@@ -77,7 +77,10 @@ class Topology:
         self.server_processes = [*self.api_servers, *self.workers, self.beat]
 
     def configure_api_server(self, port: int) -> Process:
-        options = f"--host {HOST} --port {port} --no-access-log --timeout-graceful-shutdown 30"
+        options = (
+            f"--host {HOST} --port {port} --no-access-log --ws-max-size 65536"
+            " --timeout-graceful-shutdown 30"
+        )
         command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options.split()]
         return Process(f"api-{port}", command, self.release_directory, port, self.environment)
 

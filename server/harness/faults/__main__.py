@@ -70,9 +70,12 @@ async def measure_violations(topology: Topology, **limits: int) -> dict[str, int
         notes=bookings.acknowledged_notes, texts=chat.acknowledged_texts
     )
     recovery_seconds = time.monotonic() - recovery_started_at
-    print_counts(f"Records after {recovery_seconds:.0f} s of recovery", count_rows(RECORD_QUERIES))
+    record_counts = count_rows(RECORD_QUERIES)
+    print_counts(f"Records after {recovery_seconds:.0f} s of recovery", record_counts)
     return {
         **violation_counts,
+        "attempts not made in time": limits["attempt_count"] - bookings.outcome_counts.total(),
+        "kinds of record that never occurred": list(record_counts.values()).count(0),
         "responses with status 500": client.status_counts["500"],
         "processes that exited by themselves": sum(
             process.child.poll() is not None for process in topology.server_processes
@@ -83,7 +86,7 @@ async def measure_violations(topology: Topology, **limits: int) -> dict[str, int
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--attempt-count", type=int, default=10_000)
-    parser.add_argument("--max-seconds", type=int, default=900, help="ends the workload early")
+    parser.add_argument("--max-seconds", type=int, default=1_800, help="fails a slower run")
     limits = vars(parser.parse_args())
 
     with run_topology() as topology:
