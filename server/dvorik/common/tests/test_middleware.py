@@ -8,7 +8,7 @@ from dvorik.accounts.tests.factories import UserFactory, create_api_client
 urlpatterns = [path("page", lambda request: HttpResponse())]
 
 
-@pytest.mark.parametrize("url", ["/config", "/map/styles/light.json"])
+@pytest.mark.parametrize("url", ["/config", "/map/sprites/light.json"])
 def test_api_request_skips_page_middleware(client, url):
     response = client.get(url)
 
