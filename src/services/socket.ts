@@ -14,6 +14,8 @@ export type ServerEvents = ChatServerEvents & {
 export type AppSocket = Socket<ServerEvents, ChatClientEvents>;
 
 const SESSION_ERROR_CODES = ['invalid_token', 'account_deleted', 'account_suspended'];
+// Socket.IO notices a connection that closes during its handshake only at this timeout.
+const CONNECT_TIMEOUT_MS = 8000;
 const INITIAL_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
@@ -23,6 +25,7 @@ export function openSocket(token: string): { socket: AppSocket; close: () => voi
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
+    timeout: CONNECT_TIMEOUT_MS,
     reconnectionDelay: INITIAL_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });
