@@ -24,7 +24,7 @@ export async function sendMessage(page, text) {
   await getMessageField(page).fill(text);
   await getSendButton(page).click();
   await expect(getMessageField(page)).toHaveValue('');
-  await expect(page.getByText('Sending…')).toBeHidden();
+  await expect(page.getByText('Sending…')).toHaveCount(0);
 }
 
 /** Proxy the page's Socket.IO connections, so that a test can cut them while HTTP still works. */
