@@ -4,7 +4,7 @@ const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
 function createMetroConfig(projectRoot) {
-  const config = getSentryExpoConfig(projectRoot);
+  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
 
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');

@@ -3,7 +3,7 @@ import '@/locales/i18n';
 
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import { Platform, ReactNativeVersion } from 'react-native';
 
 import { setLocation } from './fakeLocation';

@@ -1,8 +1,8 @@
 /** Dates (`2027-05-14`) and months (`2027-05`) without a time zone. Both sort as strings. */
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 import { getNow } from './clock';
-import { formatDay, formatMonth, type Instant } from './time';
+import { formatDay, formatMonth, getPhoneTimeZone, getZonedTime, type Instant } from './time';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
@@ -10,11 +10,11 @@ const MONTH_FORMAT = 'YYYY-MM';
 type ZonedPeriod = { start: string; end: string; space: { timeZone: string } };
 
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return moment.tz(moment(instant), timeZone).format(DATE_FORMAT);
+  return getZonedTime(instant, timeZone).format(DATE_FORMAT);
 }
 
 export function getToday(): string {
-  return getLocalDate(getNow(), moment.tz.guess());
+  return getLocalDate(getNow(), getPhoneTimeZone());
 }
 
 export function getMonth(date: string): string {

@@ -1,5 +1,7 @@
 import i18next from 'i18next';
-import moment, { type Moment } from 'moment-timezone';
+import type { Moment } from 'moment';
+// The default entry holds every zone's whole history, which adds 670 KB to the bundle.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import 'moment/locale/ru';
 
 import { getNow } from './clock';

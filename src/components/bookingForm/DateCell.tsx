@@ -1,4 +1,4 @@
-import type { Moment } from 'moment-timezone';
+import type { Moment } from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { Text, Touchable } from '@/components/common';
