@@ -261,6 +261,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}/cancel-series:
+    post:
+      operationId: cancelSeries
+      summary: Cancel every paid day of the booking's series that has not started,
+        as its driver
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancelSeriesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /bookings/{bookingId}/decline:
     post:
       operationId: declineBooking
@@ -2761,6 +2795,11 @@ components:
           items:
             $ref: '#/components/schemas/LinkedBooking'
           readOnly: true
+        seriesCancellation:
+          allOf:
+          - $ref: '#/components/schemas/SeriesCancellation'
+          nullable: true
+          readOnly: true
         renewal:
           allOf:
           - $ref: '#/components/schemas/Renewal'
@@ -2797,6 +2836,7 @@ components:
       - renewal
       - rules
       - series
+      - seriesCancellation
       - seriesDays
       - space
       - spaceId
@@ -3018,6 +3058,18 @@ components:
           type: integer
           minimum: 0
           description: The `cancellationRefund` that the caller confirmed.
+    CancelSeriesRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        expectedRefund:
+          type: integer
+          minimum: 0
+          description: The `seriesCancellation.refund` that the driver confirmed.
     ChangePayoutAccountRequest:
       type: object
       description: |-
@@ -5139,6 +5191,23 @@ components:
           type: integer
       required:
       - resendAfterSeconds
+    SeriesCancellation:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        dayCount:
+          type: integer
+          description: The paid days that have not started.
+        refund:
+          type: integer
+          description: The sum of their refunds, extensions included.
+      required:
+      - dayCount
+      - refund
     SeriesQuote:
       type: object
       description: |-

@@ -7,6 +7,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 
 from dvorik.accounts.models import CodePurpose
 from dvorik.accounts.tests.factories import UserFactory, VehicleFactory
+from dvorik.bookings.models import BookingSeries
 from dvorik.bookings.models import BookingStatus as Status
 from dvorik.spaces.models import SpaceStatus
 from dvorik.spaces.tests.factories import create_complete_space
@@ -57,6 +58,11 @@ def use_booking(status=Status.PAID, **values):
 
 def use_vehicle(**values):
     return lambda scenario: {"vehicleId": VehicleFactory(user=scenario.driver).id, **values}
+
+
+def build_series_day(scenario):
+    series = BookingSeries.objects.create()
+    return {"bookingId": scenario.create_booking(Status.PAID, series=series).id}
 
 
 def build_paused_space(scenario):
@@ -137,6 +143,7 @@ OPERATIONS = {
     "getBooking": Operation(PARTIES, use_booking()),
     "payBooking": Operation(DRIVER, use_booking(Status.AWAITING_PAYMENT)),
     "cancelBooking": Operation(PARTIES, use_booking(reason="Roadworks")),
+    "cancelSeries": Operation(DRIVER, build_series_day),
     "changeBookingPlate": Operation(DRIVER, use_booking(**PLATE)),
     "getBookingReview": Operation(DRIVER, use_booking(Status.COMPLETED)),
     "createReview": Operation(DRIVER, use_booking(Status.COMPLETED, rating=5)),

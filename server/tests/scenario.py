@@ -40,9 +40,11 @@ class Scenario:
     def thread(self):
         return create_booking_thread(driver=self.driver, space=self.space)
 
-    def create_booking(self, status):
+    def create_booking(self, status, **fields):
         start = timezone.now() + timedelta(days=-1 if status == BookingStatus.COMPLETED else 2)
-        return BookingFactory(space=self.space, driver=self.driver, status=status, start=start)
+        return BookingFactory(
+            space=self.space, driver=self.driver, status=status, start=start, **fields
+        )
 
     def request_code(self, purpose=CodePurpose.SIGN_IN, *, phone=None):
         phone = phone or self.user.phone

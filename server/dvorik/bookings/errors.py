@@ -78,6 +78,10 @@ class ExtensionPendingError(ConflictError):
     code = "extension_pending"
 
 
+class NoRemainingDaysError(ConflictError):
+    code = "no_remaining_days"
+
+
 class InvalidSeriesDatesError(DomainError):
     code = "invalid_series_dates"
 

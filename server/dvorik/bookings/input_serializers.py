@@ -107,6 +107,14 @@ class CancelBookingSerializer(CamelCaseSerializer):
     )
 
 
+class CancelSeriesSerializer(CamelCaseSerializer):
+    expected_refund = serializers.IntegerField(
+        min_value=0,
+        required=False,
+        help_text="The `seriesCancellation.refund` that the driver confirmed.",
+    )
+
+
 class DeclineBookingSerializer(CamelCaseSerializer):
     reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)
 

@@ -103,6 +103,14 @@ def calculate_cancellation_refund(*, booking: Booking, actor: BookingActor, now:
     return sum(calculate_single_refund(booking=row, actor=actor, now=now) for row in bookings)
 
 
+def calculate_series_refund(*, days: list[Booking], now: datetime) -> int:
+    """Return the kopecks refunded if the driver cancels all of `days` at `now`."""
+    return sum(
+        calculate_cancellation_refund(booking=day, actor=BookingActor.DRIVER, now=now)
+        for day in days
+    )
+
+
 def calculate_single_refund(*, booking: Booking, actor: BookingActor, now: datetime) -> int:
     is_late = get_free_cancellation_deadline(start=booking.start, now=now) is None
     if booking.payment is None or (actor == BookingActor.DRIVER and is_late):

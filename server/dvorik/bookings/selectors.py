@@ -51,8 +51,11 @@ def select_summary_relations(bookings: BookingQuerySet) -> BookingQuerySet:
 
 def select_detail_relations(bookings: BookingQuerySet, *, now: datetime) -> BookingQuerySet:
     """Load what `BookingSerializer` reads. `bookings` need `effective_status`."""
-    linked_bookings = Booking.objects.annotate_effective_status(now=now)
-    extensions = linked_bookings.select_related("payment").prefetch_related("payment__refunds")
+    linked_bookings = (
+        Booking.objects.annotate_effective_status(now=now)
+        .select_related("payment")
+        .prefetch_related("payment__refunds")
+    )
     return (
         select_summary_relations(bookings)
         .select_related("payment", "original_booking")
@@ -62,8 +65,9 @@ def select_detail_relations(bookings: BookingQuerySet, *, now: datetime) -> Book
             "payment__refunds",
             "payments__refunds",
             Prefetch("series__days", linked_bookings),
-            Prefetch("extensions", extensions),
-            Prefetch("original_booking__extensions", extensions),
+            Prefetch("series__days__extensions", linked_bookings),
+            Prefetch("extensions", linked_bookings),
+            Prefetch("original_booking__extensions", linked_bookings),
         )
     )
 

@@ -23,7 +23,7 @@ from dvorik.bookings.models import (
 )
 from dvorik.bookings.pricing import calculate_price
 from dvorik.bookings.renewals import find_renewal
-from dvorik.bookings.series import list_series_days, summarize_series
+from dvorik.bookings.series import list_remaining_days, list_series_days, summarize_series
 from dvorik.bookings.timeline import IntervalState
 from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.payments.models import PaymentStatus, RefundReason, RefundStatus
@@ -78,6 +78,11 @@ class SeriesSummarySerializer(CamelCaseSerializer):
     first_start = serializers.DateTimeField()
     last_start = serializers.DateTimeField()
     total = serializers.IntegerField()
+
+
+class SeriesCancellationSerializer(CamelCaseSerializer):
+    day_count = serializers.IntegerField(help_text="The paid days that have not started.")
+    refund = serializers.IntegerField(help_text="The sum of their refunds, extensions included.")
 
 
 class LinkedBookingSerializer(CamelCaseSerializer):
@@ -173,6 +178,7 @@ class BookingSerializer(BookingSummarySerializer):
     cancellation_refund = serializers.SerializerMethodField()
     extensions = serializers.SerializerMethodField()
     series_days = serializers.SerializerMethodField()
+    series_cancellation = serializers.SerializerMethodField()
     renewal = serializers.SerializerMethodField()
 
     @extend_schema_field(serializers.ChoiceField(PaymentStatus.values, allow_null=True))
@@ -230,6 +236,15 @@ class BookingSerializer(BookingSummarySerializer):
     def get_series_days(self, booking: Booking) -> Any:
         """Every day of the booking's series, in any status."""
         return LinkedBookingSerializer(list_series_days(booking=booking), many=True).data
+
+    @extend_schema_field(SeriesCancellationSerializer(allow_null=True))
+    def get_series_cancellation(self, booking: Booking) -> Any:
+        """What `cancel-series` does now. Null for the owner, and if no other day remains."""
+        days = list_remaining_days(booking=booking, now=self.context["now"])
+        if self.get_viewer_role(booking) != BookingActor.DRIVER or days in ([], [booking]):
+            return None
+        refund = policies.calculate_series_refund(days=days, now=self.context["now"])
+        return SeriesCancellationSerializer({"day_count": len(days), "refund": refund}).data
 
     @extend_schema_field(RenewalSerializer(allow_null=True))
     def get_renewal(self, booking: Booking) -> Any:

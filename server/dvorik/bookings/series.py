@@ -71,6 +71,12 @@ def list_series_days(*, booking: Booking) -> list[Booking]:
     return sorted(booking.series.days.all(), key=lambda day: day.start) if booking.series else []
 
 
+def list_remaining_days(*, booking: Booking, now: datetime) -> list[Booking]:
+    """Return the paid days of the series of `booking` that have not started, earliest first."""
+    days = list_series_days(booking=booking)
+    return [day for day in days if day.status == BookingStatus.PAID and now < day.start]
+
+
 def summarize_series(*, booking: Booking) -> SeriesSummary | None:
     """Describe the days for which `booking` stands in a list; None if it stands for itself."""
     if booking.status == BookingStatus.PAID:

@@ -10,6 +10,7 @@ urlpatterns = [
     path("bookings/counts", bookings.BookingCountsView.as_view()),
     path("bookings/<uuid:booking_id>", bookings.BookingView.as_view()),
     path("bookings/<uuid:booking_id>/cancel", bookings.CancelBookingView.as_view()),
+    path("bookings/<uuid:booking_id>/cancel-series", bookings.CancelSeriesView.as_view()),
     path("bookings/<uuid:booking_id>/plate", bookings.BookingPlateView.as_view()),
     path("bookings/<uuid:booking_id>/pay", payments.PayBookingView.as_view()),
     path("bookings/<uuid:booking_id>/accept", owner.AcceptBookingView.as_view()),

@@ -75,6 +75,7 @@ export function buildBooking({ status = 'paid', ...fields } = {}) {
     extensions: [],
     series: null,
     seriesDays: [],
+    seriesCancellation: null,
     renewal: null,
     ...FIELDS_BY_STATUS[status],
     ...fields,

@@ -5,7 +5,12 @@ from uuid import UUID
 from django.db import transaction
 
 from dvorik.bookings.chains import list_later_extensions
-from dvorik.bookings.errors import BookingNotPaidError, ReasonRequiredError, RefundChangedError
+from dvorik.bookings.errors import (
+    BookingNotPaidError,
+    NoRemainingDaysError,
+    ReasonRequiredError,
+    RefundChangedError,
+)
 from dvorik.bookings.models import (
     UNPAID_STATUSES,
     UPCOMING_STATUSES,
@@ -14,8 +19,12 @@ from dvorik.bookings.models import (
     BookingQuerySet,
 )
 from dvorik.bookings.notifications import emit_booking_updated
-from dvorik.bookings.policies import calculate_cancellation_refund, calculate_single_refund
-from dvorik.bookings.series import get_joint_bookings
+from dvorik.bookings.policies import (
+    calculate_cancellation_refund,
+    calculate_series_refund,
+    calculate_single_refund,
+)
+from dvorik.bookings.series import get_joint_bookings, list_remaining_days
 from dvorik.bookings.services.transitions import apply_event, lock_booking, lock_spaces
 from dvorik.bookings.state_table import BookingEvent, require_permitted_event
 from dvorik.payments.models import Refund, RefundReason
@@ -39,14 +48,21 @@ def cancel_booking(
     if actor == BookingActor.OWNER and not reason:
         raise ReasonRequiredError("reason must not be empty when the owner cancels")
     refund_amount = calculate_cancellation_refund(booking=booking, actor=actor, now=now)
-    if expected_refund not in (None, refund_amount):
-        raise RefundChangedError(
-            f"refund={refund_amount} differs from expected_refund={expected_refund}",
-            details={"refund": refund_amount},
-        )
-
+    require_expected_refund(refund_amount=refund_amount, expected_refund=expected_refund)
     bookings = get_joint_bookings(booking=booking)
     cancel_locked_bookings(bookings=bookings, actor=actor, reason=reason, now=now)
+
+
+@transaction.atomic
+def cancel_remaining_days(*, booking_id: UUID, expected_refund: int | None = None) -> None:
+    """Cancel, as the driver, every paid day of the booking's series that has not started."""
+    booking, now = lock_booking(booking_id=booking_id)
+    days = list_remaining_days(booking=booking, now=now)
+    if not days:
+        raise NoRemainingDaysError(f"booking_id={booking_id} has no paid series day to come")
+    refund_amount = calculate_series_refund(days=days, now=now)
+    require_expected_refund(refund_amount=refund_amount, expected_refund=expected_refund)
+    cancel_locked_bookings(bookings=days, actor=BookingActor.DRIVER, reason="", now=now)
 
 
 def cancel_unpaid_bookings(*, bookings: BookingQuerySet) -> None:
@@ -79,6 +95,14 @@ def cancel_bookings_in_statuses(*, bookings: BookingQuerySet, statuses: Collecti
     cancel_locked_bookings(
         bookings=list(cancellable_bookings), actor=BookingActor.SYSTEM, reason="", now=now
     )
+
+
+def require_expected_refund(*, refund_amount: int, expected_refund: int | None) -> None:
+    if expected_refund not in (None, refund_amount):
+        raise RefundChangedError(
+            f"refund={refund_amount} differs from expected_refund={expected_refund}",
+            details={"refund": refund_amount},
+        )
 
 
 def cancel_locked_bookings(

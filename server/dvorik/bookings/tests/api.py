@@ -94,3 +94,9 @@ def deliver_webhook(checkout):
 def complete_checkout(checkout, status=PaymentStatus.SUCCEEDED, **fields):
     settle_checkout(checkout, status, **fields)
     deliver_webhook(checkout)
+
+
+def create_paid_series():
+    days = create_series()
+    complete_checkout(open_checkout(days[0]))
+    return days
