@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './fontScale';
 import './preview.css';
 
 import { App } from '@/App';
