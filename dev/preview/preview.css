@@ -31,7 +31,7 @@ textarea {
 }
 
 /* A browser scrolls a sheet's container to reveal a field that gets the focus while it slides in. */
-[role='dialog'] > div {
+[role='dialog'] > div > div > div {
   overflow: clip !important;
 }
 

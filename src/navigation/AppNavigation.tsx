@@ -14,6 +14,7 @@ import { profileRoutes } from './routes/profileRoutes';
 import { searchRoutes } from './routes/searchRoutes';
 import { spaceEditorRoutes } from './routes/spaceEditorRoutes';
 import { spaceRoutes } from './routes/spaceRoutes';
+import { useStackOptions } from './useStackOptions';
 
 import { usePassLifecycle } from '@/hooks/parking/usePassLifecycle';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -24,13 +25,14 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isSignedIn = useSessionStore((state) => state.session !== null);
+  const stackOptions = useStackOptions();
   usePassLifecycle();
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} initialState={initialState}>
       {/* Sheets render in this host, inside the container, so that their content can navigate. */}
       <Portal.Host>
-        <RootStack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <RootStack.Navigator screenOptions={stackOptions}>
           {isSignedIn ? (
             <>
               <RootStack.Screen name="Tabs" component={TabNavigator} />

@@ -1,5 +1,7 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, userEvent } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
 
 import { FakeDateTimePicker } from './adapters/FakeDateTimePicker';
 import { fakeCheckoutAdapter } from './adapters/fakeCheckoutAdapter';
@@ -36,8 +38,7 @@ export function setOnline(isOnline) {
   act(() => onlineManager.setOnline(isOnline));
 }
 
-/** Render `element` inside the app's providers and return the user who operates it. */
-export async function renderWithProviders(element) {
+async function renderRoot(element) {
   render(
     <QueryClientProvider client={queryClient}>
       <AppProviders adapters={fakeAdapters}>{element}</AppProviders>
@@ -47,8 +48,17 @@ export async function renderWithProviders(element) {
   return userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 }
 
+/** Render `element` inside the app's providers and return the user who operates it. */
+export function renderWithProviders(element) {
+  return renderRoot(
+    <NavigationContainer>
+      <Portal.Host>{element}</Portal.Host>
+    </NavigationContainer>
+  );
+}
+
 export function renderSignedOut() {
-  return renderWithProviders(<AppNavigation />);
+  return renderRoot(<AppNavigation />);
 }
 
 /** Render the signed-in app at a tab, or at a stack screen above the Profile tab. */
@@ -57,5 +67,5 @@ export function renderRoute(name, params) {
   const isTab = TAB_NAMES.includes(name);
   const tabsRoute = { name: 'Tabs', state: { routes: [{ name: isTab ? name : 'Profile' }] } };
   const routes = isTab ? [tabsRoute] : [tabsRoute, { name, params }];
-  return renderWithProviders(<AppNavigation initialState={{ routes }} />);
+  return renderRoot(<AppNavigation initialState={{ routes }} />);
 }

@@ -9,6 +9,19 @@ export type Palette = typeof tokens.colors.light;
 export type ColorName = keyof Palette;
 export type TextVariant = keyof typeof typography;
 
+/** Body text follows the system font size to 200%. Headings grow less, as the system's own do. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.3,
+  headline: 1.35,
+  title: 1.5,
+  subtitle: 1.8,
+  body: 2,
+  bodyBold: 2,
+  label: 2,
+  caption: 2,
+  micro: 2,
+};
+
 /** The colour roles of chips, alerts and avatars: a text colour on its container colour. */
 export const tones = {
   primary: { content: 'primary', container: 'primaryContainer' },

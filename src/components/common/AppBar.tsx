@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { IconActionButton } from './IconActionButton';
 import { Text } from './Text';
 
+/** A bar that stays on screen grows little, to leave the room to the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 type AppBarProps = {
   title?: string;
   subtitle?: string;
@@ -19,7 +22,7 @@ export function AppBar({ title, subtitle, leadingAction = 'back', trailing }: Ap
   const navigation = useNavigation();
 
   return (
-    <View className="min-h-14 flex-row items-center gap-2 px-3">
+    <View className="min-h-14 flex-row items-center px-3 py-1">
       <IconActionButton
         icon={leadingAction === 'back' ? 'chevron-back' : 'close'}
         label={t(`common.${leadingAction}`)}
@@ -27,12 +30,21 @@ export function AppBar({ title, subtitle, leadingAction = 'back', trailing }: Ap
       />
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="subtitle" numberOfLines={1} className="text-center">
+          <Text
+            role="heading"
+            variant="subtitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="text-center">
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1} className="text-center">
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="text-center">
             {subtitle}
           </Text>
         ) : null}

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-import { type ColorName, radii, shadows, useTheme } from '@/theme/theme';
+import { type ColorName, shadows, useTheme } from '@/theme/theme';
 
 type ButtonColors = { content: ColorName; container?: ColorName };
 
@@ -20,13 +20,21 @@ const VARIANT_COLORS = {
   dangerText: { content: 'error' },
 } satisfies Record<string, ButtonColors>;
 
-const DISABLED_COLORS: ButtonColors = { content: 'onSurfaceVariant', container: 'surfaceVariant' };
+type ButtonVariant = keyof typeof VARIANT_COLORS;
+
+// Half the regular height: a pill on one line, and corners that clear a label of several lines.
+const BORDER_RADIUS = 26;
+
+function getDisabledColors(variant: ButtonVariant): ButtonColors {
+  const isFilled = variant !== 'text' && variant !== 'dangerText';
+  return { content: 'onSurfaceVariant', container: isFilled ? 'surfaceVariant' : undefined };
+}
 
 export type ButtonProps = {
   label: string;
   onPress: () => void;
   /** `gradient` marks the one primary action of a screen. */
-  variant?: keyof typeof VARIANT_COLORS;
+  variant?: ButtonVariant;
   size?: 'regular' | 'small';
   icon?: IconName;
   isDisabled?: boolean;
@@ -39,7 +47,7 @@ export function Button(props: ButtonProps) {
   const { label, variant = 'gradient', size, icon, isDisabled, isBusy, className = '' } = props;
   const { colors } = useTheme();
   const { content, container }: ButtonColors = isDisabled
-    ? DISABLED_COLORS
+    ? getDisabledColors(variant)
     : VARIANT_COLORS[variant];
   const hasGradient = variant === 'gradient' && !isDisabled;
   const isSmall = size === 'small';
@@ -50,12 +58,13 @@ export function Button(props: ButtonProps) {
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => props.onPress()}
-      className={`items-center justify-center rounded-full py-2 ${isSmall ? 'min-h-11 px-4' : 'min-h-[52px] px-5'} ${className}`}
+      className={`max-w-full items-center justify-center py-2 ${isSmall ? 'min-h-11 px-4' : 'min-h-[52px] px-5'} ${className}`}
       style={{
+        borderRadius: BORDER_RADIUS,
         backgroundColor: container && colors[container],
         boxShadow: hasGradient ? shadows.primaryButton : undefined,
       }}>
-      {hasGradient && <BrandGradient borderRadius={radii.full} />}
+      {hasGradient && <BrandGradient borderRadius={BORDER_RADIUS} />}
       <View className="max-w-full flex-row items-center gap-2" style={{ opacity: isBusy ? 0 : 1 }}>
         {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={content} />}
         <Text

@@ -39,14 +39,14 @@ export function Chip(props: ChipProps) {
       disabled={isDisabled}
       hitSlop={4}
       onPress={handlePress}
-      className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${className}`}
+      className={`min-h-9 max-w-full flex-row items-center justify-center gap-1.5 rounded-[23px] border px-3 py-1 ${className}`}
       style={{
         backgroundColor: colors[container],
         borderColor: colors[border],
         boxShadow: isFloating ? shadows.raised : undefined,
       }}>
-      {icon && <Icon name={icon} size={16} color={content} />}
-      <Text variant="label" color={content} numberOfLines={1}>
+      {icon && <Icon name={icon} size={16} color={content} scalesWithText />}
+      <Text variant="label" color={content} className="shrink text-center">
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import ErrorIllustration from '@assets/illustrations/error.svg';
 import NoBookingsIllustration from '@assets/illustrations/no-bookings.svg';
 import NoChatsIllustration from '@assets/illustrations/no-chats.svg';
@@ -24,25 +25,30 @@ const ILLUSTRATIONS = {
 type EmptyViewProps = {
   illustration: keyof typeof ILLUSTRATIONS;
   title: string;
-  message: string;
+  message?: string;
   action?: ButtonProps;
 };
 
 export function EmptyView({ illustration, title, message, action }: EmptyViewProps) {
   const Illustration = ILLUSTRATIONS[illustration];
-  const illustrationHeight = Math.min(200, useWindowDimensions().height / 4);
+  const { height, fontScale } = useWindowDimensions();
+  const illustrationHeight = Math.min(200, height / 4 / fontScale);
+  const marginClass = useIsLargeText() ? 'px-5' : 'px-8';
 
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-8 py-6">
+    <ScrollView
+      contentContainerClassName={`grow items-center justify-center gap-2 py-6 ${marginClass}`}>
       <View aria-hidden>
         <Illustration width={illustrationHeight * 1.4} height={illustrationHeight} />
       </View>
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
-      <Text color="onSurfaceVariant" className="text-center">
-        {message}
-      </Text>
+      {message ? (
+        <Text color="onSurfaceVariant" className="text-center">
+          {message}
+        </Text>
+      ) : null}
       {action && <Button className="mt-4 min-w-52" {...action} />}
     </ScrollView>
   );

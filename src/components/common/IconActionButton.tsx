@@ -3,6 +3,8 @@ import { Touchable } from './Touchable';
 
 import { type ColorName, useTheme } from '@/theme/theme';
 
+const MIN_TARGET_SIZE = 44;
+
 type IconActionButtonProps = {
   icon: IconName;
   label: string;
@@ -15,7 +17,7 @@ type IconActionButtonProps = {
 };
 
 export function IconActionButton(props: IconActionButtonProps) {
-  const { icon, label, variant = 'plain', color, size = 44, isDisabled } = props;
+  const { icon, label, variant = 'plain', color, size = MIN_TARGET_SIZE, isDisabled } = props;
   const { colors, floatingShadow } = useTheme();
   const variantStyles = {
     plain: null,
@@ -27,6 +29,7 @@ export function IconActionButton(props: IconActionButtonProps) {
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      hitSlop={Math.max(0, (MIN_TARGET_SIZE - size) / 2)}
       onPress={() => props.onPress()}
       className="items-center justify-center rounded-full"
       style={[{ width: size, height: size }, variantStyles[variant]]}>

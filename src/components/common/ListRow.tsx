@@ -7,6 +7,8 @@ import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+
 type ListRowProps = {
   title: string;
   subtitle?: string;
@@ -21,7 +23,7 @@ type ListRowProps = {
   onPress?: () => void;
 };
 
-function RowAccessory({ trailing, isChecked, color, onPress }: ListRowProps) {
+function RowIndicator({ trailing, isChecked, color, onPress }: ListRowProps) {
   if (isChecked !== undefined) {
     return (
       <Icon
@@ -33,23 +35,36 @@ function RowAccessory({ trailing, isChecked, color, onPress }: ListRowProps) {
   if (trailing === undefined && onPress && !color) {
     return <Icon name="chevron-forward" size={18} color="outline" />;
   }
-  return trailing;
+  return null;
 }
 
+/** With large text, the row drops its icon and wraps whatever does not fit beside the title. */
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, value, icon, leading, color, isChecked, onPress } = props;
+  const { title, subtitle, value, icon, leading, trailing, color, isChecked, onPress } = props;
+  const isLargeText = useIsLargeText();
   const content = (
-    <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
-      {icon && <Icon name={icon} color={color ?? 'onSurfaceVariant'} />}
-      {leading}
-      <View className="flex-1">
-        <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+    <View
+      className={`min-h-[52px] flex-row items-center px-4 py-2 ${isLargeText ? 'gap-1' : 'gap-3'}`}>
+      {icon && !isLargeText && <Icon name={icon} color={color ?? 'onSurfaceVariant'} />}
+      <View
+        className={`flex-1 flex-row items-center gap-x-3 gap-y-1 ${isLargeText ? 'flex-wrap' : ''}`}>
+        {leading}
+        <View className={isLargeText ? 'shrink grow basis-3/4' : 'flex-1'}>
+          <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {value ? (
+          <Text
+            color="onSurfaceVariant"
+            className={isLargeText ? 'shrink' : 'max-w-[60%] text-right'}>
+            {value}
+          </Text>
+        ) : null}
+        {trailing}
       </View>
-      {value ? <Text color="onSurfaceVariant">{value}</Text> : null}
-      <RowAccessory {...props} />
+      <RowIndicator {...props} />
     </View>
   );
 

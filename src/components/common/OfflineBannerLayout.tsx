@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE } from './AppBar';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useTheme } from '@/theme/theme';
 
@@ -20,6 +22,7 @@ export function OfflineBannerLayout({ children }: PropsWithChildren) {
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [isOnline, insets]
   );
+  useAnnouncement(isOnline ? null : t('common.offlineBanner'));
 
   return (
     <>
@@ -32,7 +35,11 @@ export function OfflineBannerLayout({ children }: PropsWithChildren) {
             aria-live="polite"
             className="flex-row items-center justify-center gap-2 px-4 py-2">
             <Icon name="cloud-offline" size={18} color="inverseOnSurface" />
-            <Text variant="label" color="inverseOnSurface" className="shrink">
+            <Text
+              variant="label"
+              color="inverseOnSurface"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="shrink">
               {t('common.offlineBanner')}
             </Text>
           </View>

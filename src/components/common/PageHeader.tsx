@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** The large title of a tab screen. */
 export function PageHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
   return (
-    <View className="min-h-16 flex-row items-center justify-between gap-3 px-5">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-5 py-1">
       <Text role="heading" variant="headline" className="shrink">
         {title}
       </Text>

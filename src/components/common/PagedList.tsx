@@ -7,6 +7,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from './Button';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
@@ -61,7 +62,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ItemSeparatorComponent={CardGap}
       ListFooterComponent={<NextPageFooter query={query} />}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
-      {...refresh}
+      refreshControl={<ThemedRefreshControl {...refresh} />}
       {...listProps}
     />
   );

@@ -11,7 +11,7 @@ export function Rating({ average, count }: { average: number; count: number }) {
   if (count === 0) {
     return (
       <View className="flex-row items-center gap-1">
-        <Icon name="star-outline" size={14} color="onSurfaceVariant" />
+        <Icon name="star-outline" size={14} color="onSurfaceVariant" scalesWithText />
         <Text variant="caption">{t('common.unrated')}</Text>
       </View>
     );
@@ -23,7 +23,7 @@ export function Rating({ average, count }: { average: number; count: number }) {
       accessible
       aria-label={t('common.rating', { value })}
       className="flex-row items-center gap-1">
-      <Icon name="star" size={14} color="accent" />
+      <Icon name="star" size={14} color="accent" scalesWithText />
       <Text variant="label">{value}</Text>
       <Text variant="caption">({formatNumber(count)})</Text>
     </View>

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 
@@ -21,7 +23,7 @@ export function ScreenScrollView({ gap = 12, refresh, children }: ScreenScrollVi
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      refreshControl={refresh && <RefreshControl {...refresh} />}
+      refreshControl={refresh && <ThemedRefreshControl {...refresh} />}
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, gap, paddingHorizontal: 20, paddingBottom }}>
       {children}

@@ -3,7 +3,8 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useCallback, useEffect, useEffectEvent } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type PropsWithChildren, use, useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -18,6 +19,11 @@ import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
 
 const OPEN_INDEX = 0;
 
+const styles = StyleSheet.create({
+  // `display: 'none'` would give the sheet a container without height, which closes it.
+  hidden: { opacity: 0, pointerEvents: 'none', transform: [{ translateX: '100%' }] },
+});
+
 export type SheetProps = PropsWithChildren<{
   isOpen: boolean;
   title: string;
@@ -31,36 +37,63 @@ export type SheetProps = PropsWithChildren<{
  *
  * The content renders in a portal one commit after its parent, so keep a text field's state in a
  * component inside the sheet. Otherwise the caret jumps while typing.
+ *
+ * While another screen covers its own, the sheet is hidden and keeps its input.
  */
 export function Sheet(props: SheetProps) {
+  const navigation = use(NavigationContext);
   if (!props.isOpen) {
     return null;
   }
   return (
     <Portal>
-      {/* Without `automaticOffset`, the keyboard covers as much as the offline banner is tall. */}
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={StyleSheet.absoluteFill}>
-        <OpenSheet {...props} />
-      </KeyboardAvoidingView>
+      {/* The portal's host is outside the screen, whose focus the sheet follows. */}
+      <NavigationContext value={navigation}>
+        <SheetOverlay {...props} />
+      </NavigationContext>
     </Portal>
   );
 }
 
-function OpenSheet({ title, isPinned, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
-  const appearance = useSheetAppearance();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding(20);
+function SheetOverlay(props: SheetProps) {
+  const isFocused = useIsFocused();
 
-  // The latest subscription takes the press, so subscribing once gives it to the topmost sheet.
-  const handleBackPress = useEffectEvent(onClose);
+  // The latest subscription takes the press, so only a change of focus may renew it.
+  const handleBackPress = useEffectEvent(props.onClose);
   useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isFocused}
+      aria-hidden={!isFocused}
+      aria-label={props.title}
+      onAccessibilityEscape={props.onClose}
+      style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
+      {/* Without `automaticOffset`, the keyboard covers as much as the offline banner is tall. */}
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1">
+          <SheetPanel {...props} />
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function SheetPanel({ title, isPinned, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const appearance = useSheetAppearance();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding(20);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -76,38 +109,31 @@ function OpenSheet({ title, isPinned, onClose, children }: SheetProps) {
   );
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      className="flex-1">
-      <BottomSheet
-        accessible={false}
-        enablePanDownToClose={!isPinned}
-        // Dragging the content would take the gestures of pickers and text fields.
-        enableContentPanningGesture={false}
-        topInset={insets.top + 16}
-        backdropComponent={renderBackdrop}
-        {...appearance}
-        onClose={onClose}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-3 px-5" style={{ paddingBottom }}>
-            <View className="-mr-2 flex-row items-center gap-2">
-              <Text role="heading" variant="title" className="flex-1">
-                {title}
-              </Text>
-              <IconActionButton
-                icon="close"
-                label={t('common.close')}
-                color="onSurfaceVariant"
-                onPress={onClose}
-              />
-            </View>
-            {children}
+    <BottomSheet
+      accessible={false}
+      enablePanDownToClose={!isPinned}
+      // Dragging the content would take the gestures of pickers and text fields.
+      enableContentPanningGesture={false}
+      topInset={insets.top + 16}
+      backdropComponent={renderBackdrop}
+      {...appearance}
+      onClose={onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View className="gap-3 px-5" style={{ paddingBottom }}>
+          <View className="-mr-2 flex-row items-center gap-2">
+            <Text role="heading" variant="title" className="flex-1">
+              {title}
+            </Text>
+            <IconActionButton
+              icon="close"
+              label={t('common.close')}
+              color="onSurfaceVariant"
+              onPress={onClose}
+            />
           </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { type Tone, tones, useTheme } from '@/theme/theme';
 
 type StatusStyle = { tone: Tone; icon: IconName };
@@ -31,14 +32,19 @@ const LISTING_STATUS_STYLES = {
 export function StatusChip({ tone, icon, label }: StatusStyle & { label: string }) {
   const { colors } = useTheme();
   const { content, container } = tones[tone];
+  const isLargeText = useIsLargeText();
 
   return (
-    <View className="shrink flex-row">
+    <View className="max-w-full shrink flex-row">
       <View
-        className="min-h-6 shrink flex-row items-center gap-1 rounded-full pl-2 pr-2.5"
+        className="min-h-6 shrink flex-row items-center gap-1 rounded-card pl-2 pr-2.5"
         style={{ backgroundColor: colors[container] }}>
-        <Icon name={icon} size={14} color={content} />
-        <Text variant="label" color={content} numberOfLines={1} className="shrink">
+        <Icon name={icon} size={14} color={content} scalesWithText />
+        <Text
+          variant="label"
+          color={content}
+          numberOfLines={isLargeText ? 2 : 1}
+          className="shrink">
           {label}
         </Text>
       </View>

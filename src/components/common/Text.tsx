@@ -1,6 +1,12 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, typography, useTheme } from '@/theme/theme';
+import {
+  type ColorName,
+  maxFontScales,
+  type TextVariant,
+  typography,
+  useTheme,
+} from '@/theme/theme';
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -10,7 +16,7 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps) {
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[typography[variant], { color: colors[color ?? defaultColor] }, style]}
       {...props}
     />

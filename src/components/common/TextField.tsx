@@ -4,7 +4,8 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
-import { type TextVariant, typography, useTheme } from '@/theme/theme';
+import { useInputAppearance } from '@/hooks/common/useInputAppearance';
+import { type TextVariant, useTheme } from '@/theme/theme';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -23,13 +24,13 @@ export function TextField(props: TextFieldProps) {
     error,
     leading,
     trailing,
-    textVariant = 'body',
+    textVariant,
     className = '',
     ...inputProps
   } = props;
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const appearance = useInputAppearance(textVariant);
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = typography[textVariant];
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const borderColor = error ? colors.error : validBorderColor;
 
@@ -45,14 +46,11 @@ export function TextField(props: TextFieldProps) {
         {leading}
         <TextInput
           aria-label={label}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
+          accessibilityHint={error ?? hint}
           textAlignVertical={props.multiline ? 'top' : 'center'}
+          {...appearance}
           {...inputProps}
           className={`min-w-0 flex-1 py-3.5 ${props.multiline ? 'min-h-24' : 'min-h-[54px]'}`}
-          style={{ fontFamily, fontSize, color: colors.onSurface }}
           onFocus={(event) => {
             setIsFocused(true);
             props.onFocus?.(event);

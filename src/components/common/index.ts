@@ -33,5 +33,6 @@ export * from './StatusChip';
 export * from './Switch';
 export * from './Text';
 export * from './TextField';
+export * from './ThemedRefreshControl';
 export * from './Toast';
 export * from './Touchable';

@@ -4,6 +4,7 @@ import { Badge } from 'react-native-paper';
 
 import { Text, Touchable } from '@/components/common';
 import { typography, useTheme } from '@/theme/theme';
+import { formatBadgeCount } from '@/utils/badges';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
@@ -11,7 +12,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-outlineVariant bg-surface px-1 pt-1.5"
+      className="flex-row border-t border-outlineVariant bg-surface pt-1.5"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
       {state.routes.map((route, index) => {
         const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
@@ -29,6 +30,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role="tab"
             aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
             aria-selected={isFocused}
+            // The label barely grows, so iOS enlarges it on a long press instead.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={openTab}
             className="flex-1 items-center gap-0.5">
             <View
@@ -47,11 +51,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                     fontSize: 11,
                     color: colors.onPrimary,
                   }}>
-                  {tabBarBadge}
+                  {formatBadgeCount(Number(tabBarBadge))}
                 </Badge>
               ) : null}
             </View>
-            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {title}
             </Text>
           </Touchable>

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 
 import { BookingReviewCard } from './BookingReviewCard';
 
@@ -11,11 +10,7 @@ const PATH = '/bookings/booking-1/review';
 
 function renderCard(review = null) {
   fakeServer.onGet(PATH).reply(200, { review });
-  return renderWithProviders(
-    <Portal.Host>
-      <BookingReviewCard bookingId="booking-1" spaceTitle="Courtyard" />
-    </Portal.Host>
-  );
+  return renderWithProviders(<BookingReviewCard bookingId="booking-1" spaceTitle="Courtyard" />);
 }
 
 async function writeDraft() {
