@@ -165,7 +165,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Booking'
+                $ref: '#/components/schemas/CreatedBooking'
           description: ''
         default:
           description: Error
@@ -3266,6 +3266,9 @@ components:
             these dates.'
           maxItems: 30
           minItems: 2
+        startsCheckout:
+          type: boolean
+          description: Also start the checkout, which saves the request to `/pay`.
       required:
       - end
       - expectedTotal
@@ -3335,6 +3338,252 @@ components:
           maxLength: 1000
       required:
       - rating
+    CreatedBooking:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
+        exposed name, so use a field's `validators` or `validate()` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - requested
+          - awaitingPayment
+          - paid
+          - active
+          - completed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `requested` - requested
+            * `awaitingPayment` - awaitingPayment
+            * `paid` - paid
+            * `active` - active
+            * `completed` - completed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: 04a3940e36a4764f
+        spaceId:
+          type: string
+          format: uuid
+        driverId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        space:
+          $ref: '#/components/schemas/BookedSpace'
+        driver:
+          $ref: '#/components/schemas/PublicUser'
+        owner:
+          $ref: '#/components/schemas/PublicUser'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        combinedStart:
+          type: string
+          format: date-time
+          description: The start of the paid chain.
+        combinedEnd:
+          type: string
+          format: date-time
+          description: The end of the last paid extension.
+        originalBookingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on an extension.
+        series:
+          allOf:
+          - $ref: '#/components/schemas/SeriesSummary'
+          nullable: true
+          readOnly: true
+        plate:
+          type: string
+        note:
+          type: string
+        total:
+          type: integer
+        answerDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        paymentDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        viewerRole:
+          enum:
+          - driver
+          - owner
+          type: string
+          description: |-
+            * `driver` - driver
+            * `owner` - owner
+          x-spec-enum-id: 669ac074e4929d09
+          readOnly: true
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - pay
+            - cancel
+            - accept
+            - decline
+            - extend
+            - changePlate
+            type: string
+          readOnly: true
+        rules:
+          type: string
+        closedBy:
+          enum:
+          - driver
+          - owner
+          - staff
+          - system
+          - ''
+          type: string
+          x-spec-enum-id: c36568b2c9afc8a1
+          description: |-
+            Who declined or cancelled the booking.
+
+            * `driver` - driver
+            * `owner` - owner
+            * `staff` - staff
+            * `system` - system
+        declineReason:
+          type: string
+        cancelReason:
+          type: string
+        paymentId:
+          type: string
+          format: uuid
+          nullable: true
+        paymentStatus:
+          enum:
+          - pending
+          - succeeded
+          - failed
+          - refunded
+          - null
+          type: string
+          description: |-
+            * `pending` - pending
+            * `succeeded` - succeeded
+            * `failed` - failed
+            * `refunded` - refunded
+          x-spec-enum-id: 1525ac10f60e4fa7
+          nullable: true
+          readOnly: true
+        price:
+          allOf:
+          - $ref: '#/components/schemas/Price'
+          readOnly: true
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+          readOnly: true
+        accessInfo:
+          type: string
+          nullable: true
+          readOnly: true
+        accessDeadline:
+          type: string
+          format: date-time
+          readOnly: true
+        freeCancellationDeadline:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        cancellationRefund:
+          type: integer
+          nullable: true
+          description: The refund, extensions included, if the caller cancels now;
+            null if they cannot.
+          readOnly: true
+        extensions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedBooking'
+          readOnly: true
+        seriesDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedBooking'
+          readOnly: true
+        seriesCancellation:
+          allOf:
+          - $ref: '#/components/schemas/SeriesCancellation'
+          nullable: true
+          readOnly: true
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/Renewal'
+          nullable: true
+          readOnly: true
+        checkoutUrl:
+          type: string
+          nullable: true
+          description: Null without `startsCheckout`, for a request, and while the
+            provider is unavailable.
+          readOnly: true
+      required:
+      - accessDeadline
+      - accessInfo
+      - allowedActions
+      - answerDeadline
+      - cancelReason
+      - cancellationRefund
+      - checkoutUrl
+      - closedBy
+      - combinedEnd
+      - combinedStart
+      - createdAt
+      - declineReason
+      - driver
+      - driverId
+      - end
+      - extensions
+      - freeCancellationDeadline
+      - id
+      - note
+      - originalBookingId
+      - owner
+      - ownerId
+      - paymentDeadline
+      - paymentId
+      - paymentStatus
+      - plate
+      - price
+      - refunds
+      - renewal
+      - rules
+      - series
+      - seriesCancellation
+      - seriesDays
+      - space
+      - spaceId
+      - start
+      - status
+      - total
+      - viewerRole
     DeclineBookingRequest:
       type: object
       description: |-

@@ -3,6 +3,7 @@ import { httpClient } from './httpClient';
 
 export type Booking = Schemas['Booking'];
 export type BookingSummary = Schemas['BookingSummary'];
+type CreatedBooking = Schemas['CreatedBooking'];
 type BookingCounts = Schemas['BookingCounts'];
 export type BookingGroup = NonNullable<QueryParameters<'listBookings'>['group']>;
 export type BookingInput = Schemas['CreateBookingRequest'];
@@ -28,9 +29,13 @@ export async function fetchBooking(bookingId: string, signal: AbortSignal): Prom
 }
 
 /** Repeating the call with the same `idempotencyKey` and `input` returns the same booking. */
-export async function createBooking(input: BookingInput, idempotencyKey: string): Promise<Booking> {
+export async function createBooking(
+  input: BookingInput,
+  idempotencyKey: string
+): Promise<CreatedBooking> {
   const headers = { 'Idempotency-Key': idempotencyKey };
-  const response = await httpClient.post<Booking>('/bookings', input, { headers });
+  const body = { ...input, startsCheckout: true };
+  const response = await httpClient.post<CreatedBooking>('/bookings', body, { headers });
   return response.data;
 }
 

@@ -64,6 +64,9 @@ class CreateBookingSerializer(PeriodSerializer):
         required=False,
         help_text="Makes this a series: the local times of the period on exactly these dates.",
     )
+    starts_checkout = serializers.BooleanField(
+        required=False, help_text="Also start the checkout, which saves the request to `/pay`."
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         dates = attrs.get("repeat_dates")

@@ -255,6 +255,15 @@ class BookingSerializer(BookingSummarySerializer):
         return renewal and RenewalSerializer(renewal).data
 
 
+class CreatedBookingSerializer(BookingSerializer):
+    checkout_url = serializers.SerializerMethodField()
+
+    def get_checkout_url(self, booking: Booking) -> str | None:
+        """Null without `startsCheckout`, for a request, and while the provider is unavailable."""
+        checkout_url = self.context["checkout_url"]
+        return self.context["request"].build_absolute_uri(checkout_url) if checkout_url else None
+
+
 class BookingCountsSerializer(CamelCaseSerializer):
     upcoming_count = serializers.IntegerField()
     active_count = serializers.IntegerField()

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
 
 import { invalidateAllBookings, storeBooking } from '@/hooks/bookings/bookingQueries';
+import { storeCheckoutUrl } from '@/hooks/bookings/checkoutUrlCache';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
 import { getSpaceKey } from '@/hooks/space/useSpace';
 import { type Booking, type BookingInput, createBooking } from '@/services/bookingService';
@@ -29,9 +30,10 @@ export function useCreateBooking(draft: BookingDraft) {
       keysByFingerprint.current.set(getFingerprint(input), key);
       return createBooking(input, key);
     },
-    onSuccess: (booking) => {
+    onSuccess: ({ checkoutUrl, ...booking }) => {
       playSuccessHaptic();
       storeBooking(booking);
+      storeCheckoutUrl(booking.id, checkoutUrl);
     },
     onError: async (error) => {
       // A refusal means that the loaded price, availability, listing or booking may be out of date.

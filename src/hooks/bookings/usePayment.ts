@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { invalidateBooking, refetchBooking } from './bookingQueries';
+import { takeCheckoutUrl } from './checkoutUrlCache';
 
 import { useAdapters } from '@/adapters/Adapters';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
@@ -30,7 +31,7 @@ export function usePayment(booking: Booking) {
   const mutation = useApiMutation({
     mutationFn: async () => {
       setPhase('idle');
-      const checkoutUrl = await startCheckout(booking.id);
+      const checkoutUrl = takeCheckoutUrl(booking.id) ?? (await startCheckout(booking.id));
       // Replaces the status of an earlier, failed attempt while the browser covers the screen.
       invalidateBooking(booking.id);
       await checkout.openCheckout(checkoutUrl);

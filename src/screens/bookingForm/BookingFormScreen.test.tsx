@@ -175,7 +175,7 @@ describe('submission', () => {
     await user.paste(screen.getByLabelText('Note for the owner'), ' Blue car ');
   }
 
-  test('an instant booking opens the checkout without waiting for a GET response', async () => {
+  test('an instant booking without a checkout URL requests one', async () => {
     fakeServer.onPost('/bookings').reply(201, buildBooking({ status: 'awaitingPayment' }));
     fakeServer.onPost('/bookings/booking-1/pay').reply(200, { checkoutUrl: 'https://pay.test/1' });
     const user = await renderForm({ space: { instantBooking: true } });
@@ -205,6 +205,7 @@ describe('submission', () => {
         plate: KIA.plate,
         note: 'Blue car',
         expectedTotal: 450_00,
+        startsCheckout: true,
       },
     ]);
   });

@@ -4,11 +4,13 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone, translation
 
+from dvorik.bookings.errors import InvalidTransitionError
 from dvorik.bookings.notifications import describe_booking
 from dvorik.bookings.series import get_joint_bookings
 from dvorik.bookings.services.confirmation import reconcile_booking_payment
 from dvorik.bookings.services.transitions import lock_booking
 from dvorik.bookings.state_table import BookingEvent, require_permitted_event
+from dvorik.payments.errors import ProviderUnavailableError
 from dvorik.payments.models import Payment, PaymentStatus
 from dvorik.payments.provider import CheckoutRequest, get_payment_provider
 from dvorik.payments.services import update_payments
@@ -34,6 +36,14 @@ def start_checkout(*, booking_id: UUID) -> str:
         updated_at=timezone.now(),
     )
     return checkout.url
+
+
+def attempt_checkout(*, booking_id: UUID) -> str | None:
+    """Like `start_checkout()`, but return None if the booking cannot be paid at the moment."""
+    try:
+        return start_checkout(booking_id=booking_id)
+    except (InvalidTransitionError, ProviderUnavailableError):
+        return None
 
 
 @transaction.atomic

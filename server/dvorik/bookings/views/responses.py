@@ -7,15 +7,28 @@ from rest_framework.response import Response
 from dvorik.accounts.authentication import get_request_user
 from dvorik.bookings.models import BookingQuerySet
 from dvorik.bookings.selectors import get_booking_detail
-from dvorik.bookings.serializers import BookingSerializer, BookingSummarySerializer
+from dvorik.bookings.serializers import (
+    BookingSerializer,
+    BookingSummarySerializer,
+    CreatedBookingSerializer,
+)
 from dvorik.common.pagination import CursorPagination
 
 
-def render_booking(request: Request, *, booking_id: UUID, status: int = 200) -> Response:
+def render_booking(request: Request, *, booking_id: UUID) -> Response:
     now = timezone.now()
     booking = get_booking_detail(party=get_request_user(request), booking_id=booking_id, now=now)
     context = {"request": request, "now": now}
-    return Response(BookingSerializer(booking, context=context).data, status=status)
+    return Response(BookingSerializer(booking, context=context).data)
+
+
+def render_created_booking(
+    request: Request, *, booking_id: UUID, checkout_url: str | None
+) -> Response:
+    now = timezone.now()
+    booking = get_booking_detail(party=get_request_user(request), booking_id=booking_id, now=now)
+    context = {"request": request, "now": now, "checkout_url": checkout_url}
+    return Response(CreatedBookingSerializer(booking, context=context).data, status=201)
 
 
 def render_booking_page(
