@@ -6,7 +6,7 @@ import { subscribeToSignOut } from './sessionStore';
 
 import type { Place } from '@/services/placeService';
 import type { SortOrder } from '@/services/searchService';
-import type { Viewport } from '@/utils/geography';
+import { hasSameBounds, type Viewport } from '@/utils/geography';
 import type { SearchFilters } from '@/utils/search/filters';
 
 const MAX_RECENT_PLACE_COUNT = 6;
@@ -34,8 +34,12 @@ export const useSearchStore = create<SearchState>()(
   )
 );
 
+/** The saved, calculated and measured bounds of one view differ slightly, and need one request. */
 export function setViewport(viewport: Viewport): void {
-  useSearchStore.setState({ viewport });
+  const currentViewport = useSearchStore.getState().viewport;
+  if (!currentViewport || !hasSameBounds(currentViewport, viewport)) {
+    useSearchStore.setState({ viewport });
+  }
 }
 
 export function selectPlace(place: Place): void {

@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { type LayoutChangeEvent, Linking, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters/Adapters';
@@ -7,6 +8,7 @@ import type { MapCanvasProps } from '@/adapters/map/MapAdapter';
 import { Text, Touchable } from '@/components/common';
 import { useMapStyleUrl } from '@/hooks/map/useMapStyleUrl';
 import { durationsMs, useTheme } from '@/theme/theme';
+import { calculateViewport } from '@/utils/geography';
 
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
@@ -17,9 +19,18 @@ export function MapView(props: Omit<MapCanvasProps, 'styleUrl' | 'cameraDuration
   const { MapCanvas } = useAdapters().map;
   const styleUrl = useMapStyleUrl();
   const cameraDurationMs = useReducedMotion() ? 0 : durationsMs.camera;
+  const hasLayout = useRef(false);
+
+  // The canvas reports a viewport only after its style has loaded, one round trip later.
+  function reportInitialViewport({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (!hasLayout.current && layout.width > 0) {
+      hasLayout.current = true;
+      props.onViewportChange?.(calculateViewport(props.camera, layout), 'camera');
+    }
+  }
 
   return (
-    <View className="flex-1 bg-surfaceVariant">
+    <View className="flex-1 bg-surfaceVariant" onLayout={reportInitialViewport}>
       <MapCanvas styleUrl={styleUrl} cameraDurationMs={cameraDurationMs} {...props} />
       <Touchable
         role="link"

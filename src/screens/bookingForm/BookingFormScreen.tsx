@@ -5,6 +5,7 @@ import { BookingForm } from '@/components/bookingForm/BookingForm';
 import { AppBar, Screen, Skeleton } from '@/components/common';
 import { SpaceFallback } from '@/components/space/SpaceFallback';
 import { useAvailability } from '@/hooks/bookingForm/useAvailability';
+import { usePrefetchQuote } from '@/hooks/bookingForm/useQuote';
 import { useSpace } from '@/hooks/space/useSpace';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,11 +22,12 @@ const SKELETON = (
 );
 
 export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>) {
-  const { spaceId, period } = route.params;
+  const { spaceId, period, repeatWeekdays } = route.params;
   const { t } = useTranslation();
   const spaceQuery = useSpace(spaceId);
   const availabilityQuery = useAvailability(spaceId);
   const vehiclesQuery = useVehicles();
+  usePrefetchQuote(spaceId, period);
 
   if (!spaceQuery.data) {
     return <SpaceFallback query={spaceQuery} skeleton={SKELETON} />;
@@ -44,6 +46,7 @@ export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>) {
         intervals={availabilityQuery.data}
         vehicles={vehiclesQuery.data}
         searchedPeriod={period}
+        repeatWeekdays={repeatWeekdays}
       />
     </Screen>
   );
