@@ -7,10 +7,12 @@ import { ConfirmationSheet } from './ConfirmationSheet';
 type DiscardSheetProps = {
   hasChanges: boolean;
   texts: { title: string; message: string; confirm: string; cancel: string };
+  /** Called when the user confirms, to erase input that is stored outside the screen. */
+  onDiscard?: () => void;
 };
 
 /** Asks before the user leaves a form whose input was not sent. */
-export function DiscardSheet({ hasChanges, texts }: DiscardSheetProps) {
+export function DiscardSheet({ hasChanges, texts, onDiscard }: DiscardSheetProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -27,6 +29,7 @@ export function DiscardSheet({ hasChanges, texts }: DiscardSheetProps) {
   function leaveForm(action: NavigationAction) {
     setBlockedAction(null);
     navigation.dispatch(action);
+    onDiscard?.();
   }
 
   return (
