@@ -14,10 +14,7 @@ export function buildDemoFiles(): void {
 export function prepareDatabase(): void {
   runPython('-m', 'dev.database', 'create');
   buildDemoFiles();
-  // The worker and beat would otherwise race to create the broker's tables.
-  runPython('-m', 'celery', '--quiet', '--app', 'config', 'purge', '--force');
-  runPython('manage.py', 'migrate', '--verbosity=0');
-  runPython('manage.py', 'seed_demo');
+  runPython('manage.py', 'prepare_database');
 }
 
 /** Write the files that the preview fetches at run time into `outputDirectory`. */
