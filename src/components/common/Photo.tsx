@@ -7,6 +7,8 @@ import { durationsMs, radii } from '@/theme/theme';
 
 type PhotoProps = {
   url: string | null | undefined;
+  /** A smaller image that is probably cached, shown while `url` loads. */
+  placeholderUrl?: string;
   width: DimensionValue;
   height: DimensionValue;
   borderRadius?: number;
@@ -19,6 +21,7 @@ type PhotoProps = {
 /** A cropped, cached image over a placeholder that also covers a missing or failed one. */
 export function Photo({
   url,
+  placeholderUrl,
   width,
   height,
   borderRadius = radii.field,
@@ -33,6 +36,8 @@ export function Photo({
       {url ? (
         <Image
           source={{ uri: url, cacheKey }}
+          placeholder={placeholderUrl}
+          placeholderContentFit="cover"
           recyclingKey={cacheKey ?? url}
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
