@@ -48,10 +48,7 @@ test('a removed vehicle leaves the list', async ({ page }) => {
   await page.getByRole('button', { name: 'Lada' }).click();
 
   await page.getByRole('button', { name: 'Remove vehicle' }).click();
-  await page
-    .getByLabel('Remove М317ТО799?')
-    .getByRole('button', { name: 'Remove vehicle' })
-    .click();
+  await page.getByLabel('Remove М317ТО799?').getByRole('button', { name: 'Yes, remove' }).click();
 
   await expect(page.getByText('Lada')).toBeHidden();
 });

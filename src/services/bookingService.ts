@@ -59,7 +59,7 @@ export async function cancelBooking(
   return response.data;
 }
 
-function buildBookingPath(bookingId: string): string {
+export function buildBookingPath(bookingId: string): string {
   // The ID can come from a deep link.
   return `/bookings/${encodeURIComponent(bookingId)}`;
 }

@@ -1,4 +1,5 @@
 import type { QueryParameters, Schemas } from './apiTypes';
+import { type Booking, buildBookingPath } from './bookingService';
 import { httpClient } from './httpClient';
 import { buildSpacePath } from './spaceService';
 
@@ -16,5 +17,12 @@ export async function fetchSeriesQuote(
     paramsSerializer: { indexes: null },
     signal,
   });
+  return response.data;
+}
+
+/** Cancel each paid day that has not started in the series of `bookingId`, and return that booking. */
+export async function cancelSeries(bookingId: string, expectedRefund: number): Promise<Booking> {
+  const path = `${buildBookingPath(bookingId)}/cancel-series`;
+  const response = await httpClient.post<Booking>(path, { expectedRefund });
   return response.data;
 }

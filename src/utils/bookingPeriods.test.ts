@@ -1,6 +1,7 @@
 import {
   findNearestFreePeriod,
   findPeriodProblem,
+  fitPeriodIntoInterval,
   getInitialPeriod,
   getLocalDay,
   listBookableDays,
@@ -134,4 +135,16 @@ test('intervals split at a window boundary are merged', () => {
     buildInterval('free', 0, 9),
     buildInterval('taken', 9, 10),
   ]);
+});
+
+describe('fitPeriodIntoInterval', () => {
+  test.each([
+    ['moves to the start of a later interval', buildPeriod(18, 24), buildPeriod(18, 21)],
+    ['moves to the end of an earlier interval', buildPeriod(10, 14), buildPeriod(11, 14)],
+    ['shrinks to a shorter interval', buildPeriod(18, 20), buildPeriod(18, 20)],
+    ['starts no earlier than now', buildPeriod(0, 11), buildPeriod(9, 11)],
+    ['does not fit less than an hour', buildPeriod(18, 18.5), null],
+  ])('13:00–16:00 %s', (_name, interval, expected) => {
+    expect(fitPeriodIntoInterval(buildPeriod(13, 16), interval, buildTime(9))).toEqual(expected);
+  });
 });

@@ -143,6 +143,22 @@ export function findFreePeriodFrom(start: number, intervals: Interval[]): Period
   return isBookable ? { start, end: interval.end } : null;
 }
 
+/** Move `period` the least distance into `interval`, and shorten it if it is the longer one. */
+export function fitPeriodIntoInterval(
+  period: Period,
+  interval: Period,
+  now: number
+): Period | null {
+  const earliestStart = Math.max(interval.start, getEarliestStart(now));
+  const availableMs = interval.end - earliestStart;
+  if (availableMs < MIN_DURATION_MS) {
+    return null;
+  }
+  const duration = clampNumber(getDuration(period), MIN_DURATION_MS, availableMs);
+  const start = clampNumber(period.start, earliestStart, interval.end - duration);
+  return { start, end: start + duration };
+}
+
 /** Return the part of `period` before its first `conflict`, if that is long enough to book. */
 export function shortenBeforeConflict(period: Period, conflict: Interval): Period | null {
   const shortenedPeriod = { start: period.start, end: conflict.start };

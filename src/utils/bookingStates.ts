@@ -21,6 +21,13 @@ export function getBookingState({ status, closedBy, paymentDeadline }: Booking) 
   }
 }
 
+/** The driver lost a booking that has not ended at `now`, and not by their own choice. */
+export function needsReplacement(booking: Booking, now: number): boolean {
+  const state = getBookingState(booking);
+  const isDriverChoice = state === 'cancelledByDriver' || state === 'unpaid';
+  return isUnfulfilled(booking.status) && !isDriverChoice && Date.parse(booking.end) > now;
+}
+
 export function isUnfulfilled(status: Booking['status']): boolean {
   return status === 'declined' || status === 'cancelled' || status === 'expired';
 }

@@ -5,12 +5,12 @@ import { PeriodEditor } from './PeriodEditor';
 import { QuoteSummary } from './QuoteSummary';
 import { SubmitBar } from './SubmitBar';
 import { VehicleAndNote } from './VehicleAndNote';
-import { VehicleChoiceSheet } from './VehicleChoiceSheet';
 
 import { DiscardSheet, ScreenScrollView } from '@/components/common';
 import { NearbyFreeSpaces } from '@/components/search/NearbyFreeSpaces';
 import { RepeatEditor } from '@/components/series/RepeatEditor';
 import { SeriesQuoteSummary } from '@/components/series/SeriesQuoteSummary';
+import { VehicleChoiceSheet } from '@/components/vehicles/VehicleChoiceSheet';
 import { type BookingFormSource, useBookingForm } from '@/hooks/bookingForm/useBookingForm';
 import { useOpenCreatedBooking } from '@/hooks/bookings/useOpenCreatedBooking';
 import { setLastVehicle } from '@/stores/lastVehicleStore';

@@ -12,7 +12,7 @@ import {
   type Period,
   type Schedule,
 } from '@/utils/bookingPeriods';
-import { formatTimeZoneLabel, getZonedTime } from '@/utils/time';
+import { formatMonth, formatTimeZoneLabel, getZonedTime } from '@/utils/time';
 
 const VISIBLE_DAY_COUNT = 7;
 const MIDDLE_DAY_OFFSET = 3;
@@ -52,9 +52,7 @@ function DateSelectorView({ schedule, start, onSelect }: DateSelectorProps) {
   return (
     <View className="gap-1.5 pt-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text variant="label" className="capitalize">
-          {getZonedTime(days[middleDayIndex]?.start ?? start, timeZone).format('MMMM YYYY')}
-        </Text>
+        <Text variant="label">{formatMonth(days[middleDayIndex]?.start ?? start, timeZone)}</Text>
         {zone && <Text variant="caption">{t('space.localTime', { zone })}</Text>}
       </View>
       <FlatList

@@ -6,6 +6,7 @@ import {
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
 
+import { DayIntervalsButton } from './DayIntervalsButton';
 import { TimelineLegend } from './TimelineLegend';
 import { TimelineSelection } from './TimelineSelection';
 import { TimelineTrack } from './TimelineTrack';
@@ -104,7 +105,10 @@ export function DayTimeline(props: DayTimelineProps) {
           </Text>
         ))}
       </View>
-      <TimelineLegend selectionColor={color} />
+      <View className="-my-2.5 flex-row items-center gap-3">
+        <TimelineLegend selectionColor={color} />
+        <DayIntervalsButton schedule={schedule} period={period} onChange={onChange} />
+      </View>
     </View>
   );
 }

@@ -5,7 +5,8 @@ import { Chip } from '@/components/common';
 import { filterOverlapping, getDuration, type Interval, type Period } from '@/utils/bookingPeriods';
 import { DAY_MS, formatDuration, HOUR_MS } from '@/utils/time';
 
-const DURATIONS_MS = [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 4 * HOUR_MS, DAY_MS];
+const WORKDAY_MS = 9 * HOUR_MS;
+const DURATIONS_MS = [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 4 * HOUR_MS, WORKDAY_MS, DAY_MS];
 
 type DurationChipsProps = {
   period: Period;
@@ -36,7 +37,7 @@ export function DurationChips({
               filterOverlapping(intervals, resizedPeriod).some(({ state }) => state === 'closed')
             }
             onPress={() => onChange(resizedPeriod)}
-            className="grow"
+            className="grow !px-2"
           />
         );
       })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters/Adapters';
 import { Icon, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useTheme } from '@/theme/theme';
 import type { Period } from '@/utils/bookingPeriods';
 import { formatDay, formatDayAndTime, formatTime, MINUTE_MS } from '@/utils/time';
@@ -28,6 +29,7 @@ export function PeriodField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { DateTimePicker } = useAdapters();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = t(`bookingForm.edges.${edge}`);
 
@@ -38,16 +40,16 @@ export function PeriodField({
   }
 
   return (
-    <View className="flex-1">
+    <View className={isLargeText ? 'grow' : 'flex-1'}>
       <Touchable
         aria-label={`${label}, ${formatDayAndTime(value, timeZone)}`}
         onPress={() => setIsPickerOpen(true)}
-        className="min-h-14 grow justify-center rounded-field border bg-surface px-3.5 py-2"
+        className="min-h-14 grow justify-between rounded-field border bg-surface px-3 py-2"
         style={{
           borderColor: isInvalid ? colors.error : colors.outline,
           boxShadow: isInvalid ? `0 0 0 1px ${colors.error}` : undefined,
         }}>
-        <Text variant="micro" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="micro" color="onSurfaceVariant">
           {`${label} · ${formatDay(value, timeZone)}`}
         </Text>
         <View className="flex-row items-center justify-between">

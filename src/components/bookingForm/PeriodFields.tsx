@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { PeriodField } from './PeriodField';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import {
   getEarliestStart,
   MAX_DURATION_MS,
@@ -24,9 +25,10 @@ type PeriodFieldsProps = {
 export function PeriodFields({ period, schedule, problem, onChange }: PeriodFieldsProps) {
   const { timeZone, now } = schedule;
   const { start, end } = period;
+  const isLargeText = useIsLargeText();
 
   return (
-    <View className="flex-row gap-2">
+    <View className={isLargeText ? 'gap-2' : 'flex-row gap-2'}>
       <PeriodField
         edge="start"
         value={start}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, InlineAlert, type QueryFallbackProps, Skeleton } from '@/components/common';
+import { InlineAlert, type QueryFallbackProps, RetryAlert, Skeleton } from '@/components/common';
 import { getErrorMessage, isTransientError } from '@/utils/apiError';
 
 type QuoteFallbackProps = { query: QueryFallbackProps['query']; skeletonClassName: string };
@@ -15,14 +15,10 @@ export function QuoteFallback({ query, skeletonClassName }: QuoteFallbackProps) 
   if (!query.error) {
     return null;
   }
-  const retryButton = (
-    <Button label={t('common.retry')} variant="dangerText" size="small" onPress={query.refetch} />
-  );
-  return (
-    <InlineAlert
-      tone="error"
-      message={`${t('bookingForm.quoteFailed')} ${getErrorMessage(query.error)}`}
-      action={isTransientError(query.error) && retryButton}
-    />
+  const message = `${t('bookingForm.quoteFailed')} ${getErrorMessage(query.error)}`;
+  return isTransientError(query.error) ? (
+    <RetryAlert message={message} onRetry={query.refetch} />
+  ) : (
+    <InlineAlert tone="error" message={message} />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, RefusalAlert, Text } from '@/components/common';
 import type { QuotedBooking } from '@/hooks/bookingForm/useQuotedBooking';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { formatMoney } from '@/utils/numbers';
@@ -15,6 +16,7 @@ type SubmitBarProps = {
 export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { quote, quoteQuery, problem, creation } = booking;
   const action = t(isInstant ? 'bookingForm.continueToPayment' : 'bookingForm.sendRequest');
   const label = quote ? `${action} · ${formatMoney(quote.total)}` : action;
@@ -24,7 +26,7 @@ export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
     <ActionBar>
       {/* A problem with the period is explained beside the period. */}
       {!problem && <RefusalAlert error={creation.refusal} />}
-      {!isInstant && (
+      {!isInstant && !isLargeText && (
         <Text variant="caption" className="text-center">
           {t('bookingForm.requestHint')}
         </Text>

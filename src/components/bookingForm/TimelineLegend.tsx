@@ -27,7 +27,7 @@ export function TimelineLegend({ selectionColor }: { selectionColor: 'primary' |
   const { colors } = useTheme();
 
   return (
-    <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
+    <View aria-hidden className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1 py-2.5">
       <LegendItem label={t('bookingForm.intervalStates.free')}>
         <View className="flex-1 rounded border border-success bg-successContainer" />
       </LegendItem>

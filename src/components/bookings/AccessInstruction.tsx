@@ -13,7 +13,7 @@ export function AccessInstruction({ text }: { text: string }) {
   return (
     <View className="gap-1.5 rounded-field bg-surfaceVariant p-3.5">
       <View className="flex-row items-center gap-1.5">
-        <Icon name="key" size={15} color="primary" />
+        <Icon name="key" size={15} color="primary" scalesWithText />
         <Text variant="label" color="primary">
           {t('bookings.access.title')}
         </Text>

@@ -13,6 +13,7 @@ import {
   Touchable,
 } from '@/components/common';
 import { BookingKindLabel } from '@/components/series/BookingKindLabel';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useNow } from '@/hooks/common/useNow';
 import type { BookingSummary } from '@/services/bookingService';
@@ -38,16 +39,18 @@ function PaymentFooter({ booking }: BookingProps) {
   const duration = useTimeLeft(booking);
 
   return (
-    <View className="flex-row items-center gap-1.5 pl-1">
-      <Icon name="time" size={17} color="warning" />
-      <Text variant="label" color="warning" className="flex-1">
-        {isOnline ? t('bookings.list.payWithin', { duration }) : t('bookings.payment.offline')}
-      </Text>
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+      <View className="shrink flex-row items-center gap-1.5 pl-1">
+        <Icon name="time" size={17} color="warning" scalesWithText />
+        <Text variant="label" color="warning" className="shrink">
+          {isOnline ? t('bookings.list.payWithin', { duration }) : t('bookings.payment.offline')}
+        </Text>
+      </View>
       <Button
         label={t('bookings.payment.pay', { amount: formatMoney(getSeriesTotal(booking)) })}
         size="small"
         isDisabled={!isOnline}
-        className="min-w-32 shrink"
+        className="shrink grow"
         onPress={() =>
           navigation.navigate('BookingDetail', { bookingId: booking.id, startsPayment: true })
         }
@@ -68,6 +71,7 @@ function TimeLeftFooter({ booking }: BookingProps) {
         <Icon
           name={isRequest ? 'hourglass-outline' : 'time-outline'}
           size={16}
+          scalesWithText
           color="onSurfaceVariant"
         />
         <Text variant="caption" className="flex-1">
@@ -83,6 +87,7 @@ function TimeLeftFooter({ booking }: BookingProps) {
 export function BookingListItem({ booking }: BookingProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { space, status } = booking;
 
   return (
@@ -90,13 +95,13 @@ export function BookingListItem({ booking }: BookingProps) {
       <Touchable
         onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
         className="flex-row items-center gap-3">
-        <Photo url={space.coverThumbnailUrl} width={76} height={76} />
+        {!isLargeText && <Photo url={space.coverThumbnailUrl} width={76} height={76} />}
         <View className="flex-1 gap-0.5">
           <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <BookingStatusChip status={status} />
             <Text variant="bodyBold">{formatMoney(getSeriesTotal(booking))}</Text>
           </View>
-          <Text variant="bodyBold" numberOfLines={1}>
+          <Text variant="bodyBold" numberOfLines={2}>
             {space.title || t('bookings.deletedSpace')}
           </Text>
           <Text variant="caption">{formatPeriod(booking, space.timeZone)}</Text>

@@ -14,13 +14,17 @@ export function BookingPeriod({ period, timeZone }: { period: IsoPeriod; timeZon
   return (
     <View>
       <View className="flex-row justify-between gap-3">
-        <Text variant="caption">{formatDay(start, timeZone)}</Text>
-        <Text variant="caption">{formatDay(end, timeZone)}</Text>
+        <Text variant="caption" className="flex-1">
+          {formatDay(start, timeZone)}
+        </Text>
+        <Text variant="caption" className="flex-1 text-right">
+          {formatDay(end, timeZone)}
+        </Text>
       </View>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2">
         <Text variant="title">{formatTime(start, timeZone)}</Text>
         <Divider className="flex-1" />
-        <Text variant="label" color="onSurfaceVariant" className="shrink">
+        <Text variant="label" color="onSurfaceVariant" className="shrink text-center">
           {formatDuration(Date.parse(end) - Date.parse(start))}
         </Text>
         <Divider className="flex-1" />

@@ -24,7 +24,7 @@ export function BookingTermsCard({ booking }: { booking: Booking }) {
       {!booking.paymentId && <BookingKindLabel booking={booking} />}
       {unpaidSeries && <SeriesDays booking={booking} />}
       <Divider />
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text color="onSurfaceVariant">{t('bookings.vehicle')}</Text>
         {booking.plate ? <LicensePlate plate={booking.plate} /> : <Text>—</Text>}
       </View>

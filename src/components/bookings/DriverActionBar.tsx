@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { RenewalBar } from './RenewalBar';
+
 import { ActionBar, Button, InlineAlert, RefusalAlert, Text } from '@/components/common';
-import { RenewalBar } from '@/components/series/RenewalBar';
+import { BookAgainBar } from '@/components/favourites/BookAgainBar';
 import type { Payment } from '@/hooks/bookings/usePayment';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
+import { hasParkingPass } from '@/utils/bookingDeadlines';
 import { isUnfulfilled } from '@/utils/bookingStates';
 import { formatMoney } from '@/utils/numbers';
 import { getSeriesTotal } from '@/utils/series';
@@ -14,6 +18,7 @@ type DriverActionBarProps = { booking: Booking; payment: Payment };
 
 function PaymentNotice({ booking, payment }: DriverActionBarProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   if (payment.refusal) {
     return <RefusalAlert error={payment.refusal} />;
@@ -24,7 +29,7 @@ function PaymentNotice({ booking, payment }: DriverActionBarProps) {
   if (payment.isUnconfirmed) {
     return <InlineAlert tone="warning" message={t('bookings.payment.unconfirmed')} />;
   }
-  return (
+  return isLargeText ? null : (
     <Text variant="caption" className="text-center">
       {t('bookings.payment.hint')}
     </Text>
@@ -47,7 +52,7 @@ function PayButton({ booking, payment }: DriverActionBarProps) {
   return <Button {...shared} label={label} icon="card" />;
 }
 
-/** The driver's next step: pay, request again, or look for another space. */
+/** The driver's next step: pay, request or book again, or look for another space. */
 export function DriverActionBar({ booking, payment }: DriverActionBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -62,6 +67,9 @@ export function DriverActionBar({ booking, payment }: DriverActionBarProps) {
   }
   if (booking.renewal) {
     return <RenewalBar booking={booking} renewal={booking.renewal} />;
+  }
+  if (booking.status === 'completed' && !hasParkingPass(booking)) {
+    return <BookAgainBar booking={booking} />;
   }
   if (isUnfulfilled(booking.status)) {
     return (

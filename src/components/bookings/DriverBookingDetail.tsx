@@ -1,37 +1,74 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AccessInstructionCard } from './AccessInstruction';
 import { BookingTermsCard } from './BookingTermsCard';
 import { DriverActionBar } from './DriverActionBar';
 import { DriverCancellation } from './DriverCancellation';
 import { DriverStatusCard } from './DriverStatusCard';
-import { OwnerCard } from './OwnerCard';
-import { ParkingPass } from './ParkingPass';
 import { PaymentHistory } from './PaymentHistory';
+import { PlateChangeRow } from './PlateChangeRow';
+import { ReplacementSpaces } from './ReplacementSpaces';
 import { TextCard } from './TextCard';
 
-import { AppBar, Screen, ScreenScrollView } from '@/components/common';
+import { OpenThreadRow } from '@/components/chat/OpenThreadRow';
+import { AppBar, ListGroup, Screen, ScreenScrollView } from '@/components/common';
 import { BookingDisputes, OpenDisputeRow } from '@/components/disputes/BookingDisputes';
 import { CannotParkRow } from '@/components/disputes/CannotParkRow';
-import { BookAgainBar } from '@/components/favourites/BookAgainBar';
-import { PassActions } from '@/components/parking/PassActions';
+import { ChainCard } from '@/components/extensions/ChainCard';
+import { ExtendButton } from '@/components/extensions/ExtendButton';
+import { DirectionsButton } from '@/components/parking/DirectionsButton';
+import { ParkingPass } from '@/components/parking/ParkingPass';
+import { SendToGuardRow } from '@/components/parking/SendToGuardRow';
 import { BookingReviewCard } from '@/components/reviews/BookingReviewCard';
-import { ChainCard } from '@/components/series/ChainCard';
-import { ExtendButton } from '@/components/series/ExtendButton';
-import { PlateChange } from '@/components/series/PlateChange';
-import { SeriesDaysCard } from '@/components/series/SeriesDays';
+import { SeriesCard } from '@/components/series/SeriesCard';
 import { usePayment } from '@/hooks/bookings/usePayment';
 import { usePaymentParams } from '@/hooks/bookings/usePaymentParams';
 import type { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { Booking } from '@/services/bookingService';
 import { hasParkingPass } from '@/utils/bookingDeadlines';
+import { needsReplacement } from '@/utils/bookingStates';
+import { getNow } from '@/utils/clock';
 
-type DriverBookingDetailProps = { booking: Booking; refresh: ReturnType<typeof usePullToRefresh> };
+type BookingProps = { booking: Booking };
+
+function PassSection({ booking }: BookingProps) {
+  return (
+    <>
+      <ParkingPass booking={booking} />
+      <View className="flex-row flex-wrap gap-2">
+        <DirectionsButton space={booking.space} />
+        <ExtendButton booking={booking} />
+      </View>
+      <CannotParkRow booking={booking} />
+    </>
+  );
+}
+
+function StatusSection(props: BookingProps & { isCheckingPayment: boolean }) {
+  const { t } = useTranslation();
+  const { booking } = props;
+
+  return (
+    <>
+      <DriverStatusCard {...props} />
+      <TextCard title={t('bookings.reason')} text={booking.declineReason || booking.cancelReason} />
+      {booking.status === 'completed' && (
+        <BookingReviewCard bookingId={booking.id} spaceTitle={booking.space.title} />
+      )}
+      <BookingTermsCard booking={booking} />
+      <AccessInstructionCard booking={booking} />
+    </>
+  );
+}
+
+type DriverBookingDetailProps = BookingProps & { refresh: ReturnType<typeof usePullToRefresh> };
 
 export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailProps) {
   const { t } = useTranslation();
   const payment = usePayment(booking);
   usePaymentParams(payment);
+  const { allowedActions, owner } = booking;
   const hasPass = hasParkingPass(booking);
 
   return (
@@ -40,40 +77,30 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
       {/* A new key resets the scroll position, which brings a changed status into view. */}
       <ScreenScrollView key={hasPass ? 'pass' : booking.status} refresh={refresh}>
         {hasPass ? (
-          <>
-            <ParkingPass booking={booking} />
-            <PassActions booking={booking}>
-              <ExtendButton booking={booking} />
-            </PassActions>
-          </>
+          <PassSection booking={booking} />
         ) : (
-          <>
-            <DriverStatusCard booking={booking} isCheckingPayment={payment.isChecking} />
-            <TextCard
-              title={t('bookings.reason')}
-              text={booking.declineReason || booking.cancelReason}
-            />
-            {booking.status === 'completed' && (
-              <BookingReviewCard bookingId={booking.id} spaceTitle={booking.space.title} />
-            )}
-            <BookingTermsCard booking={booking} />
-            <AccessInstructionCard booking={booking} />
-          </>
+          <StatusSection booking={booking} isCheckingPayment={payment.isChecking} />
         )}
-        {hasPass && <CannotParkRow booking={booking} />}
         <BookingDisputes booking={booking} />
+        <ListGroup>
+          <OpenThreadRow
+            recipient="owner"
+            bookingId={booking.id}
+            subtitle={owner.name || t('common.deletedUser')}
+          />
+          {hasPass && <SendToGuardRow booking={booking} />}
+          {allowedActions.includes('changePlate') && <PlateChangeRow booking={booking} />}
+        </ListGroup>
         <ChainCard booking={booking} />
-        <SeriesDaysCard booking={booking} />
-        {booking.allowedActions.includes('changePlate') && <PlateChange booking={booking} />}
         <PaymentHistory booking={booking} />
-        <OwnerCard booking={booking} />
+        <SeriesCard booking={booking} />
         {hasPass && <TextCard title={t('bookings.rules')} text={booking.rules} />}
         <TextCard title={t('bookings.note')} text={booking.note} />
         <OpenDisputeRow booking={booking} />
-        {booking.allowedActions.includes('cancel') && <DriverCancellation booking={booking} />}
+        {allowedActions.includes('cancel') && <DriverCancellation booking={booking} />}
+        {needsReplacement(booking, getNow()) && <ReplacementSpaces booking={booking} />}
       </ScreenScrollView>
       <DriverActionBar booking={booking} payment={payment} />
-      {!hasPass && booking.status === 'completed' && <BookAgainBar booking={booking} />}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CancellationTerms } from './CancellationTerms';
+import { RefundAmount } from './RefundAmount';
 
-import { Button, ConfirmationSheet, Text } from '@/components/common';
+import { Button, ConfirmationSheet } from '@/components/common';
 import { SeriesTerms } from '@/components/series/SeriesTerms';
 import { useCancelBooking } from '@/hooks/bookings/useCancelBooking';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
@@ -38,14 +38,16 @@ function CancellationSheet({ booking, onClose }: { booking: Booking; onClose: ()
     t(`bookings.cancellation.${getConsequenceKey(booking)}`, {
       amount: formatMoney(booking.total),
     }),
-    scope && t(`series.cancellation.${scope}.remark`),
-    booking.extensions.length > 0 && t('series.cancellation.withExtensions'),
+    scope && t(`bookings.cancellation.scopes.${scope}.remark`),
+    booking.extensions.length > 0 && t('bookings.cancellation.withExtensions'),
   ];
 
   return (
     <ConfirmationSheet
       isOpen
-      title={t(scope ? `series.cancellation.${scope}.title` : 'bookings.cancellation.title')}
+      title={t(
+        scope ? `bookings.cancellation.scopes.${scope}.title` : 'bookings.cancellation.title'
+      )}
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel={t('bookings.cancellation.confirm')}
       cancelLabel={t('bookings.cancellation.keep')}
@@ -53,16 +55,7 @@ function CancellationSheet({ booking, onClose }: { booking: Booking; onClose: ()
       refusal={cancellation.refusal}
       onConfirm={() => cancellation.mutate({ expectedRefund: refund })}
       onClose={onClose}>
-      {booking.paymentId && (
-        <View
-          accessible
-          className="flex-row items-center justify-between gap-3 rounded-field bg-surfaceVariant p-4">
-          <Text variant="bodyBold">{t('bookings.cancellation.refund')}</Text>
-          <Text variant="title" color={refund > 0 ? 'success' : 'error'}>
-            {formatMoney(refund)}
-          </Text>
-        </View>
-      )}
+      {booking.paymentId && <RefundAmount amount={refund} />}
     </ConfirmationSheet>
   );
 }
@@ -75,7 +68,7 @@ export function DriverCancellation({ booking }: { booking: Booking }) {
   const labelKey = booking.status === 'requested' ? 'cancelRequest' : 'cancelBooking';
   const scope = getCancellationScope(booking);
   const label = t(
-    scope ? `series.cancellation.${scope}.label` : `bookings.cancellation.${labelKey}`
+    scope ? `bookings.cancellation.scopes.${scope}.label` : `bookings.cancellation.${labelKey}`
   );
 
   return (

@@ -10,7 +10,7 @@ function UnitRow({ quantity, count, rate }: { quantity: string; count: number; r
     return null;
   }
   return (
-    <View className="flex-row justify-between gap-3">
+    <View className="flex-row flex-wrap justify-between gap-x-3">
       <Text color="onSurfaceVariant" className="shrink">
         {`${quantity} × ${formatMoney(rate)}`}
       </Text>
@@ -35,7 +35,7 @@ export function PriceBreakdown({ price }: { price: Price }) {
         count={price.hourCount}
         rate={price.pricePerHour}
       />
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="subtitle">{t('bookings.total')}</Text>
         <Text variant="subtitle">{formatMoney(price.total)}</Text>
       </View>

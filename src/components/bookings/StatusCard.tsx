@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CountdownRing } from './CountdownRing';
 
 import { BOOKING_STATUS_STYLES, BookingStatusChip, Card, Icon, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Booking } from '@/services/bookingService';
 import { tones, useTheme } from '@/theme/theme';
 import { MINUTE_MS } from '@/utils/time';
@@ -40,10 +41,12 @@ type StatusCardProps = {
 };
 
 export function StatusCard({ booking, title, message, graphic }: StatusCardProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className={isLargeText ? 'gap-3' : 'flex-row items-center gap-4'}>
       {graphic ?? <StatusGraphic booking={booking} />}
-      <View aria-live="polite" className="flex-1 gap-1.5">
+      <View aria-live="polite" className={`gap-1.5 ${isLargeText ? '' : 'flex-1'}`}>
         <BookingStatusChip status={booking.status} />
         <Text role="heading" variant="subtitle">
           {title}

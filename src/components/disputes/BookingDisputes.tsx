@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DisputeCard } from './DisputeCard';
 
-import { Button, InlineAlert, ListGroup, ListRow } from '@/components/common';
+import { ListGroup, ListRow, RetryAlert } from '@/components/common';
 import { useBookingDisputes } from '@/hooks/disputes/useDisputes';
 import type { Booking } from '@/services/bookingService';
 
@@ -23,10 +23,7 @@ export function OpenDisputeRow({ booking }: { booking: Booking }) {
   const { id: bookingId, viewerRole } = booking;
 
   if (isLoadingError) {
-    const retryButton = (
-      <Button label={t('common.retry')} variant="text" size="small" onPress={refetch} />
-    );
-    return <InlineAlert tone="neutral" message={t('disputes.loadFailed')} action={retryButton} />;
+    return <RetryAlert tone="neutral" message={t('disputes.loadFailed')} onRetry={refetch} />;
   }
   if (!data?.canOpen) {
     return null;

@@ -73,7 +73,7 @@ export function DisputeCard({ dispute, timeZone }: { dispute: Dispute; timeZone:
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <StatusChip {...STATUS_STYLES[status]} label={t(`disputes.statuses.${status}`)} />
         <Text variant="caption">{formatDate(dispute.createdAt, timeZone)}</Text>
       </View>

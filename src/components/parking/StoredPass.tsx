@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { PassActions } from './PassActions';
+import { DirectionsButton } from './DirectionsButton';
+import { ParkingPass } from './ParkingPass';
+import { SendToGuardRow } from './SendToGuardRow';
 
-import { ParkingPass } from '@/components/bookings/ParkingPass';
 import { TextCard } from '@/components/bookings/TextCard';
-import { AppBar, Button, InlineAlert, Screen, ScreenScrollView } from '@/components/common';
+import { AppBar, ListGroup, RetryAlert, Screen, ScreenScrollView } from '@/components/common';
 import type { Pass } from '@/services/passService';
 
 type StoredPassProps = {
@@ -22,16 +24,14 @@ export function StoredPass({ pass, onRetry }: StoredPassProps) {
       <AppBar title={t('bookings.pass.title')} />
       <ScreenScrollView>
         <ParkingPass booking={pass} />
-        <PassActions booking={pass} />
+        <View className="flex-row">
+          <DirectionsButton space={pass.space} />
+        </View>
+        <ListGroup>
+          <SendToGuardRow booking={pass} />
+        </ListGroup>
         {onRetry && (
-          <InlineAlert
-            tone="warning"
-            icon="cloud-offline"
-            message={t('parking.savedCopy')}
-            action={
-              <Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />
-            }
-          />
+          <RetryAlert tone="warning" message={t('parking.savedCopy')} onRetry={onRetry} />
         )}
         <TextCard title={t('bookings.rules')} text={pass.rules} />
       </ScreenScrollView>

@@ -19,11 +19,16 @@ export function BookingKindLabel({ booking }: { booking: BookingSummary }) {
         weekdays: formatWeekdays(series.weekdays),
         lastDate: formatDate(series.lastStart, space.timeZone),
       })
-    : t('series.extension.label');
+    : t('extensions.label');
 
   return (
     <View className="flex-row items-center gap-1">
-      <Icon name={series ? 'repeat' : 'add-circle-outline'} size={16} color="primary" />
+      <Icon
+        name={series ? 'repeat' : 'add-circle-outline'}
+        size={16}
+        color="primary"
+        scalesWithText
+      />
       <Text variant="label" color="primary" className="shrink">
         {label}
       </Text>

@@ -9,29 +9,28 @@ import { Chip, ListGroup, ListRow, Switch } from '@/components/common';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { clampNumber } from '@/utils/bookingPeriods';
 import { countDaysBetween } from '@/utils/calendarDates';
-import { addLocalDays, getInitialRepeat, MAX_LAST_DAY_OFFSET, type Repeat } from '@/utils/series';
+import {
+  addLocalDays,
+  getInitialRepeat,
+  MAX_LAST_DAY_OFFSET,
+  type Repeat,
+  toggleItem,
+} from '@/utils/series';
 import { formatDay, formatWeekday, WEEKDAYS } from '@/utils/time';
 
 type RepeatProps = { repeat: Repeat; onChange: (repeat: Repeat) => void };
 type StartProps = { start: number; timeZone: string };
 
 function WeekdayChips({ repeat, onChange }: RepeatProps) {
-  function toggleWeekday(toggledWeekday: number) {
-    const weekdays = WEEKDAYS.filter(
-      (weekday) => repeat.weekdays.includes(weekday) !== (weekday === toggledWeekday)
-    );
-    onChange({ ...repeat, weekdays });
-  }
-
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-row flex-wrap gap-x-1 gap-y-2">
       {WEEKDAYS.map((weekday) => (
         <Chip
           key={weekday}
           label={formatWeekday(weekday)}
           isSelected={repeat.weekdays.includes(weekday)}
-          onPress={() => toggleWeekday(weekday)}
-          className="flex-1 !px-0"
+          onPress={() => onChange({ ...repeat, weekdays: toggleItem(repeat.weekdays, weekday) })}
+          className="min-w-8 grow !px-0"
         />
       ))}
     </View>
@@ -55,7 +54,7 @@ function LastDayRow({ repeat, onChange, start, timeZone }: RepeatProps & StartPr
       <ListRow
         icon="calendar-outline"
         title={t('series.repeat.lastDay')}
-        value={formatDay(getDay(repeat.lastDayOffset), timeZone)}
+        subtitle={formatDay(getDay(repeat.lastDayOffset), timeZone)}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
@@ -103,7 +102,15 @@ export function RepeatEditor({ repeat, series, onChange, start, timeZone }: Repe
       {repeat && (
         <View className="gap-3 p-3">
           <WeekdayChips repeat={repeat} onChange={onChange} />
-          {!series.problem && <QuotedDays series={series} />}
+          {!series.problem && (
+            <QuotedDays
+              series={series}
+              excludedDates={repeat.excludedDates}
+              onToggleDate={(date) =>
+                onChange({ ...repeat, excludedDates: toggleItem(repeat.excludedDates, date) })
+              }
+            />
+          )}
         </View>
       )}
     </ListGroup>

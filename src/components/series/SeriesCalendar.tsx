@@ -42,7 +42,7 @@ function DayCell({ day }: { day: CalendarDay }) {
   );
 
   return day.onPress ? (
-    <Touchable {...props} onPress={day.onPress}>
+    <Touchable {...props} hitSlop={2} onPress={day.onPress}>
       {children}
     </Touchable>
   ) : (
@@ -62,11 +62,16 @@ function EmptyCell({ date }: { date: string }) {
   );
 }
 
-export function WeekdayHeader() {
+function WeekdayHeader() {
   return (
     <View aria-hidden className="flex-row gap-1">
       {WEEKDAYS.map((weekday) => (
-        <Text key={weekday} variant="micro" color="onSurfaceVariant" className="flex-1 text-center">
+        <Text
+          key={weekday}
+          variant="micro"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.5}
+          className="flex-1 text-center">
           {formatWeekday(weekday)}
         </Text>
       ))}
@@ -83,6 +88,7 @@ export function SeriesCalendar({ days }: { days: CalendarDay[] }) {
 
   return (
     <View className="gap-1">
+      <WeekdayHeader />
       {listWeeks(firstDay.date, lastDay.date).map((week) => (
         <View key={week[0]} className="flex-row gap-1">
           {week.map((date) => {

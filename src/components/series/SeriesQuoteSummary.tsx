@@ -7,7 +7,7 @@ import { Card } from '@/components/common';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 
 export function SeriesQuoteSummary({ series }: { series: QuotedSeries }) {
-  const { quote, quoteQuery, freeDayCount } = series;
+  const { quote, quoteQuery } = series;
   if (!quote) {
     return null;
   }
@@ -15,7 +15,7 @@ export function SeriesQuoteSummary({ series }: { series: QuotedSeries }) {
   return (
     <View className="gap-3" style={{ opacity: quoteQuery.isPlaceholderData ? 0.5 : 1 }}>
       <Card>
-        <SeriesTotal dayCount={freeDayCount} total={quote.total} />
+        <SeriesTotal {...quote} />
       </Card>
       <SeriesTerms />
     </View>

@@ -8,7 +8,7 @@ export function SeriesTotal({ dayCount, total }: { dayCount: number; total: numb
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row justify-between gap-3">
+    <View className="flex-row flex-wrap justify-between gap-x-3">
       <Text variant="subtitle" className="shrink">
         {t('series.total', { count: dayCount })}
       </Text>

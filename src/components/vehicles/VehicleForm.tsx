@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button, FormTextField, RefusalAlert, useUnsavedInput } from '@/components/common';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useSaveVehicle } from '@/hooks/vehicles/useVehicles';
 import type { Vehicle } from '@/services/vehicleService';
-import { hasErrorCode } from '@/utils/apiError';
+import { getErrorMessage, hasErrorCode } from '@/utils/apiError';
 
 const heightSchema = z
   .string()
@@ -23,6 +25,13 @@ const vehicleSchema = z.object({
   heightCm: heightSchema,
 });
 
+function getPlateError(refusal: Error | null, t: TFunction): string | undefined {
+  if (hasErrorCode(refusal, 'validation_failed')) {
+    return t('vehicles.invalidPlate');
+  }
+  return hasErrorCode(refusal, 'duplicate_vehicle') ? getErrorMessage(refusal) : undefined;
+}
+
 type VehicleFormProps = {
   /** Omit to add a vehicle. */
   vehicle?: Vehicle;
@@ -31,8 +40,9 @@ type VehicleFormProps = {
 
 export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const saveVehicle = useSaveVehicle(vehicle?.id);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(vehicleSchema),
     defaultValues: {
       plate: vehicle?.plate ?? '',
@@ -42,7 +52,7 @@ export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
   });
   useUnsavedInput(formState.isDirty);
   const submitForm = handleSubmit((fields) => saveVehicle.mutate(fields, { onSuccess: onSaved }));
-  const isPlateRefused = hasErrorCode(saveVehicle.refusal, 'validation_failed');
+  const plateError = getPlateError(saveVehicle.refusal, t);
 
   return (
     <View className="gap-4">
@@ -51,12 +61,16 @@ export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
         name="plate"
         label={t('vehicles.plate')}
         hint={t('vehicles.plateHint')}
-        error={isPlateRefused ? t('vehicles.invalidPlate') : undefined}
+        error={plateError}
         placeholder="А 123 ВС 777"
         textVariant="subtitle"
         autoCapitalize="characters"
         autoCorrect={false}
+        autoComplete="off"
         maxLength={24}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('label')}
       />
       <FormTextField
         control={control}
@@ -64,6 +78,9 @@ export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
         label={t('vehicles.label')}
         placeholder={t('vehicles.labelPlaceholder')}
         maxLength={40}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('heightCm')}
       />
       <FormTextField
         control={control}
@@ -72,9 +89,15 @@ export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
         hint={t('vehicles.heightHint')}
         inputMode="numeric"
         maxLength={5}
+        returnKeyType="done"
       />
-      {!isPlateRefused && <RefusalAlert error={saveVehicle.refusal} />}
-      <Button label={t('common.save')} isBusy={saveVehicle.isPending} onPress={submitForm} />
+      {!plateError && <RefusalAlert error={saveVehicle.refusal} />}
+      <Button
+        label={t(isOnline ? 'common.save' : 'vehicles.connectToSave')}
+        isDisabled={!isOnline}
+        isBusy={saveVehicle.isPending}
+        onPress={submitForm}
+      />
     </View>
   );
 }

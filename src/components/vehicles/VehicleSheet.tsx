@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { VehicleForm } from './VehicleForm';
 
@@ -18,31 +19,36 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const deleteVehicle = useDeleteVehicle();
 
-  if (vehicle && isConfirmingRemoval) {
-    return (
-      <ConfirmationSheet
-        isOpen
-        title={t('vehicles.removeTitle', { plate: vehicle.plate })}
-        message={t('vehicles.removeMessage')}
-        confirmLabel={t('vehicles.remove')}
-        isBusy={deleteVehicle.isPending}
-        refusal={deleteVehicle.refusal}
-        onConfirm={() => deleteVehicle.mutate(vehicle.id, { onSuccess: onClose })}
-        onClose={onClose}
-      />
-    );
+  function askToRemove() {
+    Keyboard.dismiss();
+    setIsConfirmingRemoval(true);
   }
+
   return (
-    <FormSheet title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')} onClose={onClose}>
-      <VehicleForm vehicle={vehicle} onSaved={onClose} />
+    <>
+      <FormSheet title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')} onClose={onClose}>
+        <VehicleForm vehicle={vehicle} onSaved={onClose} />
+        {vehicle && (
+          <Button
+            label={t('vehicles.remove')}
+            variant="dangerText"
+            size="small"
+            onPress={askToRemove}
+          />
+        )}
+      </FormSheet>
       {vehicle && (
-        <Button
-          label={t('vehicles.remove')}
-          variant="dangerText"
-          size="small"
-          onPress={() => setIsConfirmingRemoval(true)}
+        <ConfirmationSheet
+          isOpen={isConfirmingRemoval}
+          title={t('vehicles.removeTitle', { plate: vehicle.plate })}
+          message={t('vehicles.removeMessage')}
+          confirmLabel={t('vehicles.confirmRemoval')}
+          isBusy={deleteVehicle.isPending}
+          refusal={deleteVehicle.refusal}
+          onConfirm={() => deleteVehicle.mutate(vehicle.id, { onSuccess: onClose })}
+          onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
-    </FormSheet>
+    </>
   );
 }

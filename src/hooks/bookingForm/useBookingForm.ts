@@ -8,19 +8,24 @@ import type { Space } from '@/services/spaceService';
 import type { Vehicle } from '@/services/vehicleService';
 import { useLastVehicleStore } from '@/stores/lastVehicleStore';
 import { getInitialPeriod, type Interval, type IsoPeriod } from '@/utils/bookingPeriods';
-import type { Repeat } from '@/utils/series';
+import { createRepeat, type Repeat } from '@/utils/series';
 
 export type BookingFormSource = {
   space: Space;
   intervals: Interval[];
   vehicles: Vehicle[];
   searchedPeriod?: IsoPeriod;
+  /** Opens the form with Repeat on. */
+  repeatWeekdays?: number[];
 };
 
-export function useBookingForm({ space, intervals, vehicles, searchedPeriod }: BookingFormSource) {
+export function useBookingForm(source: BookingFormSource) {
+  const { space, intervals, vehicles, searchedPeriod, repeatWeekdays } = source;
   const schedule = useSchedule(intervals, space.timeZone);
   const [period, setPeriod] = useState(() => getInitialPeriod(schedule, searchedPeriod));
-  const [repeat, setRepeat] = useState<Repeat | null>(null);
+  const [repeat, setRepeat] = useState<Repeat | null>(
+    repeatWeekdays ? createRepeat(repeatWeekdays) : null
+  );
   const [note, setNote] = useState('');
   const lastVehicleId = useLastVehicleStore((state) => state.vehicleId);
   const vehicle = vehicles.find(({ id }) => id === lastVehicleId) ?? vehicles[0];

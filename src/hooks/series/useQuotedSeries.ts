@@ -35,9 +35,14 @@ export function useQuotedSeries(choice: BookingChoice, repeat: Repeat | null) {
     gcTime: 0,
   });
   const days = isQuotable ? quoteQuery.data?.days : [];
-  const repeatDates = days?.filter(({ state }) => state === 'free').map(({ date }) => date) ?? [];
+  const bookedDays = (days ?? []).filter(
+    ({ state, date }) => state === 'free' && !repeat?.excludedDates.includes(date)
+  );
+  const repeatDates = bookedDays.map(({ date }) => date);
+  const total = bookedDays.reduce((sum, day) => sum + day.total, 0);
   const creation = useCreateBooking({ ...details, ...serializePeriod(period), repeatDates });
-  const quote = repeatDates.length >= MIN_SERIES_DAY_COUNT ? quoteQuery.data : undefined;
+  const quote =
+    repeatDates.length >= MIN_SERIES_DAY_COUNT ? { total, dayCount: bookedDays.length } : undefined;
 
-  return { problem, days, freeDayCount: repeatDates.length, quote, quoteQuery, creation };
+  return { problem, days, quote, quoteQuery, creation };
 }

@@ -6,6 +6,7 @@ import chat from './chat.json';
 import common from './common.json';
 import disputes from './disputes.json';
 import earnings from './earnings.json';
+import extensions from './extensions.json';
 import favourites from './favourites.json';
 import owner from './owner.json';
 import parking from './parking.json';
@@ -28,6 +29,7 @@ export const ru = {
   common,
   disputes,
   earnings,
+  extensions,
   favourites,
   owner,
   parking,

@@ -2,7 +2,7 @@ import { RootStack } from '../RootStack';
 
 import { BookingDetailScreen } from '@/screens/bookings/BookingDetailScreen';
 import { PaymentReturnScreen } from '@/screens/bookings/PaymentReturnScreen';
-import { ExtendBookingScreen } from '@/screens/series/ExtendBookingScreen';
+import { ExtendBookingScreen } from '@/screens/extensions/ExtendBookingScreen';
 
 export type BookingParamList = {
   BookingDetail: { bookingId: string; startsPayment?: boolean; checksPayment?: boolean };

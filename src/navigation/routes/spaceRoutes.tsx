@@ -10,7 +10,7 @@ export type SpaceParamList = {
   Space: { spaceId: string; period?: IsoPeriod; distanceMeters?: number };
   Favourites: undefined;
   SpaceReviews: { spaceId: string };
-  BookingForm: { spaceId: string; period?: IsoPeriod };
+  BookingForm: { spaceId: string; period?: IsoPeriod; repeatWeekdays?: number[] };
 };
 
 export const spaceRoutes = (

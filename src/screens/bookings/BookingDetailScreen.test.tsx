@@ -90,6 +90,28 @@ describe('status', () => {
   });
 });
 
+describe('replacement spaces', () => {
+  test.each([
+    { status: 'declined', closedBy: 'owner' },
+    { status: 'cancelled', closedBy: 'owner' },
+    { status: 'expired', paymentDeadline: null },
+  ])('are offered for %j', async (fields) => {
+    await renderBooking(fields);
+
+    expect(screen.getByText('Free spaces nearby')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { status: 'cancelled', closedBy: 'driver' },
+    { status: 'expired' },
+    { status: 'declined', start: '2027-05-11T07:00:00Z', end: '2027-05-11T10:00:00Z' },
+  ])('are not offered for %j', async (fields) => {
+    await renderBooking(fields);
+
+    expect(screen.queryByText('Free spaces nearby')).not.toBeOnTheScreen();
+  });
+});
+
 describe('payment', () => {
   test('opens the checkout once when the route starts the payment', async () => {
     await renderBooking(UNPAID, { startsPayment: true });

@@ -60,8 +60,11 @@ test('shows how long the owner has to answer a request', async () => {
   expect(await screen.findByText('Maxim has 21 h left to answer')).toBeOnTheScreen();
 });
 
-test('opens on the active booking when nothing is upcoming', async () => {
-  serveBookings({ active: [buildBooking({ status: 'active' })] });
+test('opens on the active booking although others are upcoming', async () => {
+  serveBookings({
+    active: [buildBooking({ status: 'active' })],
+    upcoming: [buildBooking({ id: 'booking-2' })],
+  });
 
   await renderRoute('Bookings');
 

@@ -11,7 +11,7 @@ export function BookingsScreen() {
   const { t } = useTranslation();
   const { upcomingCount = 0, activeCount = 0 } = useBookingCounts().data ?? {};
   const [chosenGroup, setChosenGroup] = useState<BookingGroup>();
-  const group = chosenGroup ?? (activeCount > 0 && upcomingCount === 0 ? 'active' : 'upcoming');
+  const group = chosenGroup ?? (activeCount > 0 ? 'active' : 'upcoming');
 
   function buildSegment(value: BookingGroup, count = 0) {
     const name = t(`bookings.list.groups.${value}`);

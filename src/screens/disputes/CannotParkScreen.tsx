@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, QueryFallback, Screen, ScreenScrollView } from '@/components/common';
+import { ReplacementSpaces } from '@/components/bookings/ReplacementSpaces';
+import { OpenThreadRow } from '@/components/chat/OpenThreadRow';
+import { AppBar, ListGroup, QueryFallback, Screen, ScreenScrollView } from '@/components/common';
 import { CannotParkForm } from '@/components/disputes/CannotParkForm';
 import { DisputeCard } from '@/components/disputes/DisputeCard';
-import { NearbyFreeSpaces } from '@/components/search/NearbyFreeSpaces';
 import { useBooking } from '@/hooks/bookings/useBooking';
-import { useNow } from '@/hooks/common/useNow';
 import { useBookingDisputes } from '@/hooks/disputes/useDisputes';
 import type { ScreenProps } from '@/navigation/types';
 import type { Booking } from '@/services/bookingService';
-import { parsePeriod, serializePeriod } from '@/utils/bookingPeriods';
-import { getReplacementPeriod } from '@/utils/disputes';
-import { MINUTE_MS } from '@/utils/time';
 
 function UrgentDispute({ booking }: { booking: Booking }) {
   const { data } = useBookingDisputes(booking);
@@ -20,20 +17,6 @@ function UrgentDispute({ booking }: { booking: Booking }) {
     <DisputeCard dispute={dispute} timeZone={booking.space.timeZone} />
   ) : (
     <CannotParkForm bookingId={booking.id} />
-  );
-}
-
-function ReplacementSpaces({ booking }: { booking: Booking }) {
-  const { space, combinedStart: start, combinedEnd: end } = booking;
-  const period = getReplacementPeriod(parsePeriod({ start, end }), useNow(MINUTE_MS));
-
-  return (
-    <NearbyFreeSpaces
-      center={space}
-      period={serializePeriod(period)}
-      timeZone={space.timeZone}
-      excludedSpaceId={space.id}
-    />
   );
 }
 
@@ -47,6 +30,13 @@ export function CannotParkScreen({ route }: ScreenProps<'CannotPark'>) {
       <AppBar title={t('disputes.cannotPark.title')} subtitle={booking?.space.title} />
       {booking ? (
         <ScreenScrollView>
+          <ListGroup>
+            <OpenThreadRow
+              recipient="owner"
+              bookingId={booking.id}
+              subtitle={t('disputes.cannotPark.ownerHint')}
+            />
+          </ListGroup>
           <UrgentDispute booking={booking} />
           <ReplacementSpaces booking={booking} />
         </ScreenScrollView>

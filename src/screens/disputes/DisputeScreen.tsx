@@ -37,7 +37,7 @@ function ReasonField({ control, reasons }: ReasonFieldProps) {
       control={control}
       name="reason"
       render={({ field, fieldState }) => (
-        <View className="gap-1.5">
+        <View role="radiogroup" aria-label={t('disputes.form.reason')} className="gap-1.5">
           <Text variant="label">{t('disputes.form.reason')}</Text>
           <ListGroup>
             {reasons.map((reason) => (

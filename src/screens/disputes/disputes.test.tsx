@@ -180,6 +180,14 @@ describe('I can’t park', () => {
     expect(await screen.findByText(/Marked urgent/)).toBeOnTheScreen();
   });
 
+  test('offers the chat with the owner', async () => {
+    const user = await renderCannotPark();
+
+    await user.press(getButton(/Chat with owner/));
+
+    expect(getRequestBodies('post', '/threads')).toEqual([{ bookingId: 'booking-1' }]);
+  });
+
   test('opens the dispute although the upload failed', async () => {
     fakeServer.onPost('/media').networkError();
     const user = await renderCannotPark();

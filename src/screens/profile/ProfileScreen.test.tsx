@@ -163,7 +163,7 @@ describe('vehicles', () => {
     await pressButton(user, /Kia Rio/);
     await pressButton(user, 'Remove vehicle');
 
-    await pressButton(user, 'Remove vehicle');
+    await pressButton(user, 'Yes, remove');
 
     expect(screen.queryByText('Kia Rio')).not.toBeOnTheScreen();
   });

@@ -29,6 +29,7 @@ export function buildSeriesQuote(states) {
   const days = DATES.map((date, index) => ({
     date,
     state: states[index],
+    total: 450_00,
     ...buildDayPeriod(date),
   }));
   return { days, total: states.filter((state) => state === 'free').length * 450_00 };

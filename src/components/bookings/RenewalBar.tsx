@@ -17,11 +17,11 @@ function RenewalChanges({ booking, renewal }: RenewalProps) {
 
   if (booking.series && freeDayCount < booking.series.dayCount) {
     const values = { freeDayCount, dayCount: booking.series.dayCount, total };
-    return <InlineAlert tone="warning" message={t('series.renewal.fewerDays', values)} />;
+    return <InlineAlert tone="warning" message={t('bookings.renewal.fewerDays', values)} />;
   }
   if (renewal.total !== getSeriesTotal(booking)) {
     const values = { previousTotal: formatMoney(getSeriesTotal(booking)), total };
-    return <InlineAlert tone="warning" message={t('series.renewal.priceChanged', values)} />;
+    return <InlineAlert tone="warning" message={t('bookings.renewal.priceChanged', values)} />;
   }
   return null;
 }
@@ -40,7 +40,7 @@ export function RenewalBar({ booking, renewal }: RenewalProps) {
     end: renewal.end,
     repeatDates: renewal.repeatDates ?? undefined,
   });
-  const label = `${t('series.renewal.request')} · ${formatMoney(renewal.total)}`;
+  const label = `${t('bookings.renewal.request')} · ${formatMoney(renewal.total)}`;
 
   return (
     <ActionBar>

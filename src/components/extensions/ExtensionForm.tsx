@@ -35,8 +35,8 @@ function FreeTimeAlert({ freePeriod, timeZone }: { freePeriod: Period; timeZone:
   const duration = getDuration(freePeriod);
   const message =
     duration >= MAX_DURATION_MS
-      ? t('series.extension.freeForLong')
-      : t('series.extension.freeUntil', {
+      ? t('extensions.freeForLong')
+      : t('extensions.freeUntil', {
           duration: formatDuration(duration),
           time: formatDayAndTime(freePeriod.end, timeZone),
         });
@@ -66,7 +66,7 @@ export function ExtensionForm({ booking, intervals, freePeriod, isInstant }: Ext
       <ScreenScrollView>
         <Card className="gap-2">
           <Text variant="label" color="onSurfaceVariant">
-            {t('series.extension.combinedPeriod')}
+            {t('extensions.combinedPeriod')}
           </Text>
           <BookingPeriod
             period={serializePeriod({ start: Date.parse(booking.combinedStart), end })}
@@ -75,7 +75,7 @@ export function ExtensionForm({ booking, intervals, freePeriod, isInstant }: Ext
         </Card>
         <FreeTimeAlert freePeriod={freePeriod} timeZone={timeZone} />
         <Text role="heading" variant="subtitle" className="mt-1">
-          {t('series.extension.addTime')}
+          {t('extensions.addTime')}
         </Text>
         <DurationChips
           period={period}

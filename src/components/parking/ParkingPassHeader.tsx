@@ -20,7 +20,12 @@ function PassStatus({ booking }: { booking: BookingSummary }) {
   const status = getPassStatus(booking, useNow(1000));
   return (
     <View className="min-h-6 shrink flex-row items-center gap-1 rounded-full bg-onGradient pl-2 pr-2.5">
-      <Icon name={BOOKING_STATUS_STYLES[status].icon} size={14} color="gradientEnd" />
+      <Icon
+        name={BOOKING_STATUS_STYLES[status].icon}
+        size={14}
+        color="gradientEnd"
+        scalesWithText
+      />
       <Text variant="label" className="shrink" style={{ color: fixedColors.light }}>
         {t(`common.bookingStatuses.${status}`)}
       </Text>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { invalidateBooking, storeBooking } from '@/hooks/bookings/bookingQueries';
+import { invalidateBooking, storeBooking } from './bookingQueries';
+
 import { useApiMutation } from '@/hooks/common/useApiMutation';
 import { changePlate } from '@/services/bookingService';
 import { showToast } from '@/stores/toastStore';
@@ -12,7 +13,7 @@ export function useChangePlate(bookingId: string) {
     mutationFn: (plate: string) => changePlate(bookingId, plate),
     onSuccess: (booking) => {
       storeBooking(booking);
-      showToast({ message: t('series.plate.changed') });
+      showToast({ message: t('bookings.plate.changed') });
     },
     onError: () => invalidateBooking(bookingId),
   });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { VehicleForm } from './VehicleForm';
+
 import { FormSheet, LicensePlate, ListGroup, ListRow } from '@/components/common';
-import { VehicleForm } from '@/components/vehicles/VehicleForm';
 import type { Vehicle } from '@/services/vehicleService';
 
 type VehicleChoiceSheetProps = {
@@ -27,7 +28,7 @@ export function VehicleChoiceSheet({
   }
 
   return (
-    <FormSheet title={t(isAdding ? 'vehicles.add' : 'bookingForm.chooseVehicle')} onClose={onClose}>
+    <FormSheet title={t(isAdding ? 'vehicles.add' : 'vehicles.choose')} onClose={onClose}>
       {isAdding ? (
         <VehicleForm onSaved={selectVehicle} />
       ) : (

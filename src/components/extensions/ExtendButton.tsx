@@ -17,7 +17,7 @@ export function ExtendButton({ booking }: { booking: Booking }) {
 
   return (
     <Button
-      label={t('series.extension.extend')}
+      label={t('extensions.extend')}
       icon="add-circle-outline"
       variant="tonal"
       className="grow"

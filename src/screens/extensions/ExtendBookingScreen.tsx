@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppBar, EmptyView, QueryFallback, Screen, Skeleton } from '@/components/common';
-import { ExtensionForm } from '@/components/series/ExtensionForm';
+import { ExtensionForm } from '@/components/extensions/ExtensionForm';
 import { useAvailability } from '@/hooks/bookingForm/useAvailability';
 import { useBooking } from '@/hooks/bookings/useBooking';
 import { useSpace } from '@/hooks/space/useSpace';
@@ -41,8 +41,8 @@ function ExtensionContent({
     return (
       <EmptyView
         illustration="noBookings"
-        title={t('series.extension.unavailableTitle')}
-        message={t('series.extension.unavailableMessage')}
+        title={t('extensions.unavailableTitle')}
+        message={t('extensions.unavailableMessage')}
         action={{ label: t('bookings.findParking'), icon: 'search', onPress: onFindParking }}
       />
     );
@@ -65,7 +65,7 @@ export function ExtendBookingScreen({ navigation, route }: ScreenProps<'ExtendBo
 
   return (
     <Screen isPlain>
-      <AppBar title={t('series.extension.title')} subtitle={booking?.space.title} />
+      <AppBar title={t('extensions.title')} subtitle={booking?.space.title} />
       {booking ? (
         <ExtensionContent
           booking={booking}
