@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { type ColorName, shadows, useTheme } from '@/theme/theme';
 
 type ButtonColors = { content: ColorName; container?: ColorName };
@@ -39,13 +40,19 @@ export type ButtonProps = {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** For a write: while offline, the button is disabled and shows this instead of `label`. */
+  offlineLabel?: string;
   accessibilityLabel?: string;
   className?: string;
 };
 
 export function Button(props: ButtonProps) {
-  const { label, variant = 'gradient', size, icon, isDisabled, isBusy, className = '' } = props;
+  const { variant = 'gradient', size, isBusy, className = '' } = props;
   const { colors } = useTheme();
+  const offlineLabel = useIsOnline() ? undefined : props.offlineLabel;
+  const label = offlineLabel ?? props.label;
+  const icon = offlineLabel ? 'cloud-offline-outline' : props.icon;
+  const isDisabled = props.isDisabled || offlineLabel !== undefined;
   const { content, container }: ButtonColors = isDisabled
     ? getDisabledColors(variant)
     : VARIANT_COLORS[variant];
@@ -54,7 +61,7 @@ export function Button(props: ButtonProps) {
 
   return (
     <Touchable
-      aria-label={props.accessibilityLabel ?? label}
+      aria-label={offlineLabel ?? props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => props.onPress()}

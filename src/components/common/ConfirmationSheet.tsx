@@ -10,6 +10,8 @@ type ConfirmationSheetProps = SheetProps & {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Replaces `confirmLabel` while offline, for an action that needs the server. */
+  offlineLabel?: string;
   onConfirm: () => void;
   isBusy?: boolean;
   refusal?: Error | null;
@@ -26,6 +28,7 @@ export function ConfirmationSheet(props: ConfirmationSheetProps) {
       <RefusalAlert error={props.refusal} />
       <Button
         label={props.confirmLabel}
+        offlineLabel={props.offlineLabel}
         variant="danger"
         isBusy={props.isBusy}
         onPress={props.onConfirm}
