@@ -86,6 +86,25 @@ test('the owner’s cancellation refunds the driver in full', async ({ page }) =
   await expect(page.locator('body')).toContainText(/For the cancellation\s*200\s₽/);
 });
 
+test('a day with 1,000 bookings renders only the rows near the viewport', async ({ page }) => {
+  const { owner, booking } = await arrangeBooking({ instantBooking: false });
+  const results = Array.from({ length: 1000 }, (_, index) => ({
+    ...booking,
+    id: `booking-${index}`,
+    status: 'paid',
+  }));
+  await page.route('**/owner/bookings?*', (route) =>
+    route.fulfill({ json: { results, nextCursor: null } })
+  );
+  await openRequests(page, owner);
+
+  await selectDay(page, moment.tz(booking.start, booking.space.timeZone));
+
+  const rows = page.getByText('Paid', { exact: true });
+  await expect(rows.first()).toBeAttached();
+  expect(await rows.count()).toBeLessThan(30);
+});
+
 test('closed dates remove the pin from a search for those dates', async ({ page }) => {
   const { owner, space } = await createOwnedSpace();
   const { timeZone } = await callApi('GET', `/spaces/${space.id}`, { account: owner });

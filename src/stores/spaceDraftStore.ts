@@ -12,15 +12,21 @@ export type SpaceDraft = { idempotencyKey: string; step: StepName; values: Space
 
 type SpaceDraftState = {
   draft: SpaceDraft | null;
-  /** The author of a draft that outlasted their expired session. */
+  /** The unsaved fields of existing spaces, by space ID. */
+  edits: Record<string, Partial<SpaceFormValues>>;
+  /** The author of input that outlasted their expired session. */
   expiredUserId: string | null;
 };
 
+const EMPTY_STATE: SpaceDraftState = { draft: null, edits: {}, expiredUserId: null };
+
 export const useSpaceDraftStore = create<SpaceDraftState>()(
-  persist(
-    (): SpaceDraftState => ({ draft: null, expiredUserId: null }),
-    createPersistOptions('spaceDraft')
-  )
+  persist(() => EMPTY_STATE, {
+    ...createPersistOptions<SpaceDraftState>('spaceDraft'),
+    version: 2,
+    // Version 1 has no `edits`.
+    migrate: (state) => ({ ...(state as SpaceDraftState), edits: {} }),
+  })
 );
 
 export function saveSpaceDraft(draft: SpaceDraft): void {
@@ -28,15 +34,28 @@ export function saveSpaceDraft(draft: SpaceDraft): void {
 }
 
 export function discardSpaceDraft(): void {
-  useSpaceDraftStore.setState({ draft: null, expiredUserId: null });
+  useSpaceDraftStore.setState({ draft: null });
 }
 
+export function saveSpaceEdit(spaceId: string, values: Partial<SpaceFormValues>): void {
+  useSpaceDraftStore.setState(({ edits }) => ({ edits: { ...edits, [spaceId]: values } }));
+}
+
+export function discardSpaceEdit(spaceId: string): void {
+  const edits = { ...useSpaceDraftStore.getState().edits };
+  delete edits[spaceId];
+  useSpaceDraftStore.setState({ edits });
+}
+
+/** Return the keys of the files that the draft and the edits refer to. */
 export function getDraftFileKeys(): string[] {
-  const values = useSpaceDraftStore.getState().draft?.values;
-  return values ? [...values.photos, ...values.documents].map(({ key }) => key) : [];
+  const { draft, edits } = useSpaceDraftStore.getState();
+  return [draft?.values, ...Object.values(edits)]
+    .flatMap((values) => [...(values?.photos ?? []), ...(values?.documents ?? [])])
+    .map(({ key }) => key);
 }
 
-// A token expires without the owner's doing, so their draft waits for them to sign in again.
+// A token expires without the owner's doing, so their input waits for them to sign in again.
 useSessionStore.subscribe(({ session, signOutReason }, { session: previousSession }) => {
   const { expiredUserId } = useSpaceDraftStore.getState();
   const isSignedOut = previousSession !== null && session === null;
@@ -45,6 +64,6 @@ useSessionStore.subscribe(({ session, signOutReason }, { session: previousSessio
   if (isSignedOut && signOutReason?.code === 'invalid_token') {
     useSpaceDraftStore.setState({ expiredUserId: previousSession.userId });
   } else if (isSignedOut || isOtherUser) {
-    discardSpaceDraft();
+    useSpaceDraftStore.setState(EMPTY_STATE);
   }
 });

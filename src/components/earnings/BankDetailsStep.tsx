@@ -18,7 +18,7 @@ export function BankDetailsStep({ form }: { form: PayoutAccountForm }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const currentAccount = useEarnings().data?.payoutAccount;
-  const { control, sendCode } = form;
+  const { control, sendCode, setFocus } = form;
 
   return (
     <>
@@ -38,6 +38,9 @@ export function BankDetailsStep({ form }: { form: PayoutAccountForm }) {
           autoComplete="name"
           autoCorrect={false}
           maxLength={160}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('bic')}
         />
         <FormTextField
           control={control}
@@ -46,6 +49,9 @@ export function BankDetailsStep({ form }: { form: PayoutAccountForm }) {
           hint={t('earnings.account.bicHint')}
           inputMode="numeric"
           maxLength={20}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('accountNumber')}
         />
         <FormTextField
           control={control}

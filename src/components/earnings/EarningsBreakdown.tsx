@@ -22,8 +22,8 @@ export function EarningsBreakdown({ title, rows }: { title: string; rows: Breakd
       <ListGroup>
         {rows.map((row) => (
           <View key={row.id} accessible className="gap-1 px-4 py-3">
-            <View className="flex-row gap-3">
-              <Text variant="bodyBold" numberOfLines={2} className="flex-1">
+            <View className="flex-row flex-wrap justify-between gap-x-3">
+              <Text variant="bodyBold" numberOfLines={2} className="shrink">
                 {row.title}
               </Text>
               <Text variant="bodyBold">{formatMoney(row.amount)}</Text>

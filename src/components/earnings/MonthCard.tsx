@@ -1,11 +1,14 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DailyChart } from './DailyChart';
 
-import { Card, IconActionButton, Text } from '@/components/common';
+import { Card, type QueryFallbackProps, Text } from '@/components/common';
+import { MonthHeader } from '@/components/owner/MonthHeader';
+import { SectionFallback } from '@/components/owner/SectionFallback';
 import type { MonthReport } from '@/services/earningsService';
-import { addDays, addMonths, formatCalendarMonth } from '@/utils/calendarDates';
+import { addDays } from '@/utils/calendarDates';
 import { formatMoney } from '@/utils/numbers';
 import { formatDate } from '@/utils/time';
 
@@ -34,39 +37,15 @@ function DayAxis({ dayCount }: { dayCount: number }) {
   );
 }
 
-type MonthCardProps = {
-  report: MonthReport;
-  firstMonth: string;
-  lastMonth: string;
-  onChangeMonth: (month: string) => void;
-};
-
-export function MonthCard({ report, firstMonth, lastMonth, onChangeMonth }: MonthCardProps) {
+function MonthFigures({ report }: { report: MonthReport }) {
   const { t } = useTranslation();
   const { month, dailyAmounts } = report;
   const largestAmount = Math.max(...dailyAmounts);
   const bestDay = addDays(`${month}-01`, dailyAmounts.indexOf(largestAmount));
 
   return (
-    <Card padding="none" className="px-4 pb-3 pt-1">
-      <View className="-mr-3 flex-row items-center">
-        <Text role="heading" variant="subtitle" className="flex-1">
-          {formatCalendarMonth(month)}
-        </Text>
-        <IconActionButton
-          icon="chevron-back"
-          label={t('earnings.month.previous')}
-          isDisabled={month <= firstMonth}
-          onPress={() => onChangeMonth(addMonths(month, -1))}
-        />
-        <IconActionButton
-          icon="chevron-forward"
-          label={t('earnings.month.next')}
-          isDisabled={month >= lastMonth}
-          onPress={() => onChangeMonth(addMonths(month, 1))}
-        />
-      </View>
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+    <>
+      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
         {formatMoney(report.amount)}
       </Text>
       <Text variant="caption">
@@ -80,6 +59,28 @@ export function MonthCard({ report, firstMonth, lastMonth, onChangeMonth }: Mont
       </Text>
       <DailyChart amounts={dailyAmounts} height={88} className="mt-4" />
       <DayAxis dayCount={dailyAmounts.length} />
+    </>
+  );
+}
+
+type MonthCardProps = ComponentProps<typeof MonthHeader> & {
+  report: MonthReport | undefined;
+  query: QueryFallbackProps['query'];
+};
+
+export function MonthCard({ report, query, ...headerProps }: MonthCardProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Card padding="none" className="pb-3 pt-1">
+      <MonthHeader {...headerProps} />
+      <View className="min-h-44 justify-center px-4">
+        {report ? (
+          <MonthFigures report={report} />
+        ) : (
+          <SectionFallback query={query} errorMessage={t('earnings.month.loadFailed')} />
+        )}
+      </View>
     </Card>
   );
 }

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MonthCalendar } from './MonthCalendar';
-import { OwnerBookingRow } from './OwnerBookingRow';
 import { SectionFallback } from './SectionFallback';
 
 import { Button, InlineAlert, ListGroup, ListRow, Text } from '@/components/common';
-import { useCalendarBookings } from '@/hooks/owner/useCalendarBookings';
+import type { useCalendarBookings } from '@/hooks/owner/useCalendarBookings';
 import { useClosedDates } from '@/hooks/owner/useClosedDates';
-import type { BookingSummary } from '@/services/bookingService';
 import { formatCalendarDate, getMonth, getToday } from '@/utils/calendarDates';
 import { filterClosedSpaces, getClosure } from '@/utils/closedDates';
 
@@ -22,8 +19,8 @@ function DayHeading({ date, spaceId }: DayProps) {
   const day = formatCalendarDate(date);
 
   return (
-    <View className="-my-1.5 -mr-4 flex-row items-center gap-2">
-      <Text role="heading" variant="label" color="onSurfaceVariant" className="flex-1">
+    <View className="-my-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+      <Text role="heading" variant="label" color="onSurfaceVariant">
         {date === getToday() ? t('owner.calendar.today', { day }) : day}
       </Text>
       <Button
@@ -32,6 +29,7 @@ function DayHeading({ date, spaceId }: DayProps) {
         variant="text"
         size="small"
         onPress={() => navigation.navigate('ClosedDates', { spaceId, date })}
+        className="-mx-4"
       />
     </View>
   );
@@ -55,32 +53,19 @@ function DayClosure({ date, spaceId }: DayProps) {
   return <InlineAlert tone="warning" icon="lock-closed" message={message} />;
 }
 
-function DayBookings({ bookings }: { bookings: BookingSummary[] }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+type BookingCalendarProps = {
+  spaceId: string | undefined;
+  /** The bookings in the month of `selectedDate`. */
+  query: ReturnType<typeof useCalendarBookings>;
+  selectedDate: string;
+  onSelectDate: (date: string) => void;
+};
 
-  return (
-    <ListGroup>
-      {bookings.length === 0 && (
-        <ListRow icon="calendar-clear-outline" title={t('owner.calendar.noBookings')} />
-      )}
-      {bookings.map((booking) => (
-        <OwnerBookingRow
-          key={booking.id}
-          booking={booking}
-          onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
-        />
-      ))}
-    </ListGroup>
-  );
-}
-
-/** A month of bookings and closed dates, and the selected day. Without `spaceId`, for all spaces. */
-export function BookingCalendar({ spaceId }: { spaceId: string | undefined }) {
+/** A month of bookings and closed dates. The caller lists the selected date's bookings below it. */
+export function BookingCalendar(props: BookingCalendarProps) {
+  const { spaceId, query, selectedDate, onSelectDate } = props;
   const { t } = useTranslation();
   const today = getToday();
-  const [selectedDate, setSelectedDate] = useState(today);
-  const query = useCalendarBookings(getMonth(selectedDate), spaceId);
   const spaces = useClosedDates(spaceId).data ?? [];
 
   return (
@@ -92,17 +77,18 @@ export function BookingCalendar({ spaceId }: { spaceId: string | undefined }) {
           closure: getClosure(spaces, date),
           isSelected: date === selectedDate,
         })}
-        onMonthChange={(month) =>
-          setSelectedDate(month === getMonth(today) ? today : `${month}-01`)
-        }
-        onDatePress={setSelectedDate}
+        onMonthChange={(month) => onSelectDate(month === getMonth(today) ? today : `${month}-01`)}
+        onDatePress={onSelectDate}
       />
       <DayHeading date={selectedDate} spaceId={spaceId} />
       <DayClosure date={selectedDate} spaceId={spaceId} />
-      {query.data ? (
-        <DayBookings bookings={query.data[selectedDate] ?? []} />
-      ) : (
+      {!query.data && (
         <SectionFallback query={query} errorMessage={t('owner.calendar.loadFailed')} />
+      )}
+      {query.data && !query.data[selectedDate] && (
+        <ListGroup>
+          <ListRow icon="calendar-clear-outline" title={t('owner.calendar.noBookings')} />
+        </ListGroup>
       )}
     </>
   );

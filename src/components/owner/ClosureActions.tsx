@@ -9,6 +9,7 @@ import type { Closure, SpaceClosedDates } from '@/services/closedDateService';
 import { showToast } from '@/stores/toastStore';
 import { listDates } from '@/utils/calendarDates';
 import { getClosure } from '@/utils/closedDates';
+import { playSuccessHaptic } from '@/utils/haptics';
 
 type ClosureActionsProps = { closure: Closure; spaces: SpaceClosedDates[] };
 
@@ -24,6 +25,7 @@ export function ClosureActions({ closure, spaces }: ClosureActionsProps) {
 
   function submitChange(isClosed: boolean) {
     function handleSuccess() {
+      playSuccessHaptic();
       showToast({ message: t(`owner.closedDates.${isClosed ? 'closed' : 'reopened'}`) });
       navigation.goBack();
     }
@@ -36,7 +38,7 @@ export function ClosureActions({ closure, spaces }: ClosureActionsProps) {
       {!isOnline && (
         <InlineAlert tone="neutral" icon="cloud-offline" message={t('owner.closedDates.offline')} />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {states.some((state) => state !== null) && (
           <Button
             label={t('owner.closedDates.reopen')}

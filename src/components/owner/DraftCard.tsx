@@ -6,23 +6,19 @@ import { SpaceSummaryRow } from './SpaceSummaryRow';
 import { Card } from '@/components/common';
 import { usePreviewUrl } from '@/hooks/uploads/usePreviewUrl';
 import type { SpaceDraft } from '@/stores/spaceDraftStore';
-import { getStepNumber, STEP_NAMES } from '@/utils/spaceEditor/steps';
+import { formatStepProgress } from '@/utils/spaceEditor/steps';
 
 export function DraftCard({ draft: { step, values } }: { draft: SpaceDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const coverUrl = usePreviewUrl(values.photos[0]);
-  const progress = t('spaceEditor.progress', {
-    number: getStepNumber(step),
-    total: STEP_NAMES.length,
-  });
 
   return (
     <Card padding="compact">
       <SpaceSummaryRow
         status="draft"
         title={values.title.trim() || values.address.trim() || t('spaceEditor.newTitle')}
-        caption={`${progress} · ${t(`spaceEditor.steps.${step}.name`)}`}
+        caption={`${formatStepProgress(step)} · ${t(`spaceEditor.steps.${step}.name`)}`}
         coverUrl={coverUrl}
         onPress={() => navigation.navigate('SpaceEditor', {})}
       />

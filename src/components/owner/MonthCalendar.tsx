@@ -1,12 +1,11 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { CalendarDay, type DayState } from './CalendarDay';
+import { MonthHeader } from './MonthHeader';
 
-import { Card, IconActionButton, Text } from '@/components/common';
-import { addMonths, formatCalendarMonth } from '@/utils/calendarDates';
+import { Card, Text } from '@/components/common';
 import { formatWeekday, WEEKDAYS } from '@/utils/time';
 
 const MONDAY = 1;
@@ -15,6 +14,8 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 
 type MonthCalendarProps = {
   month: string;
+  firstMonth?: string;
+  lastMonth?: string;
   getDayState: (date: string) => DayState;
   onMonthChange: (month: string) => void;
   onDatePress: (date: string) => void;
@@ -56,26 +57,11 @@ function WeekdayNames() {
 }
 
 export function MonthCalendar(props: MonthCalendarProps) {
-  const { month, onMonthChange } = props;
-  const { t } = useTranslation();
+  const { month } = props;
 
   return (
     <Card padding="none" className="py-1">
-      <View className="flex-row items-center pl-4 pr-1">
-        <Text role="heading" aria-live="polite" variant="subtitle" className="flex-1">
-          {formatCalendarMonth(month)}
-        </Text>
-        <IconActionButton
-          icon="chevron-back"
-          label={t('owner.calendar.previousMonth')}
-          onPress={() => onMonthChange(addMonths(month, -1))}
-        />
-        <IconActionButton
-          icon="chevron-forward"
-          label={t('owner.calendar.nextMonth')}
-          onPress={() => onMonthChange(addMonths(month, 1))}
-        />
-      </View>
+      <MonthHeader {...props} />
       <CalendarContext value={props}>
         <Calendar
           // `current` is read only at mount.

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ModerationNotices } from './ModerationNotices';
 import { PauseSwitch } from './PauseSwitch';
+import { SpaceNotices } from './SpaceNotices';
 import { SpaceSummaryRow } from './SpaceSummaryRow';
 
 import { Card } from '@/components/common';
@@ -26,7 +26,7 @@ export function OwnedSpaceCard({ space }: { space: OwnedSpaceSummary }) {
         trailing={isPublished(space) && <PauseSwitch key={space.id} space={space} />}
         onPress={() => navigation.navigate('OwnedSpace', { spaceId: space.id })}
       />
-      <ModerationNotices space={space} />
+      <SpaceNotices space={space} />
     </Card>
   );
 }

@@ -7,33 +7,26 @@ import type { BookingSummary } from '@/services/bookingService';
 import { formatMoney } from '@/utils/numbers';
 import { formatPeriod } from '@/utils/time';
 
-type OwnerBookingRowProps = { booking: BookingSummary; onPress?: () => void };
+type OwnerBookingRowProps = { booking: BookingSummary; onPress: () => void };
 
 export function OwnerBookingRow({ booking, onPress }: OwnerBookingRowProps) {
   const { t } = useTranslation();
   const driverName = booking.driver.name || t('common.deletedUser');
-  const content = (
-    <View className="gap-0.5 px-4 py-3">
-      <Text variant="bodyBold">{formatPeriod(booking, booking.space.timeZone)}</Text>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="caption" numberOfLines={1}>
+
+  return (
+    <TouchableRipple role="button" onPress={onPress}>
+      <View className="gap-0.5 px-4 py-3">
+        <Text variant="bodyBold">{formatPeriod(booking, booking.space.timeZone)}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {booking.space.title}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="caption" className="shrink">
             {`${driverName} · ${formatMoney(booking.total)}`}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {booking.space.title}
-          </Text>
+          <BookingStatusChip status={booking.status} />
         </View>
-        <BookingStatusChip status={booking.status} />
       </View>
-    </View>
-  );
-
-  return onPress ? (
-    <TouchableRipple role="button" onPress={onPress}>
-      {content}
     </TouchableRipple>
-  ) : (
-    content
   );
 }

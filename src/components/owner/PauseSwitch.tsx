@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +12,11 @@ import type { OwnedSpaceSummary } from '@/services/ownedSpaceService';
 import { showToast } from '@/stores/toastStore';
 import { getErrorMessage, isTransientError } from '@/utils/apiError';
 
-function PauseConflicts({ spaceId }: { spaceId: string }) {
+type PauseConflictsProps = { spaceId: string; onBookingPress: (bookingId: string) => void };
+
+function PauseConflicts({ spaceId, onBookingPress }: PauseConflictsProps) {
   const query = useBookingConflicts(spaceId);
-  return <RemainingBookings query={query} {...query.data} />;
+  return <RemainingBookings query={query} onBookingPress={onBookingPress} />;
 }
 
 function showRefusal(error: Error): void {
@@ -25,6 +28,7 @@ function showRefusal(error: Error): void {
 /** Resumes a published space at once, and pauses it after showing the bookings that remain. */
 export function PauseSwitch({ space }: { space: OwnedSpaceSummary }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const mutation = useSetSpacePaused(space.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -33,6 +37,11 @@ export function PauseSwitch({ space }: { space: OwnedSpaceSummary }) {
   function setPaused(value: boolean) {
     setIsConfirming(false);
     mutation.mutate(value, { onError: showRefusal });
+  }
+
+  function openBooking(bookingId: string) {
+    setIsConfirming(false);
+    navigation.navigate('BookingDetail', { bookingId });
   }
 
   return (
@@ -48,7 +57,7 @@ export function PauseSwitch({ space }: { space: OwnedSpaceSummary }) {
         title={t('owner.pause.title')}
         onClose={() => setIsConfirming(false)}>
         <Text color="onSurfaceVariant">{t('owner.pause.message', { title: space.title })}</Text>
-        <PauseConflicts spaceId={space.id} />
+        <PauseConflicts spaceId={space.id} onBookingPress={openBooking} />
         <Button
           label={t('owner.pause.confirm')}
           icon="pause"

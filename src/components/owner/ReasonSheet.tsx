@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Chip, ConfirmationSheet, FormTextField } from '@/components/common';
 

@@ -1,23 +1,21 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { OwnerBookingRow } from './OwnerBookingRow';
 
 import { InlineAlert, ListGroup } from '@/components/common';
-import type { BookingSummary } from '@/services/bookingService';
+import type { Schemas } from '@/services/apiTypes';
 
 type RemainingBookingsProps = {
-  query: { isError: boolean; isPaused: boolean };
-  /** `undefined` until `query` succeeds. */
-  bookings?: BookingSummary[];
-  /** The total. `bookings` holds only the earliest ones. */
-  bookingCount?: number;
-  onBookingPress?: (bookingId: string) => void;
+  /** Its `bookings` are only the earliest of `bookingCount`. */
+  query: UseQueryResult<Schemas['BookingConflicts']>;
+  onBookingPress: (bookingId: string) => void;
 };
 
 /** The bookings that stay in place although the owner is about to stop offering their time. */
-export function RemainingBookings(props: RemainingBookingsProps) {
+export function RemainingBookings({ query, onBookingPress }: RemainingBookingsProps) {
   const { t } = useTranslation();
-  const { query, bookings, bookingCount, onBookingPress } = props;
+  const { bookings, bookingCount } = query.data ?? {};
 
   if (!bookings) {
     const isUnknown = query.isError || query.isPaused;
@@ -45,7 +43,7 @@ export function RemainingBookings(props: RemainingBookingsProps) {
           <OwnerBookingRow
             key={booking.id}
             booking={booking}
-            onPress={onBookingPress && (() => onBookingPress(booking.id))}
+            onPress={() => onBookingPress(booking.id)}
           />
         ))}
       </ListGroup>

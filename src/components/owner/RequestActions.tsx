@@ -9,8 +9,23 @@ import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useAnswerRequest } from '@/hooks/owner/useAnswerRequest';
 import type { BookingSummary } from '@/services/bookingService';
 import { hasErrorCode } from '@/utils/apiError';
+import { formatDay } from '@/utils/time';
 
 const QUICK_REASONS = ['needed', 'vehicleSize', 'otherBooking'] as const;
+
+function AcceptanceRefusal({ booking, error }: { booking: BookingSummary; error: Error | null }) {
+  const { t } = useTranslation();
+
+  if (!hasErrorCode(error, 'time_unavailable')) {
+    return <RefusalAlert error={error} />;
+  }
+  const message = booking.series
+    ? t('owner.requests.dayUnavailable', {
+        day: formatDay(error.details.start as string, booking.space.timeZone),
+      })
+    : t('owner.requests.timeUnavailable');
+  return <InlineAlert tone="error" message={message} />;
+}
 
 type RequestActionsProps = { booking: BookingSummary; size?: ButtonProps['size'] };
 
@@ -24,22 +39,18 @@ export function RequestActions({ booking, size }: RequestActionsProps) {
 
   return (
     <>
-      {hasErrorCode(accept.refusal, 'time_unavailable') ? (
-        <InlineAlert tone="error" message={t('owner.requests.timeUnavailable')} />
-      ) : (
-        <RefusalAlert error={accept.refusal} />
-      )}
+      <AcceptanceRefusal booking={booking} error={accept.refusal} />
       {!isOnline && (
         <InlineAlert tone="neutral" icon="cloud-offline" message={t('owner.requests.offline')} />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('owner.requests.decline')}
           variant="neutral"
           size={size}
           isDisabled={!isOnline || isAccepting}
           onPress={() => setIsDeclining(true)}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
         <Button
           label={t('owner.requests.accept')}
@@ -47,7 +58,7 @@ export function RequestActions({ booking, size }: RequestActionsProps) {
           isDisabled={!isOnline}
           isBusy={isAccepting}
           onPress={accept.mutate}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
       </View>
       <ReasonSheet

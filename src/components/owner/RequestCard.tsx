@@ -48,8 +48,8 @@ export function RequestCard({ request }: RequestProps) {
         <View className="flex-row items-center gap-3">
           <Avatar name={driver.name} url={driver.avatarUrl} />
           <View className="flex-1">
-            <View className="flex-row items-center justify-between gap-2">
-              <Text variant="bodyBold" numberOfLines={1} className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="bodyBold" numberOfLines={2} className="shrink">
                 {driver.name}
               </Text>
               <DeadlineChip request={request} />
@@ -64,15 +64,16 @@ export function RequestCard({ request }: RequestProps) {
         <View>
           <Text variant="bodyBold">{formatPeriod(request, space.timeZone)}</Text>
           <BookingKindLabel booking={request} />
-          <View className="flex-row items-center gap-3">
-            <View className="flex-1">
-              <Text variant="caption">{`${duration} · ${formatMoney(getSeriesTotal(request))}`}</Text>
-              <Text variant="caption" numberOfLines={1}>
-                {space.title}
-              </Text>
-            </View>
-            <LicensePlate plate={request.plate} />
-          </View>
+          <Text variant="caption" numberOfLines={2}>
+            {space.title}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="subtitle">
+            {formatMoney(getSeriesTotal(request))}
+            <Text variant="caption">{` · ${duration}`}</Text>
+          </Text>
+          <LicensePlate plate={request.plate} />
         </View>
         {request.note ? (
           <View className="rounded-field bg-surfaceVariant px-3 py-2">
@@ -85,27 +86,29 @@ export function RequestCard({ request }: RequestProps) {
   );
 }
 
-export function CollapsedRequestCard({
-  request,
-  onExpand,
-}: RequestProps & { onExpand: () => void }) {
+type CollapsedRequestCardProps = RequestProps & { onExpand: (requestId: string) => void };
+
+export function CollapsedRequestCard({ request, onExpand }: CollapsedRequestCardProps) {
   const { driver, space } = request;
 
   return (
-    <Touchable aria-expanded={false} onPress={onExpand}>
+    <Touchable aria-expanded={false} onPress={() => onExpand(request.id)}>
       <Card padding="compact" className="flex-row items-center gap-3 px-4">
         <Avatar name={driver.name} url={driver.avatarUrl} size={36} />
         <View className="flex-1">
-          <Text variant="bodyBold" numberOfLines={1}>
-            {`${driver.name} · ${formatMoney(getSeriesTotal(request))}`}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="shrink flex-row">
+              <Text variant="bodyBold" numberOfLines={1} className="shrink">
+                {driver.name}
+              </Text>
+              <Text variant="bodyBold">{` · ${formatMoney(getSeriesTotal(request))}`}</Text>
+            </View>
+            <DeadlineChip request={request} isCompact />
+          </View>
           <Text variant="caption">{formatPeriod(request, space.timeZone)}</Text>
           <BookingKindLabel booking={request} />
         </View>
-        <View className="flex-row items-center gap-1.5">
-          <DeadlineChip request={request} isCompact />
-          <Icon name="chevron-down" size={18} color="outline" />
-        </View>
+        <Icon name="chevron-down" size={18} color="outline" />
       </Card>
     </Touchable>
   );

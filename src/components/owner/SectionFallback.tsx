@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  Button,
   InlineAlert,
   LoadingView,
   type QueryFallbackProps,
+  RetryAlert,
   Skeleton,
 } from '@/components/common';
 
@@ -19,20 +19,7 @@ export function SectionFallback({ query, errorMessage }: SectionFallbackProps) {
     return <InlineAlert tone="neutral" icon="cloud-offline" message={t('common.offlineMessage')} />;
   }
   if (query.error && !query.isFetching) {
-    return (
-      <InlineAlert
-        tone="error"
-        message={errorMessage}
-        action={
-          <Button
-            label={t('common.retry')}
-            variant="dangerText"
-            size="small"
-            onPress={query.refetch}
-          />
-        }
-      />
-    );
+    return <RetryAlert message={errorMessage} onRetry={query.refetch} />;
   }
   return (
     <View className="h-16">

@@ -24,7 +24,7 @@ export function SpaceFilter({ spaceId, onChange }: SpaceFilterProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-mx-5 grow-0"
+      className="-mx-5 mb-2 grow-0"
       contentContainerClassName="gap-2 px-5 py-1">
       <Chip
         label={t('owner.filter.allSpaces')}
@@ -32,7 +32,13 @@ export function SpaceFilter({ spaceId, onChange }: SpaceFilterProps) {
         onPress={() => onChange(undefined)}
       />
       {spaces.map(({ id, title }) => (
-        <Chip key={id} label={title} isSelected={id === spaceId} onPress={() => onChange(id)} />
+        <Chip
+          key={id}
+          label={title}
+          isSelected={id === spaceId}
+          onPress={() => onChange(id)}
+          className="max-w-56"
+        />
       ))}
       {query.hasNextPage && (
         <Chip

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, ListingStatusChip, Photo, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 
 type SpaceSummaryRowProps = {
   status: ComponentProps<typeof ListingStatusChip>['status'];
@@ -13,17 +14,20 @@ type SpaceSummaryRowProps = {
   onPress: () => void;
 };
 
+/** With large text, the row drops its photo to leave the title room. */
 export function SpaceSummaryRow(props: SpaceSummaryRowProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="flex-row items-center gap-3">
       <Touchable onPress={props.onPress} className="flex-1 flex-row items-center gap-3">
-        <Photo url={props.coverUrl} width={68} height={68} />
+        {!isLargeText && <Photo url={props.coverUrl} width={68} height={68} />}
         <View className="flex-1 gap-0.5">
           <ListingStatusChip status={props.status} />
-          <Text variant="bodyBold" numberOfLines={1}>
+          <Text variant="bodyBold" numberOfLines={2}>
             {props.title}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={isLargeText ? 2 : 1}>
             {props.caption}
           </Text>
         </View>

@@ -72,6 +72,7 @@ function AddressFields(props: AddressStepProps & { initialCamera: MapCamera }) {
         maxLength={LIMITS.address}
         editable={!isLocked}
         autoCorrect={false}
+        clearButtonMode="while-editing"
         returnKeyType="done"
         onChangeText={field.typeAddress}
         onSubmitEditing={field.endSearch}

@@ -7,6 +7,7 @@ import { FormSwitchRow } from './FormSwitchRow';
 import { FormTextField, Icon, Text, Touchable } from '@/components/common';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import { useTheme } from '@/theme/theme';
+import { playSelectionHaptic } from '@/utils/haptics';
 import { LIMITS } from '@/utils/spaceEditor/formSchema';
 
 const SPACE_TYPES = [
@@ -23,8 +24,16 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
   const { colors } = useTheme();
   const { value, onChange } = useController({ control: form.control, name: 'type' }).field;
 
+  function selectType(type: typeof value) {
+    playSelectionHaptic();
+    onChange(type);
+  }
+
   return (
-    <View role="radiogroup" className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={t('spaceEditor.steps.details.title')}
+      className="flex-row flex-wrap gap-2">
       {SPACE_TYPES.map(({ type, icon }) => {
         const isChecked = type === value;
         const contentColor = isChecked ? 'primary' : 'onSurface';
@@ -33,14 +42,14 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
             key={type}
             role="radio"
             aria-checked={isChecked}
-            onPress={() => onChange(type)}
-            className="min-h-[52px] grow basis-2/5 flex-row items-center gap-2 rounded-field border px-3.5"
+            onPress={() => selectType(type)}
+            className="min-h-[52px] min-w-[45%] grow flex-row items-center gap-2 rounded-field border px-3.5"
             style={{
               backgroundColor: isChecked ? colors.primaryContainer : colors.surface,
               borderColor: isChecked ? colors.primary : colors.outlineVariant,
             }}>
             <Icon name={icon} color={contentColor} />
-            <Text variant="bodyBold" color={contentColor} className="flex-1">
+            <Text variant="bodyBold" color={contentColor} className="shrink">
               {t(`common.spaceTypes.${type}`)}
             </Text>
           </Touchable>
@@ -63,6 +72,9 @@ export function DetailsStep({ form }: { form: SpaceForm }) {
         label={t('spaceEditor.fields.title')}
         placeholder={t('spaceEditor.placeholders.title')}
         maxLength={LIMITS.title}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('accessInfo')}
       />
       <FormTextField
         control={control}

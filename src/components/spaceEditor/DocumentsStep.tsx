@@ -16,7 +16,7 @@ export function DocumentsStep({ form, uploads }: { form: SpaceForm; uploads: Upl
       <UploadList items={uploads.items} />
       {!uploads.isFull && (
         <FileSourceTiles
-          sources={['files', 'camera', 'gallery']}
+          sources={['camera', 'gallery', 'files']}
           isDisabled={uploads.isPicking}
           onSelect={uploads.pickFiles}
         />

@@ -5,18 +5,25 @@ import { View } from 'react-native';
 import { BookingConflicts } from './BookingConflicts';
 import { UploadList } from './UploadList';
 
-import { Button, Card, InlineAlert, ListGroup, ListRow, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  InlineAlert,
+  ListGroup,
+  ListRow,
+  Text,
+  Touchable,
+} from '@/components/common';
 import { UploadPreview } from '@/components/uploads';
-import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
-import type { UploadItem } from '@/hooks/uploads/useUploads';
+import type { Wizard } from '@/hooks/spaceEditor/useWizard';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
+import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
 import { parseHundredths } from '@/utils/decimalInput';
 import { isPublished } from '@/utils/listingStatus';
 import { formatMoney } from '@/utils/numbers';
-import { formatWeeklyHours } from '@/utils/spaceEditor/availability';
+import { findPreset, formatWeeklyHours } from '@/utils/spaceEditor/availability';
 import { buildTermValues, type SpaceFormValues } from '@/utils/spaceEditor/formValues';
 import { findModeratedChanges } from '@/utils/spaceEditor/moderation';
-import type { StepName } from '@/utils/spaceEditor/steps';
 
 function buildSummaries(values: SpaceFormValues, t: TFunction) {
   const prices = (['pricePerHour', 'pricePerDay'] as const).flatMap((name) => {
@@ -28,12 +35,17 @@ function buildSummaries(values: SpaceFormValues, t: TFunction) {
     values.evCharging && t('spaceEditor.fields.evCharging'),
   ];
   const bookingMode = values.instantBooking && t('spaceEditor.fields.instantBooking');
+  const preset = findPreset(values.availability);
+  const hours = [
+    preset && t(`spaceEditor.availability.presets.${preset}`),
+    formatWeeklyHours(values.availability),
+  ];
   const photoCount = t('spaceEditor.review.photoCount', { count: values.photos.length });
   return [
     { step: 'address', icon: 'location-outline', parts: [values.address] },
     { step: 'details', icon: 'car-outline', parts: details },
     { step: 'prices', icon: 'wallet-outline', parts: [...prices, bookingMode] },
-    { step: 'availability', icon: 'time-outline', parts: [formatWeeklyHours(values.availability)] },
+    { step: 'availability', icon: 'time-outline', parts: hours },
     { step: 'photos', icon: 'images-outline', parts: [photoCount] },
     {
       step: 'documents',
@@ -43,14 +55,24 @@ function buildSummaries(values: SpaceFormValues, t: TFunction) {
   ] as const;
 }
 
-function ChangeSummary({ form, space, values }: ReviewStepProps & { space: OwnedSpace }) {
+function ChangeSummary({ wizard, space }: { wizard: Wizard; space: OwnedSpace }) {
   const { t } = useTranslation();
+  const { form, values } = wizard;
+  const hasEdit = useSpaceDraftStore((state) => space.id in state.edits);
   const stepNames = findModeratedChanges(space, values).map((step) =>
     t(`spaceEditor.steps.${step}.name`).toLowerCase()
   );
 
   if (stepNames.length === 0) {
-    return <InlineAlert tone="success" icon="flash" message={t('spaceEditor.review.immediate')} />;
+    return (
+      hasEdit && (
+        <InlineAlert
+          tone="success"
+          icon="checkmark-circle"
+          message={t('spaceEditor.review.immediate')}
+        />
+      )
+    );
   }
   return (
     <View>
@@ -63,38 +85,36 @@ function ChangeSummary({ form, space, values }: ReviewStepProps & { space: Owned
         label={t('spaceEditor.review.keepLiveTerms')}
         variant="text"
         size="small"
-        onPress={() =>
-          form.reset({ ...values, ...buildTermValues(space) }, { keepDefaultValues: true })
-        }
+        onPress={() => form.reset({ ...values, ...buildTermValues(space) })}
       />
     </View>
   );
 }
 
-type ReviewStepProps = {
-  form: SpaceForm;
-  values: SpaceFormValues;
-  space: OwnedSpace | undefined;
-  uploadItems: UploadItem[];
-  onSelectStep: (step: StepName) => void;
-};
-
-export function ReviewStep(props: ReviewStepProps) {
-  const { values, space } = props;
+export function ReviewStep({ wizard, space }: { wizard: Wizard; space: OwnedSpace | undefined }) {
   const { t } = useTranslation();
+  const { values, setStep } = wizard;
+  const uploadItems = [...wizard.photos.items, ...wizard.documents.items];
   const [cover] = values.photos;
 
   return (
     <>
-      <UploadList items={props.uploadItems.filter(({ status }) => status !== 'uploaded')} />
-      {space && isPublished(space) && <ChangeSummary {...props} space={space} />}
+      <UploadList items={uploadItems.filter(({ status }) => status !== 'uploaded')} />
+      {space && isPublished(space) && <ChangeSummary wizard={wizard} space={space} />}
       {space && <BookingConflicts spaceId={space.id} availability={values.availability} />}
-      <Card padding="compact" className="flex-row items-center gap-3">
-        {cover && <UploadPreview file={cover} width={76} height={76} />}
-        <Text variant="subtitle" className="flex-1">
-          {values.title}
-        </Text>
-      </Card>
+      <Touchable onPress={() => setStep('details')}>
+        <Card padding="compact" className="flex-row items-center gap-3">
+          {cover && <UploadPreview file={cover} width={76} height={76} />}
+          <View className="flex-1 gap-0.5">
+            <Text variant="subtitle" numberOfLines={3}>
+              {values.title}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {values.accessInfo}
+            </Text>
+          </View>
+        </Card>
+      </Touchable>
       <ListGroup>
         {buildSummaries(values, t).map(({ step, icon, parts }) => (
           <ListRow
@@ -102,7 +122,7 @@ export function ReviewStep(props: ReviewStepProps) {
             icon={icon}
             title={t(`spaceEditor.steps.${step}.name`)}
             subtitle={parts.filter(Boolean).join(' · ')}
-            onPress={() => props.onSelectStep(step)}
+            onPress={() => setStep(step)}
           />
         ))}
       </ListGroup>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { InlineAlert, Text } from '@/components/common';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
@@ -10,15 +11,25 @@ import type { StepName } from '@/utils/spaceEditor/steps';
 /** The step's question, the moderator's last objection, and whether a change needs approval. */
 export function StepHeading({ step, space }: { step: StepName; space: OwnedSpace | undefined }) {
   const { t } = useTranslation();
-  const reason = space?.rejectReason || space?.revision?.rejectReason;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const reason =
+    space?.rejectReason || space?.revision?.rejectReason || space?.contentChange?.rejectReason;
   const moderatedStep = MODERATED_STEPS.find((name) => name === step);
   const isAddressLocked = step === 'address' && Boolean(space?.confirmedBookingCount);
+  const title =
+    space && step === 'review'
+      ? t('spaceEditor.editQuestion')
+      : t(`spaceEditor.steps.${step}.title`);
 
+  // The address suggestions need the room between the field and the keyboard.
+  if (step === 'address' && isKeyboardVisible) {
+    return null;
+  }
   return (
     <>
       <View className="gap-1 pt-1">
         <Text role="heading" variant="title">
-          {t(`spaceEditor.steps.${step}.title`)}
+          {title}
         </Text>
         <Text color="onSurfaceVariant">{t(`spaceEditor.steps.${step}.description`)}</Text>
       </View>

@@ -1,84 +1,73 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ActionBar, Button, RefusalAlert, Text } from '@/components/common';
+import {
+  ActionBar,
+  Button,
+  type ButtonProps,
+  IconActionButton,
+  RefusalAlert,
+  Text,
+} from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import type { UploadItem } from '@/hooks/uploads/useUploads';
-import { STEP_NAMES, type StepName } from '@/utils/spaceEditor/steps';
+import type { useSubmitListing } from '@/hooks/spaceEditor/useSubmitListing';
+import type { Wizard } from '@/hooks/spaceEditor/useWizard';
+
+type Action = Pick<ButtonProps, 'label' | 'onPress'>;
 
 type WizardActionsProps = {
-  step: StepName;
-  onSelectStep: (step: StepName) => void;
-  uploadItems: UploadItem[];
+  wizard: Wizard;
+  backAction: Action | undefined;
+  /** Replaces the submit button. */
+  nextAction: Action | undefined;
   submitLabel: string;
-  submission: { isPending: boolean; refusal: Error | null };
-  onSubmit: () => void;
+  submission: ReturnType<typeof useSubmitListing>;
 };
 
-function SubmitButton({ uploadItems, submitLabel, submission, onSubmit }: WizardActionsProps) {
+/** With large text, the label would leave the primary button no room. */
+function BackButton(action: Action) {
+  return useIsLargeText() ? (
+    <IconActionButton {...action} icon="arrow-back" variant="filled" size={52} />
+  ) : (
+    <Button {...action} variant="neutral" />
+  );
+}
+
+function SubmitButton({ wizard, submitLabel, submission }: WizardActionsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const count = uploadItems.filter(({ status }) => status === 'uploading').length;
+  const { form, photos, documents } = wizard;
+  const items = [...photos.items, ...documents.items];
+  const count = items.filter(({ status }) => status === 'uploading').length;
 
   return (
     <Button
       label={count > 0 ? t('spaceEditor.uploadingFiles', { count }) : submitLabel}
-      isDisabled={!isOnline || uploadItems.some(({ status }) => status !== 'uploaded')}
+      isDisabled={!isOnline || !photos.isComplete || !documents.isComplete}
       isBusy={submission.isPending}
-      onPress={onSubmit}
+      onPress={form.handleSubmit((listing) => submission.mutate(listing), wizard.showFirstError)}
       className="flex-1"
     />
   );
 }
 
 export function WizardActions(props: WizardActionsProps) {
-  const { step, onSelectStep } = props;
+  const { backAction, nextAction } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const previousStep = STEP_NAMES[STEP_NAMES.indexOf(step) - 1];
-  const nextStep = STEP_NAMES[STEP_NAMES.indexOf(step) + 1];
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (previousStep) {
-          onSelectStep(previousStep);
-        }
-        return previousStep !== undefined;
-      });
-      return () => subscription.remove();
-    }, [previousStep, onSelectStep])
-  );
 
   return (
     <ActionBar>
-      {!nextStep && <RefusalAlert error={props.submission.refusal} />}
-      {!nextStep && !isOnline && (
+      {!nextAction && <RefusalAlert error={props.submission.refusal} />}
+      {!nextAction && !isOnline && (
         <Text variant="caption" className="text-center">
           {t('spaceEditor.offline')}
         </Text>
       )}
-      <View className="flex-row gap-3">
-        {previousStep && (
-          <Button
-            label={t('common.back')}
-            variant="neutral"
-            onPress={() => onSelectStep(previousStep)}
-          />
-        )}
-        {nextStep ? (
-          <Button
-            label={t('spaceEditor.next', {
-              step: t(`spaceEditor.steps.${nextStep}.name`).toLowerCase(),
-            })}
-            onPress={() => onSelectStep(nextStep)}
-            className="flex-1"
-          />
-        ) : (
-          <SubmitButton {...props} />
-        )}
+      <View className="flex-row items-center gap-3">
+        {backAction && <BackButton {...backAction} />}
+        {nextAction ? <Button {...nextAction} className="flex-1" /> : <SubmitButton {...props} />}
       </View>
     </ActionBar>
   );

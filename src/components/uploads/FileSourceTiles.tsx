@@ -21,19 +21,16 @@ export function FileSourceTiles(props: FileSourceTilesProps) {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row gap-3" style={{ opacity: isDisabled ? 0.5 : 1 }}>
+    <View className="flex-row flex-wrap gap-3" style={{ opacity: isDisabled ? 0.5 : 1 }}>
       {sources.map((source) => (
         <Touchable
           key={source}
           aria-label={t(`uploads.sources.${source}`)}
           disabled={isDisabled}
           onPress={() => props.onSelect(source)}
-          className="min-h-[76px] flex-1 items-center justify-center gap-1 rounded-field border border-dashed border-primary bg-surface p-2">
+          className="min-h-[76px] min-w-[45%] grow items-center justify-center gap-1 rounded-field border border-dashed border-primary bg-surface p-2">
           <Icon name={SOURCE_ICONS[source]} size={24} color="primary" />
-          <Text
-            variant={sources.length > 2 ? 'label' : 'bodyBold'}
-            color="primary"
-            className="text-center">
+          <Text variant="bodyBold" color="primary" className="text-center">
             {t(`uploads.sources.${source}`)}
           </Text>
         </Touchable>

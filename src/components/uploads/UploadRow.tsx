@@ -59,21 +59,23 @@ export function UploadRow({ item }: { item: UploadItem }) {
   return (
     <View className="flex-row items-center py-2.5 pl-3 pr-1">
       <UploadPreview file={file} width={48} height={48} borderRadius={radii.small} />
-      <View className="ml-3 mr-1 flex-1 gap-1">
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-          {file.name}
-        </Text>
-        <UploadStatus item={item} />
+      <View className="ml-3 flex-1 flex-row flex-wrap items-center gap-1">
+        <View className="grow basis-32 gap-1">
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {file.name}
+          </Text>
+          <UploadStatus item={item} />
+        </View>
+        {canRetry && (
+          <Button
+            label={t('common.retry')}
+            accessibilityLabel={t('uploads.retry', { name: file.name })}
+            variant="tonal"
+            size="small"
+            onPress={item.retry}
+          />
+        )}
       </View>
-      {canRetry && (
-        <Button
-          label={t('common.retry')}
-          accessibilityLabel={t('uploads.retry', { name: file.name })}
-          variant="tonal"
-          size="small"
-          onPress={item.retry}
-        />
-      )}
       <IconActionButton
         icon="close"
         label={t('uploads.remove', { name: file.name })}

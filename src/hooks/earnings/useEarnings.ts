@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 
 import { bookingKeys } from '@/hooks/bookings/bookingQueries';
@@ -22,7 +22,6 @@ export function useMonthReport(month: string) {
   return useQuery({
     queryKey: [...EARNINGS_KEY, 'month', month],
     queryFn: ({ signal }) => fetchMonthReport(month, signal),
-    placeholderData: keepPreviousData,
   });
 }
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { requestCode, type SentCode } from '@/hooks/auth/useSendCode';
 import { bookingKeys } from '@/hooks/bookings/bookingQueries';
@@ -25,7 +25,7 @@ type FieldErrors = Partial<Record<keyof z.infer<typeof detailsSchema>, [{ code: 
 export function usePayoutAccountForm(phone: string) {
   const queryClient = useQueryClient();
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
-  const { control, formState, getValues, handleSubmit, setError } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(detailsSchema),
     defaultValues: { recipientName: '', bic: '', accountNumber: '' },
   });
@@ -37,7 +37,7 @@ export function usePayoutAccountForm(phone: string) {
     for (const name of detailsSchema.keyof().options) {
       const code = (error.details.fields as FieldErrors)[name]?.[0].code;
       if (code) {
-        setError(name, { message: `earnings.account.errors.${code}` });
+        setError(name, { message: `earnings.account.errors.${code}` }, { shouldFocus: true });
       }
     }
   }
@@ -64,6 +64,7 @@ export function usePayoutAccountForm(phone: string) {
 
   return {
     control,
+    setFocus,
     isDirty: formState.isDirty,
     submitDetails: handleSubmit(() => sendCode.mutate(phone)),
     editDetails,

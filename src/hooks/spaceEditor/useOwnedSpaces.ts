@@ -10,6 +10,7 @@ import {
   setSpacePaused,
 } from '@/services/ownedSpaceService';
 import { queryClient } from '@/services/queryClient';
+import { discardSpaceEdit } from '@/stores/spaceDraftStore';
 
 const OWNED_SPACE_LIST_KEY = ['spaces', 'owned', 'list'];
 
@@ -63,6 +64,9 @@ export function useSetSpacePaused(spaceId: string) {
 export function useRemoveSpace(spaceId: string) {
   return useApiMutation({
     mutationFn: () => removeSpace(spaceId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: OWNED_SPACE_LIST_KEY }),
+    onSuccess: () => {
+      discardSpaceEdit(spaceId);
+      return queryClient.invalidateQueries({ queryKey: OWNED_SPACE_LIST_KEY });
+    },
   });
 }

@@ -2,21 +2,14 @@ import { storeOwnedSpace } from './useOwnedSpaces';
 import { AS_USER_INPUT, type SpaceForm } from './useSpaceForm';
 
 import { useApiMutation } from '@/hooks/common/useApiMutation';
-import {
-  editSpace,
-  type Listing,
-  type OwnedSpace,
-  submitSpace,
-} from '@/services/ownedSpaceService';
-import { discardSpaceDraft } from '@/stores/spaceDraftStore';
+import type { Listing, OwnedSpace } from '@/services/ownedSpaceService';
 import { hasErrorCode } from '@/utils/apiError';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 type SubmitOptions = {
   form: SpaceForm;
-  spaceId: string | undefined;
-  idempotencyKey: string;
-  onSubmitted: (space: OwnedSpace) => void;
+  sendListing: (listing: Listing) => Promise<OwnedSpace>;
+  onSubmitted: () => void;
 };
 
 /** The server deletes uploads that stay unattached. A file without `uploadId` is sent again. */
@@ -29,16 +22,12 @@ function forgetUploadIds(form: SpaceForm, missingIds: (string | null)[]): void {
   }
 }
 
-export function useSubmitListing({ form, spaceId, idempotencyKey, onSubmitted }: SubmitOptions) {
+export function useSubmitListing({ form, sendListing, onSubmitted }: SubmitOptions) {
   return useApiMutation({
-    mutationFn: (listing: Listing) =>
-      spaceId ? editSpace(spaceId, listing) : submitSpace(listing, idempotencyKey),
+    mutationFn: sendListing,
     onSuccess: (space) => {
       playSuccessHaptic();
-      onSubmitted(space);
-      if (!spaceId) {
-        discardSpaceDraft();
-      }
+      onSubmitted();
       void storeOwnedSpace(space);
     },
     onError: (error) => {

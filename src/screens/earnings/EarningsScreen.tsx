@@ -14,8 +14,8 @@ import { BalanceSection } from '@/components/earnings/BalanceSection';
 import { EarningsBreakdown } from '@/components/earnings/EarningsBreakdown';
 import { ExportButton } from '@/components/earnings/ExportButton';
 import { MonthCard } from '@/components/earnings/MonthCard';
-import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useEarnings, useMonthReport } from '@/hooks/earnings/useEarnings';
+import { useOwnerRefresh } from '@/hooks/owner/useOwnerRefresh';
 import { formatCalendarMonth, getMonth, getToday } from '@/utils/calendarDates';
 
 const skeleton = (
@@ -31,28 +31,27 @@ export function EarningsScreen() {
   const [month, setMonth] = useState(currentMonth);
   const earningsQuery = useEarnings();
   const reportQuery = useMonthReport(month);
-  const refresh = usePullToRefresh(() => {
-    void reportQuery.refetch();
-    return earningsQuery.refetch();
-  });
+  const refresh = useOwnerRefresh(earningsQuery);
   const earnings = earningsQuery.data;
   const report = reportQuery.data;
 
   return (
     <Screen>
       <AppBar title={t('earnings.title')} />
-      {earnings && report ? (
+      {earnings ? (
         <ScreenScrollView refresh={refresh}>
           <MonthCard
             report={report}
+            query={reportQuery}
+            month={month}
             firstMonth={earnings.months.at(-1)?.month ?? currentMonth}
             lastMonth={currentMonth}
-            onChangeMonth={setMonth}
+            onMonthChange={setMonth}
           />
           <BalanceSection balance={earnings.balance} payoutAccount={earnings.payoutAccount} />
           <EarningsBreakdown
-            title={t('earnings.bySpace', { month: formatCalendarMonth(report.month) })}
-            rows={report.spaces.map((space) => ({ ...space, id: space.spaceId }))}
+            title={t('earnings.bySpace', { month: formatCalendarMonth(month) })}
+            rows={report?.spaces.map((space) => ({ ...space, id: space.spaceId })) ?? []}
           />
           <EarningsBreakdown
             title={t('earnings.byMonth')}
@@ -69,7 +68,7 @@ export function EarningsScreen() {
         </ScreenScrollView>
       ) : (
         <QueryFallback
-          query={earnings ? reportQuery : earningsQuery}
+          query={earningsQuery}
           skeleton={skeleton}
           errorTitle={t('earnings.loadFailed')}
         />

@@ -69,6 +69,15 @@ test('the previous month shows its own spaces', async () => {
   expect(await screen.findByText('Old yard')).toBeOnTheScreen();
 });
 
+test('a month that fails to load leaves the balance on the screen', async () => {
+  const user = await renderRoute('Earnings');
+
+  await user.press(await screen.findByRole('button', { name: 'Previous month' }));
+
+  expect(await screen.findByText('Couldn’t load this month')).toBeOnTheScreen();
+  expect(screen.getByText('Due to you')).toBeOnTheScreen();
+});
+
 test('a changed booking refreshes the balance', async () => {
   await renderRoute('Earnings');
   await screen.findByText('300 ₽');

@@ -15,9 +15,12 @@ import { getClosure } from '@/utils/closedDates';
 
 const MAX_DAYS_AHEAD = 365;
 
+function getLastEditableDate(): string {
+  return addDays(getToday(), MAX_DAYS_AHEAD);
+}
+
 function isEditableDate(date: string): boolean {
-  const today = getToday();
-  return date >= today && date <= addDays(today, MAX_DAYS_AHEAD);
+  return date >= getToday() && date <= getLastEditableDate();
 }
 
 export function ClosedDatesScreen({ navigation, route }: ScreenProps<'ClosedDates'>) {
@@ -45,6 +48,8 @@ export function ClosedDatesScreen({ navigation, route }: ScreenProps<'ClosedDate
             />
             <MonthCalendar
               month={month}
+              firstMonth={getMonth(getToday())}
+              lastMonth={getMonth(getLastEditableDate())}
               getDayState={(date) => ({
                 bookings: bookingsByDate?.[date] ?? [],
                 closure: getClosure(spaces, date),
@@ -59,7 +64,6 @@ export function ClosedDatesScreen({ navigation, route }: ScreenProps<'ClosedDate
             </Text>
             <RemainingBookings
               query={conflictsQuery}
-              {...conflictsQuery.data}
               onBookingPress={(bookingId) => navigation.navigate('BookingDetail', { bookingId })}
             />
           </ScreenScrollView>

@@ -20,8 +20,8 @@ import {
   Skeleton,
   Text,
 } from '@/components/common';
-import { ModerationNotices } from '@/components/owner/ModerationNotices';
 import { PauseSwitch } from '@/components/owner/PauseSwitch';
+import { SpaceNotices } from '@/components/owner/SpaceNotices';
 import { SpaceRemoval } from '@/components/owner/SpaceRemoval';
 import { SpaceTerms } from '@/components/owner/SpaceTerms';
 import { WeekAvailability } from '@/components/space/WeekAvailability';
@@ -32,6 +32,7 @@ import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { radii } from '@/theme/theme';
 import { getNow } from '@/utils/clock';
 import { getDisplayedStatus, isPublished } from '@/utils/listingStatus';
+import type { StepName } from '@/utils/spaceEditor/steps';
 
 function SpaceSkeleton() {
   return (
@@ -50,7 +51,7 @@ function SpaceHeading({ space }: { space: OwnedSpace }) {
     <>
       <Photo url={space.photos[0]?.url} width="100%" height={176} borderRadius={radii.card} />
       <View className="gap-1.5">
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <ListingStatusChip status={getDisplayedStatus(space)} />
           {isPublished(space) && <Rating average={space.ratingAvg} count={space.ratingCount} />}
         </View>
@@ -61,7 +62,7 @@ function SpaceHeading({ space }: { space: OwnedSpace }) {
       {space.status === 'pending' && (
         <InlineAlert tone="tertiary" message={t('owner.moderation.pending')} />
       )}
-      <ModerationNotices space={space} />
+      <SpaceNotices space={space} />
     </>
   );
 }
@@ -102,6 +103,23 @@ function SpaceActions({ space }: { space: OwnedSpace }) {
   );
 }
 
+type EditLinkProps = { spaceId: string; step: StepName; label: string };
+
+function EditLink({ spaceId, step, label }: EditLinkProps) {
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      label={label}
+      icon="create-outline"
+      variant="text"
+      size="small"
+      onPress={() => navigation.navigate('SpaceEditor', { spaceId, step })}
+      className="-mb-1.5"
+    />
+  );
+}
+
 export function OwnedSpaceScreen({ navigation, route }: ScreenProps<'OwnedSpace'>) {
   const { t } = useTranslation();
   const query = useOwnedSpace(route.params.spaceId);
@@ -117,11 +135,19 @@ export function OwnedSpaceScreen({ navigation, route }: ScreenProps<'OwnedSpace'
             <SpaceHeading space={space} />
             <SpaceActions space={space} />
             <SpaceTerms space={space} />
-            <WeekAvailability space={space} highlightedDay={getNow()} />
+            <View>
+              <WeekAvailability space={space} highlightedDay={getNow()} />
+              <EditLink
+                spaceId={space.id}
+                step="availability"
+                label={t('owner.space.changeHours')}
+              />
+            </View>
             <Card padding="compact">
               <AccessInstruction text={space.accessInfo} />
+              <EditLink spaceId={space.id} step="details" label={t('owner.space.changeAccess')} />
             </Card>
-            <SpaceRemoval spaceId={space.id} />
+            <SpaceRemoval space={space} />
           </ScreenScrollView>
           <ActionBar>
             <Button

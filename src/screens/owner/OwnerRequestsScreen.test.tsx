@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { setLanguage } from '@/stores/preferencesStore';
 import { buildOwnedSpace } from '@/testing/builders/ownedSpaces';
 import { buildDriver, buildOwnerBooking, buildRequest } from '@/testing/builders/owner';
+import { buildSeriesBooking } from '@/testing/builders/series';
 import { buildErrorBody, buildPage, fakeServer, getRequestBodies } from '@/testing/fakeServer';
+import { emitServerEvent } from '@/testing/fakeSocket';
 import { getLastParameters } from '@/testing/mapScreen';
 import { advanceTime, renderRoute, setOnline } from '@/testing/render';
 import { MINUTE_MS } from '@/utils/time';
@@ -73,6 +75,30 @@ describe('a request', () => {
     await press(user, 'Accept');
 
     expect(await screen.findByText(/^Time unavailable\./)).toBeOnTheScreen();
+  });
+
+  test('for a series names the day that is unavailable', async () => {
+    const day = { start: '2027-05-17T07:00:00Z', end: '2027-05-17T10:00:00Z' };
+    fakeServer
+      .onPost('/bookings/booking-1/accept')
+      .reply(409, buildErrorBody('time_unavailable', day));
+    const { series } = buildSeriesBooking();
+    const user = await renderRequests({ requests: [buildRequest({ series })] });
+
+    await press(user, 'Accept');
+
+    expect(await screen.findByText(/^Mon 17 May is unavailable\./)).toBeOnTheScreen();
+  });
+
+  test('stays expanded when a more urgent one arrives', async () => {
+    const request = buildRequest({ note: 'A van.' });
+    await renderRequests({ requests: [request] });
+    serveRequests([buildRequest({ id: 'booking-2', driver: buildDriver('Katya') }), request]);
+
+    await emitServerEvent('booking:updated', { bookingId: 'booking-2' });
+
+    await screen.findByText('Katya');
+    expect(screen.getByText('A van.')).toBeOnTheScreen();
   });
 
   test('that the driver has withdrawn explains why it disappears', async () => {

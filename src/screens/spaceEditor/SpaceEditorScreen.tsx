@@ -1,21 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar, QueryFallback, Screen } from '@/components/common';
-import { SpaceWizard } from '@/components/spaceEditor/SpaceWizard';
-import { SubmissionResult } from '@/components/spaceEditor/SubmissionResult';
+import { DraftWizard } from '@/components/spaceEditor/DraftWizard';
+import { EditWizard } from '@/components/spaceEditor/EditWizard';
 import { useEditableSpace } from '@/hooks/spaceEditor/useOwnedSpaces';
 import type { ScreenProps } from '@/navigation/types';
-import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { STEP_NAMES, type StepName } from '@/utils/spaceEditor/steps';
 
-type ExistingSpaceWizardProps = {
-  spaceId: string;
-  initialStep?: StepName;
-  onSubmitted: (space: OwnedSpace) => void;
-};
-
-function ExistingSpaceWizard({ spaceId, ...wizardProps }: ExistingSpaceWizardProps) {
+function ExistingSpace({ spaceId, initialStep }: { spaceId: string; initialStep: StepName }) {
   const { t } = useTranslation();
   const query = useEditableSpace(spaceId);
 
@@ -23,33 +15,21 @@ function ExistingSpaceWizard({ spaceId, ...wizardProps }: ExistingSpaceWizardPro
     return (
       <>
         <AppBar title={t('spaceEditor.editTitle')} leadingAction="close" />
-        <QueryFallback query={query} />
+        <QueryFallback query={query} errorTitle={t('owner.space.loadFailed')} />
       </>
     );
   }
-  return <SpaceWizard space={query.data} {...wizardProps} />;
+  return <EditWizard space={query.data} initialStep={initialStep} />;
 }
 
-export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEditor'>) {
+export function SpaceEditorScreen({ route }: ScreenProps<'SpaceEditor'>) {
   const spaceId = route.params?.spaceId;
   // A deep link can carry any text as `step`.
-  const step = STEP_NAMES.find((name) => name === route.params?.step);
-  const [submittedSpace, setSubmittedSpace] = useState<OwnedSpace | null>(null);
+  const step = STEP_NAMES.find((name) => name === route.params?.step) ?? 'review';
 
-  if (submittedSpace) {
-    return (
-      <Screen>
-        <SubmissionResult space={submittedSpace} onDone={navigation.goBack} />
-      </Screen>
-    );
-  }
   return (
     <Screen>
-      {spaceId ? (
-        <ExistingSpaceWizard spaceId={spaceId} initialStep={step} onSubmitted={setSubmittedSpace} />
-      ) : (
-        <SpaceWizard onSubmitted={setSubmittedSpace} />
-      )}
+      {spaceId ? <ExistingSpace spaceId={spaceId} initialStep={step} /> : <DraftWizard />}
     </Screen>
   );
 }

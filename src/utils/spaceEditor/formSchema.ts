@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type AvailabilityRule, countWeeklyMinutes } from './availability';
 import type { SpaceFormValues } from './formValues';
@@ -37,13 +37,15 @@ function buildFilesSchema(message: ParseKeys) {
 }
 
 /** Validates the wizard's fields and converts them to the request body. */
-export const spaceFormSchema: z.ZodType<Listing, SpaceFormValues> = z
+export const spaceFormSchema: z.ZodType<Listing, z.ZodTypeDef, SpaceFormValues> = z
   .object({
     address: buildTextSchema('spaceEditor.invalid.address'),
     position: z
       .object({ lat: z.number(), lon: z.number() })
       .nullable()
-      .pipe(z.object({ lat: z.number(), lon: z.number() }, 'spaceEditor.invalid.position')),
+      .pipe(
+        z.object({ lat: z.number(), lon: z.number() }, { message: 'spaceEditor.invalid.position' })
+      ),
     title: buildTextSchema('spaceEditor.invalid.title'),
     type: z.custom<SpaceFormValues['type']>(),
     evCharging: z.boolean(),
@@ -53,7 +55,7 @@ export const spaceFormSchema: z.ZodType<Listing, SpaceFormValues> = z
     rules: z.string().trim(),
     accessInfo: buildTextSchema('spaceEditor.invalid.accessInfo'),
     pricePerHour: buildDecimalSchema(10_000, 'spaceEditor.invalid.pricePerHour').pipe(
-      z.number('spaceEditor.invalid.pricePerHour')
+      z.number({ message: 'spaceEditor.invalid.pricePerHour' })
     ),
     pricePerDay: buildDecimalSchema(100_000, 'spaceEditor.invalid.pricePerDay'),
     instantBooking: z.boolean(),

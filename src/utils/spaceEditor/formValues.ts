@@ -44,6 +44,18 @@ export const EMPTY_FORM_VALUES: SpaceFormValues = {
   documents: [],
 };
 
+/** Return the fields of `values` that differ from `savedValues`. */
+export function findChangedValues(
+  savedValues: SpaceFormValues,
+  values: SpaceFormValues
+): Partial<SpaceFormValues> {
+  const changedEntries = Object.entries(values).filter(
+    ([name, value]) =>
+      JSON.stringify(value) !== JSON.stringify(savedValues[name as keyof SpaceFormValues])
+  );
+  return Object.fromEntries(changedEntries);
+}
+
 /** The fields that change only after moderation. */
 export function buildTermValues(terms: OwnedSpace | Schemas['SpaceRevision']) {
   return {

@@ -1,3 +1,5 @@
+import i18next from 'i18next';
+
 import type { SpaceFormValues } from './formValues';
 
 export const STEP_NAMES = [
@@ -22,6 +24,8 @@ export const STEP_FIELDS: Record<StepName, (keyof SpaceFormValues)[]> = {
   review: [],
 };
 
-export function getStepNumber(step: StepName): number {
-  return STEP_NAMES.indexOf(step) + 1;
+/** `Step 4 of 7` */
+export function formatStepProgress(step: StepName): string {
+  const number = STEP_NAMES.indexOf(step) + 1;
+  return i18next.t('spaceEditor.progress', { number, total: STEP_NAMES.length });
 }
