@@ -57,6 +57,24 @@ test('a 20-day series is paid in one checkout and refunds exactly a cancelled da
   );
 });
 
+test('cancelling the remaining days refunds each day that was not left out', async ({ page }) => {
+  const { driver } = await chooseWorkdays(page);
+  await page
+    .getByRole('button', { name: /, Free$/ })
+    .nth(1)
+    .click();
+  await page.getByRole('button', { name: /^Continue to payment · 3,800/ }).click();
+  await chooseCheckoutOutcome(page, 'Complete payment');
+  await page.getByRole('button', { name: 'Cancel the remaining days' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/Your refund\s*3,800\s₽/);
+
+  await page.getByRole('button', { name: 'Yes, cancel' }).click();
+
+  await expect(page.getByText('You cancelled this booking')).toBeVisible();
+  const refunds = (await fetchSeriesDays(driver)).flatMap((day) => day.refunds);
+  expect(refunds.map(({ amount }) => amount)).toEqual(Array(19).fill(200_00));
+});
+
 test('the owner accepts a series with one answer', async ({ page, browser }) => {
   const { owner } = await chooseWorkdays(page, { instantBooking: false });
   await page.getByRole('button', { name: /^Send request · 4,000/ }).click();

@@ -3,9 +3,10 @@ import { createOwnedSpace } from '../../support/bookings';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-export const LONG_SPACE_FIELDS = {
+const LONG_SPACE_FIELDS = {
   title: 'Подземный паркинг бизнес-центра на Константиновской набережной',
   pricePerHour: 12_500_00,
+  pricePerDay: 125_000_00,
   accessInfo: 'Въезд со стороны набережной. Наберите #4816 на шлагбауме, место 214 на уровне −2.',
 };
 
@@ -47,7 +48,10 @@ export function goBack(page) {
 
 /** Leave the requests for `url` unanswered until the returned function fails them. */
 export async function holdRequests(page, url) {
-  const { promise: failure, resolve: failRequests } = Promise.withResolvers();
+  let failRequests;
+  const failure = new Promise((resolve) => {
+    failRequests = resolve;
+  });
   await page.route(url, async (route) => {
     await failure;
     await route.abort();

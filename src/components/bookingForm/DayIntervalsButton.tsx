@@ -29,7 +29,7 @@ export function DayIntervalsButton({ schedule, period, onChange }: DayIntervalsB
         aria-label={t('bookingForm.intervalList.openLabel')}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-11 flex-row items-center gap-1">
-        <Icon name="list" size={18} color="primary" />
+        <Icon name="list" size={18} color="primary" scalesWithText />
         <Text variant="label" color="primary">
           {t('bookingForm.intervalList.open')}
         </Text>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, RefusalAlert, Text } from '@/components/common';
 import type { QuotedBooking } from '@/hooks/bookingForm/useQuotedBooking';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { formatMoney } from '@/utils/numbers';
 
@@ -15,7 +14,6 @@ type SubmitBarProps = {
 
 export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
   const { quote, quoteQuery, problem, creation } = booking;
   const action = t(isInstant ? 'bookingForm.continueToPayment' : 'bookingForm.sendRequest');
@@ -32,8 +30,9 @@ export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
         </Text>
       )}
       <Button
-        label={isOnline ? label : t('space.connectToBook')}
-        isDisabled={!isOnline || problem !== null || (!quote && !isQuoteLoading)}
+        label={label}
+        offlineLabel={t('space.connectToBook')}
+        isDisabled={problem !== null || (!quote && !isQuoteLoading)}
         isBusy={creation.isPending || (isQuoteLoading && !problem)}
         onPress={() => quote && onSubmit(quote.total)}
       />

@@ -11,11 +11,11 @@ const SWATCH_SIZE = 12;
 
 function LegendItem({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row items-center gap-1">
       <View className="overflow-hidden rounded" style={{ width: SWATCH_SIZE, height: SWATCH_SIZE }}>
         {children}
       </View>
-      <Text variant="micro" color="onSurfaceVariant">
+      <Text variant="micro" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>
@@ -27,7 +27,7 @@ export function TimelineLegend({ selectionColor }: { selectionColor: 'primary' |
   const { colors } = useTheme();
 
   return (
-    <View aria-hidden className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1 py-2.5">
+    <View aria-hidden className="flex-1 flex-row flex-wrap gap-x-2.5 gap-y-1 py-2.5">
       <LegendItem label={t('bookingForm.intervalStates.free')}>
         <View className="flex-1 rounded border border-success bg-successContainer" />
       </LegendItem>

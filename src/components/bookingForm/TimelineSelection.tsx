@@ -60,17 +60,21 @@ function Handle({
 
 export function TimelineSelection(props: TimelineSelectionProps) {
   const { period, scale, color } = props;
+  // Renders again when the language of `label` changes.
+  useTranslation();
   const { colors } = useTheme();
   const left = getPosition(period.start, scale);
   const width = Math.max(0, getPosition(period.end, scale) - left);
   const label = formatDuration(getDuration(period));
+  // A refused period is translucent, so that the time it conflicts with shows through.
+  const isRefused = color === 'error';
 
   return (
     <>
       <View
         className="absolute inset-y-1 items-center justify-center rounded-lg"
-        style={{ left, width, backgroundColor: colors[color] }}>
-        {width >= label.length * LABEL_CHARACTER_WIDTH + HANDLE_WIDTH && (
+        style={{ left, width, backgroundColor: colors[color], opacity: isRefused ? 0.45 : 1 }}>
+        {!isRefused && width >= label.length * LABEL_CHARACTER_WIDTH + HANDLE_WIDTH && (
           <Text
             aria-hidden
             variant="label"

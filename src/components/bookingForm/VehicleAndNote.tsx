@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  InlineAlert,
-  LicensePlate,
-  ListGroup,
-  ListRow,
-  Text,
-  TextField,
-} from '@/components/common';
+import { InlineAlert, ListGroup, ListRow, Text, TextField } from '@/components/common';
+import { VehicleRow } from '@/components/vehicles/VehicleRow';
 import type { Vehicle } from '@/services/vehicleService';
 import { formatLength } from '@/utils/numbers';
 
@@ -22,7 +16,7 @@ type VehicleAndNoteProps = {
   onNoteChange: (note: string) => void;
 };
 
-function VehicleRow({ vehicle, onChooseVehicle }: VehicleAndNoteProps) {
+function ChosenVehicleRow({ vehicle, onChooseVehicle }: VehicleAndNoteProps) {
   const { t } = useTranslation();
   if (!vehicle) {
     return (
@@ -35,9 +29,8 @@ function VehicleRow({ vehicle, onChooseVehicle }: VehicleAndNoteProps) {
     );
   }
   return (
-    <ListRow
-      leading={<LicensePlate plate={vehicle.plate} />}
-      title={vehicle.label}
+    <VehicleRow
+      vehicle={vehicle}
       trailing={
         <Text variant="label" color="primary">
           {t('bookingForm.changeVehicle')}
@@ -69,7 +62,7 @@ export function VehicleAndNote(props: VehicleAndNoteProps) {
   return (
     <>
       <ListGroup>
-        <VehicleRow {...props} />
+        <ChosenVehicleRow {...props} />
         {isNoteOpen ? (
           <TextField
             autoFocus

@@ -21,7 +21,9 @@ export function BookedSpaceRow({ space }: { space: Booking['space'] }) {
       className="flex-row items-center gap-3">
       {!isLargeText && <Photo url={space.coverThumbnailUrl} width={56} height={56} />}
       <View className="flex-1">
-        <Text variant="bodyBold">{space.title || t('bookings.deletedSpace')}</Text>
+        <Text variant="bodyBold" numberOfLines={2}>
+          {space.title || t('bookings.deletedSpace')}
+        </Text>
         <Text variant="caption">{space.address}</Text>
       </View>
       {isSignedIn && <Icon name="chevron-forward" size={18} color="outline" />}

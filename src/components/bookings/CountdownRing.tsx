@@ -7,8 +7,8 @@ import { useNow } from '@/hooks/common/useNow';
 import { type Tone, tones, useTheme } from '@/theme/theme';
 import { formatCountdown, formatDuration, HOUR_MS } from '@/utils/time';
 
-export const RING_SIZE = 96;
-const STROKE_WIDTH = 8;
+export const RING_SIZE = 88;
+const STROKE_WIDTH = 7;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

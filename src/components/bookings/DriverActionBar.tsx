@@ -7,7 +7,6 @@ import { ActionBar, Button, InlineAlert, RefusalAlert, Text } from '@/components
 import { BookAgainBar } from '@/components/favourites/BookAgainBar';
 import type { Payment } from '@/hooks/bookings/usePayment';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
 import { hasParkingPass } from '@/utils/bookingDeadlines';
 import { isUnfulfilled } from '@/utils/bookingStates';
@@ -38,13 +37,12 @@ function PaymentNotice({ booking, payment }: DriverActionBarProps) {
 
 function PayButton({ booking, payment }: DriverActionBarProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const shared = { onPress: payment.openCheckout, isBusy: payment.isOpening };
+  const shared = {
+    onPress: payment.openCheckout,
+    isBusy: payment.isOpening,
+    offlineLabel: t('bookings.payment.offline'),
+  };
 
-  if (!isOnline) {
-    const label = t('bookings.payment.offline');
-    return <Button {...shared} label={label} icon="cloud-offline-outline" isDisabled />;
-  }
   if (payment.isChecking) {
     return <Button {...shared} label={t('bookings.payment.reopen')} variant="tonal" />;
   }

@@ -25,9 +25,10 @@ import { SeriesCard } from '@/components/series/SeriesCard';
 import { usePayment } from '@/hooks/bookings/usePayment';
 import { usePaymentParams } from '@/hooks/bookings/usePaymentParams';
 import type { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useNotificationPrompt } from '@/hooks/notifications/useNotificationPrompt';
 import type { Booking } from '@/services/bookingService';
 import { hasParkingPass } from '@/utils/bookingDeadlines';
-import { needsReplacement } from '@/utils/bookingStates';
+import { isUnfulfilled, needsReplacement } from '@/utils/bookingStates';
 import { getNow } from '@/utils/clock';
 
 type BookingProps = { booking: Booking };
@@ -56,6 +57,7 @@ function StatusSection(props: BookingProps & { isCheckingPayment: boolean }) {
       {booking.status === 'completed' && (
         <BookingReviewCard bookingId={booking.id} spaceTitle={booking.space.title} />
       )}
+      {isUnfulfilled(booking.status) && <PaymentHistory booking={booking} />}
       <BookingTermsCard booking={booking} />
       <AccessInstructionCard booking={booking} />
     </>
@@ -68,6 +70,8 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
   const { t } = useTranslation();
   const payment = usePayment(booking);
   usePaymentParams(payment);
+  // The system's prompt must not interrupt a payment.
+  useNotificationPrompt(booking.status !== 'awaitingPayment' && !payment.isOpening);
   const { allowedActions, owner } = booking;
   const hasPass = hasParkingPass(booking);
 
@@ -92,7 +96,7 @@ export function DriverBookingDetail({ booking, refresh }: DriverBookingDetailPro
           {allowedActions.includes('changePlate') && <PlateChangeRow booking={booking} />}
         </ListGroup>
         <ChainCard booking={booking} />
-        <PaymentHistory booking={booking} />
+        {!isUnfulfilled(booking.status) && <PaymentHistory booking={booking} />}
         <SeriesCard booking={booking} />
         {hasPass && <TextCard title={t('bookings.rules')} text={booking.rules} />}
         <TextCard title={t('bookings.note')} text={booking.note} />

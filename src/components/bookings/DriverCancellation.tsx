@@ -7,7 +7,6 @@ import { RefundAmount } from './RefundAmount';
 import { Button, ConfirmationSheet } from '@/components/common';
 import { SeriesTerms } from '@/components/series/SeriesTerms';
 import { useCancelBooking } from '@/hooks/bookings/useCancelBooking';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
 import { formatMoney } from '@/utils/numbers';
 
@@ -50,6 +49,7 @@ function CancellationSheet({ booking, onClose }: { booking: Booking; onClose: ()
       )}
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel={t('bookings.cancellation.confirm')}
+      offlineLabel={t('bookings.cancellation.offline')}
       cancelLabel={t('bookings.cancellation.keep')}
       isBusy={cancellation.isPending}
       refusal={cancellation.refusal}
@@ -63,7 +63,6 @@ function CancellationSheet({ booking, onClose }: { booking: Booking; onClose: ()
 /** The refund terms, the cancel button and its confirmation. Render it while `cancel` is allowed. */
 export function DriverCancellation({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const labelKey = booking.status === 'requested' ? 'cancelRequest' : 'cancelBooking';
   const scope = getCancellationScope(booking);
@@ -82,10 +81,11 @@ export function DriverCancellation({ booking }: { booking: Booking }) {
         />
       )}
       <Button
-        label={isOnline ? label : t('bookings.cancellation.offline')}
+        label={label}
+        offlineLabel={t('bookings.cancellation.offline')}
         variant="dangerText"
         size="small"
-        isDisabled={!isOnline}
+
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -14,7 +14,7 @@ function UnitRow({ quantity, count, rate }: { quantity: string; count: number; r
       <Text color="onSurfaceVariant" className="shrink">
         {`${quantity} × ${formatMoney(rate)}`}
       </Text>
-      <Text>{formatMoney(count * rate)}</Text>
+      <Text className="ml-auto">{formatMoney(count * rate)}</Text>
     </View>
   );
 }
@@ -37,7 +37,9 @@ export function PriceBreakdown({ price }: { price: Price }) {
       />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="subtitle">{t('bookings.total')}</Text>
-        <Text variant="subtitle">{formatMoney(price.total)}</Text>
+        <Text variant="subtitle" className="ml-auto">
+          {formatMoney(price.total)}
+        </Text>
       </View>
     </View>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, InlineAlert, RefusalAlert } from '@/components/common';
 import { useCreateBooking } from '@/hooks/bookingForm/useCreateBooking';
 import { useOpenCreatedBooking } from '@/hooks/bookings/useOpenCreatedBooking';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
 import { formatMoney } from '@/utils/numbers';
 import { getSeriesTotal } from '@/utils/series';
@@ -29,7 +28,6 @@ function RenewalChanges({ booking, renewal }: RenewalProps) {
 /** Books the period of an expired booking again, in one tap. */
 export function RenewalBar({ booking, renewal }: RenewalProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const openCreatedBooking = useOpenCreatedBooking();
   const creation = useCreateBooking({
     spaceId: booking.spaceId,
@@ -47,9 +45,10 @@ export function RenewalBar({ booking, renewal }: RenewalProps) {
       <RefusalAlert error={creation.refusal} />
       <RenewalChanges booking={booking} renewal={renewal} />
       <Button
-        label={isOnline ? label : t('space.connectToBook')}
+        label={label}
+        offlineLabel={t('space.connectToBook')}
         icon="refresh"
-        isDisabled={!isOnline}
+
         isBusy={creation.isPending}
         onPress={() => creation.submitDraft(renewal.total, openCreatedBooking)}
       />

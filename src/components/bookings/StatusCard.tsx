@@ -44,7 +44,9 @@ export function StatusCard({ booking, title, message, graphic }: StatusCardProps
   const isLargeText = useIsLargeText();
 
   return (
-    <Card className={isLargeText ? 'gap-3' : 'flex-row items-center gap-4'}>
+    <Card
+      padding="none"
+      className={`gap-3 px-3 py-4 ${isLargeText ? '' : 'flex-row items-center'}`}>
       {graphic ?? <StatusGraphic booking={booking} />}
       <View aria-live="polite" className={`gap-1.5 ${isLargeText ? '' : 'flex-1'}`}>
         <BookingStatusChip status={booking.status} />

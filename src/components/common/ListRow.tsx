@@ -1,4 +1,10 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -9,8 +15,9 @@ import { Text } from './Text';
 
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 
-type ListRowProps = {
-  title: string;
+export type ListRowProps = {
+  /** A text, or an element that lays itself out. */
+  title: string | ReactElement;
   subtitle?: string;
   value?: string;
   icon?: IconName;
@@ -50,9 +57,13 @@ export function ListRow(props: ListRowProps) {
         className={`flex-1 flex-row items-center gap-x-3 gap-y-1 ${isLargeText ? 'flex-wrap' : ''}`}>
         {leading}
         <View className={isLargeText ? 'shrink grow basis-3/4' : 'flex-1'}>
-          <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
-            {title}
-          </Text>
+          {typeof title === 'string' ? (
+            <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </View>
         {value ? (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DisputePhotoPicker } from './DisputePhotoPicker';
 
 import { Button, Card, DiscardSheet, RefusalAlert, Text, TextField } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useOpenDispute } from '@/hooks/disputes/useDisputes';
 import { useTemporaryUploads } from '@/hooks/uploads/useUploads';
 import { MAX_DISPUTE_TEXT_LENGTH } from '@/utils/disputes';
@@ -12,7 +11,6 @@ import { MAX_DISPUTE_TEXT_LENGTH } from '@/utils/disputes';
 /** Opens an urgent dispute. Every field is optional, and an unfinished upload is left out. */
 export function CannotParkForm({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const uploads = useTemporaryUploads({ purpose: 'attachment', limit: 1 });
   const opening = useOpenDispute(bookingId);
@@ -32,8 +30,9 @@ export function CannotParkForm({ bookingId }: { bookingId: string }) {
       />
       <RefusalAlert error={opening.refusal} />
       <Button
-        label={isOnline ? sendLabel : t('safety.connectToSend')}
-        isDisabled={!isOnline}
+        label={sendLabel}
+        offlineLabel={t('safety.connectToSend')}
+
         isBusy={opening.isPending}
         onPress={() => opening.mutate({ reason: 'cannotPark', text, photoIds: uploads.uploadIds })}
       />

@@ -23,6 +23,7 @@ function CancellationSheet(props: SeriesCancellationProps & { onClose: () => voi
       title={t('series.cancellation.title', { count: dayCount })}
       message={t('series.cancellation.message')}
       confirmLabel={t('bookings.cancellation.confirm')}
+      offlineLabel={t('bookings.cancellation.offline')}
       cancelLabel={t('bookings.cancellation.keep')}
       isBusy={cancellation.isPending}
       refusal={cancellation.refusal}

@@ -12,7 +12,9 @@ export function SeriesTotal({ dayCount, total }: { dayCount: number; total: numb
       <Text variant="subtitle" className="shrink">
         {t('series.total', { count: dayCount })}
       </Text>
-      <Text variant="subtitle">{formatMoney(total)}</Text>
+      <Text variant="subtitle" className="ml-auto">
+        {formatMoney(total)}
+      </Text>
     </View>
   );
 }

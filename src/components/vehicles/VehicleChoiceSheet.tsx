@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VehicleForm } from './VehicleForm';
+import { VehicleRow } from './VehicleRow';
 
-import { FormSheet, LicensePlate, ListGroup, ListRow } from '@/components/common';
+import { FormSheet, ListGroup, ListRow } from '@/components/common';
 import type { Vehicle } from '@/services/vehicleService';
 
 type VehicleChoiceSheetProps = {
@@ -34,10 +35,9 @@ export function VehicleChoiceSheet({
       ) : (
         <ListGroup>
           {vehicles.map((vehicle) => (
-            <ListRow
+            <VehicleRow
               key={vehicle.id}
-              leading={<LicensePlate plate={vehicle.plate} />}
-              title={vehicle.label}
+              vehicle={vehicle}
               isChecked={vehicle.id === selectedVehicle?.id}
               onPress={() => selectVehicle(vehicle)}
             />

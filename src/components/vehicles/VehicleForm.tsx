@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { z } from 'zod/v3';
 
 import { Button, FormTextField, RefusalAlert, useUnsavedInput } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useSaveVehicle } from '@/hooks/vehicles/useVehicles';
 import type { Vehicle } from '@/services/vehicleService';
 import { getErrorMessage, hasErrorCode } from '@/utils/apiError';
@@ -40,7 +39,6 @@ type VehicleFormProps = {
 
 export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const saveVehicle = useSaveVehicle(vehicle?.id);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(vehicleSchema),
@@ -93,8 +91,9 @@ export function VehicleForm({ vehicle, onSaved }: VehicleFormProps) {
       />
       {!plateError && <RefusalAlert error={saveVehicle.refusal} />}
       <Button
-        label={t(isOnline ? 'common.save' : 'vehicles.connectToSave')}
-        isDisabled={!isOnline}
+        label={t('common.save')}
+        offlineLabel={t('vehicles.connectToSave')}
+
         isBusy={saveVehicle.isPending}
         onPress={submitForm}
       />

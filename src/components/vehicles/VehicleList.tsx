@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { VehicleRow } from './VehicleRow';
 import { VehicleSheet } from './VehicleSheet';
 
-import { LicensePlate, ListGroup, ListRow } from '@/components/common';
+import { ListGroup, ListRow } from '@/components/common';
 import type { Vehicle } from '@/services/vehicleService';
 import { formatLength } from '@/utils/numbers';
 
@@ -15,10 +16,9 @@ export function VehicleList({ vehicles }: { vehicles: Vehicle[] }) {
     <>
       <ListGroup>
         {vehicles.map((vehicle) => (
-          <ListRow
+          <VehicleRow
             key={vehicle.id}
-            leading={<LicensePlate plate={vehicle.plate} />}
-            title={vehicle.label}
+            vehicle={vehicle}
             value={vehicle.heightCm ? formatLength(vehicle.heightCm) : undefined}
             onPress={() => setOpenSheet({ vehicle })}
           />

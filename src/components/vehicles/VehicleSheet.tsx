@@ -43,6 +43,7 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps) {
           title={t('vehicles.removeTitle', { plate: vehicle.plate })}
           message={t('vehicles.removeMessage')}
           confirmLabel={t('vehicles.confirmRemoval')}
+          offlineLabel={t('common.connectToContinue')}
           isBusy={deleteVehicle.isPending}
           refusal={deleteVehicle.refusal}
           onConfirm={() => deleteVehicle.mutate(vehicle.id, { onSuccess: onClose })}

@@ -93,8 +93,9 @@ export function DisputeScreen({ navigation, route }: ScreenProps<'Dispute'>) {
           </Text>
         )}
         <Button
-          label={t(isOnline ? 'disputes.form.send' : 'safety.connectToSend')}
-          isDisabled={!isOnline || !uploads.isComplete}
+          label={t('disputes.form.send')}
+          offlineLabel={t('safety.connectToSend')}
+          isDisabled={!uploads.isComplete}
           isBusy={opening.isPending}
           onPress={submit}
         />
