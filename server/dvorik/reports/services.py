@@ -61,7 +61,8 @@ def close_reports(*, moderator: User, report: Report, status: ReportStatus) -> N
     reports = list(get_report_group(report=report).order_by("id").select_for_update())
     if report not in reports:
         raise ReviewOutdatedError(f"report_id={report.id} is already closed")
-    if moderator.id in {report.reported_user_id, *(member.reporter_id for member in reports)}:
+    reporter_ids = [member.reporter_id for member in reports]
+    if moderator.id in {report.reported_user_id, *owner_ids, *reporter_ids}:
         raise SelfModerationError(f"user_id={moderator.id} is a party of report_id={report.id}")
     Report.objects.filter(id__in=[member.id for member in reports]).update(status=status)
 

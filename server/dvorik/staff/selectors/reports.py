@@ -7,6 +7,8 @@ from django.db.models.functions import Coalesce
 
 from dvorik.accounts.models import User
 from dvorik.reports.models import Report, ReportStatus
+from dvorik.reports.selectors import get_report_group
+from dvorik.reviews.models import Review
 from dvorik.uploads.models import Upload
 
 
@@ -32,8 +34,21 @@ def get_first_reports(*, moderator: User) -> QuerySet[Report]:
     group_size = group.values(size=Func("id", function="COUNT", output_field=IntegerField()))
     return (
         new_reports.exclude(reported_user=moderator)
+        .exclude(target_id__in=get_received_reviews(owner=moderator).values("id"))
         .exclude(Exists(group.filter(is_earlier | Q(reporter=moderator))))
         .annotate(report_count=Subquery(group_size))
+    )
+
+
+def get_received_reviews(*, owner: User) -> QuerySet[Review]:
+    return Review.objects.filter(space__owner=owner)
+
+
+def is_report_party(*, user: User, report: Report) -> bool:
+    """Return whether `user` made one of the new reports, or owns the space of a reported review."""
+    return (
+        get_report_group(report=report).filter(reporter=user).exists()
+        or get_received_reviews(owner=user).filter(id=report.target_id).exists()
     )
 
 

@@ -50,6 +50,21 @@ def test_group_that_the_moderator_reported_is_left_out(console, moderator):
     assert get_group_sizes(console) == []
 
 
+def test_review_of_the_moderators_own_space_is_left_out(console, moderator):
+    report_target(ReviewFactory(space__owner=moderator))
+
+    assert get_group_sizes(console) == []
+
+
+def test_moderator_cannot_hide_a_review_of_their_own_space(console, moderator):
+    review = ReviewFactory(space__owner=moderator)
+
+    post_decision(console, report_target(review), "hide_content")
+
+    review.refresh_from_db()
+    assert not review.hidden
+
+
 def test_report_about_the_moderator_is_not_found(console, moderator):
     report = report_target(SpaceFactory(owner=moderator))
 

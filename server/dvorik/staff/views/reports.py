@@ -4,7 +4,6 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from dvorik.reports.models import Report
-from dvorik.reports.selectors import get_report_group
 from dvorik.reports.services import dismiss_reports, hide_reported_content
 from dvorik.staff.forms.base import ConsoleForm
 from dvorik.staff.forms.reports import HidingForm
@@ -15,6 +14,7 @@ from dvorik.staff.selectors.reports import (
     get_related_reports,
     get_snapshot_messages,
     get_snapshot_photos,
+    is_report_party,
 )
 from dvorik.staff.selectors.users import get_user_history
 from dvorik.staff.views.base import QueueItemPage
@@ -47,7 +47,7 @@ class ReportPage(QueueItemPage[Report]):
             "snapshot_messages": get_snapshot_messages(report=report),
             "page": get_page(self.request, get_related_reports(report=report)),
             "history": get_user_history(user=author) if author else None,
-            "is_involved": get_report_group(report=report).filter(reporter=self.moderator).exists(),
+            "is_involved": is_report_party(user=self.moderator, report=report),
         }
 
     def dismiss_reports(self, form: ConsoleForm) -> None:
