@@ -20,5 +20,5 @@ urlpatterns = [
     path("", include("dvorik.staff.urls")),
 ]
 
-handler404 = "dvorik.common.exception_handler.render_not_found"
-handler500 = "dvorik.common.exception_handler.render_server_error"
+handler404 = "dvorik.public_pages.error_pages.handle_not_found"
+handler500 = "dvorik.public_pages.error_pages.handle_server_error"

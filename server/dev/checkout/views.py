@@ -1,7 +1,6 @@
 """The fake provider's checkout page."""
 
 import logging
-from decimal import Decimal
 from http.client import HTTPConnection
 from uuid import UUID
 
@@ -16,6 +15,7 @@ from django.views.decorators.csrf import csrf_exempt
 
 from dev.checkout.models import FakeCheckout
 from dev.checkout.provider import build_webhook
+from dvorik.common.money import format_money
 from dvorik.payments.models import PaymentStatus
 
 logger = logging.getLogger(__name__)
@@ -33,13 +33,13 @@ class AppRedirect(HttpResponseRedirect):
 class CheckoutPageView(View):
     def get(self, request: HttpRequest, checkout_id: UUID) -> HttpResponse:
         checkout = get_object_or_404(FakeCheckout, id=checkout_id)
-        context = {
-            "checkout": checkout,
-            "rubles": Decimal(checkout.amount) / 100,
-            "is_payable": checkout.status == PaymentStatus.PENDING
-            and timezone.now() < checkout.expires_at,
-        }
+        is_pending = checkout.status == PaymentStatus.PENDING
         with translation.override(checkout.language):
+            context = {
+                "checkout": checkout,
+                "amount": format_money(checkout.amount),
+                "is_payable": is_pending and timezone.now() < checkout.expires_at,
+            }
             return render(request, "checkout/page.html", context)
 
     def post(self, request: HttpRequest, checkout_id: UUID) -> HttpResponse:

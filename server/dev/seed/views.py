@@ -23,7 +23,7 @@ from dvorik.accounts.tokens import issue_session_token
 from dvorik.common.serializers import CamelCaseSerializer, parse_input
 from dvorik.common.views import PublicView
 from dvorik.places.geometry import Point
-from dvorik.spaces.models import SpaceType
+from dvorik.spaces.models import SpaceStatus, SpaceType
 
 
 class NewUserSerializer(CamelCaseSerializer):
@@ -36,6 +36,7 @@ class SpaceOverridesSerializer(CamelCaseSerializer):
     owner_id = serializers.UUIDField()
     title = serializers.CharField(max_length=80, required=False)
     type = serializers.ChoiceField(SpaceType.values, default=SpaceType.OPEN)
+    status = serializers.ChoiceField(SpaceStatus.values, default=SpaceStatus.APPROVED)
     ev_charging = serializers.BooleanField(default=False)
     price_per_hour = serializers.IntegerField(min_value=1, max_value=10**9, required=False)
     price_per_day = serializers.IntegerField(
@@ -61,7 +62,7 @@ class CreateUserView(PublicView):
 class CreateSpaceView(PublicView):
     @transaction.atomic
     def post(self, request: Request) -> Response:
-        """Create an approved space, by default with STANDARD_TERMS at a random point in town."""
+        """Create a space, by default approved, with STANDARD_TERMS, at a random point in town."""
         overrides = parse_input(SpaceOverridesSerializer, request.data)
         owner = get_object_or_404(User, id=overrides.pop("owner_id"))
         random = Random()

@@ -4,7 +4,6 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils import translation
-from django.views.decorators.http import require_safe
 
 
 def get_page_language(request: HttpRequest) -> str:
@@ -13,7 +12,6 @@ def get_page_language(request: HttpRequest) -> str:
     return language if language in dict(settings.LANGUAGES) else translation.get_language()
 
 
-@require_safe
 def render_page(
     request: HttpRequest,
     template_name: str,

@@ -26,3 +26,9 @@ def test_lang_parameter_overrides_the_browsers_language(client):
 
 def test_unknown_lang_parameter_is_ignored(client):
     assert client.get("/terms", {"lang": "de"})["Content-Language"] == "en"
+
+
+def test_operators_email_is_a_link(client, settings):
+    settings.OPERATOR_CONTACT = "help@yard.example"
+
+    assert 'href="mailto:help@yard.example"' in client.get("/privacy").text

@@ -20,8 +20,8 @@
     body { background: var(--background); color: var(--text); font: 15px/1.4 system-ui, sans-serif; }
     main, form { display: flex; flex-direction: column; gap: 12px; }
     main { max-width: 420px; min-height: 100dvh; margin: auto; padding: 20px; gap: 20px; }
-    header { display: flex; justify-content: space-between; align-items: center; font-weight: 700; }
-    h1 { margin: 4px 0; font-size: 40px; line-height: 1.2; }
+    header { display: flex; flex-wrap: wrap; gap: 4px; justify-content: space-between; align-items: center; font-weight: 700; }
+    h1 { margin: 4px 0; font-size: clamp(28px, 10vw, 40px); line-height: 1.2; }
     p { color: var(--muted); overflow-wrap: anywhere; }
     form { margin-top: auto; }
     .badge { padding: 4px 12px; border-radius: 99px; background: var(--tint); color: var(--primary); font-size: 13px; }
@@ -34,6 +34,7 @@
     .card-row { display: flex; justify-content: space-between; align-items: center; }
     .card-chip { width: 42px; height: 32px; border-radius: 7px; background: #fbc84a; }
     .card-number { font: 600 21px ui-monospace, monospace; }
+    @media (height < 720px) { .card { display: none; } }
     button {
       min-height: 52px; padding: 8px 16px; border: 1px solid var(--border); border-radius: 14px;
       background: var(--surface); color: var(--text); font: inherit; font-weight: 700; cursor: pointer;
@@ -47,7 +48,7 @@
     <header>{% translate "Test checkout" %} <span class="badge">{% translate "No real money" %}</span></header>
     <section class="summary">
       <p>{% translate "Payment to Dvorik" %}</p>
-      <h1>{{ rubles|floatformat:"-2g" }}&nbsp;₽</h1>
+      <h1>{{ amount }}</h1>
       <p>{{ checkout.description }}</p>
     </section>
     {% if is_payable %}

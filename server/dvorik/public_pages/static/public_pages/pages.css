@@ -23,6 +23,8 @@
   --divider: #e0e7ef;
   --primary: #0868b2;
   --primary-container: #e0f2fe;
+  --warning: #8a4b00;
+  --warning-container: #fff1d0;
   --error: #bb2030;
   --error-container: #fde8e9;
   --on-error: #fff;
@@ -39,6 +41,8 @@
     --divider: #334155;
     --primary: #62c6ff;
     --primary-container: #123a5a;
+    --warning: #fbc84a;
+    --warning-container: #443515;
     --error: #fda0a0;
     --error-container: #4c222e;
     --on-error: #06263a;
@@ -66,20 +70,23 @@ body {
   overflow-wrap: break-word;
 }
 
+body.narrow {
+  max-width: 560px;
+}
+
 header {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px;
-  padding: 16px 0;
+  padding: 12px 0;
 }
 
 .brand {
   display: flex;
   align-items: center;
-  gap: 10px;
-  font-size: 1.375rem;
+  gap: 8px;
+  font-size: clamp(1.125rem, 5.6vw, 1.375rem);
   font-weight: 800;
 }
 
@@ -95,8 +102,9 @@ nav {
 }
 
 nav a {
-  padding: 10px 12px;
+  padding: 11px clamp(10px, 3vw, 14px);
   border-radius: 22px;
+  font-size: 0.875rem;
   text-decoration: none;
 }
 
@@ -112,8 +120,8 @@ main {
 }
 
 h1 {
-  margin: 0 0 12px;
-  font-size: clamp(1.375rem, 6.5vw, 2rem);
+  margin: 0 0 8px;
+  font-size: clamp(1.25rem, 6.5vw, 2rem);
   font-weight: 800;
   line-height: 1.2;
 }
@@ -138,13 +146,13 @@ li + li {
   margin-top: 8px;
 }
 
-form {
+.step {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 12px;
 }
 
-form p,
-form h2 {
+.step :is(p, h2) {
   margin: 0;
 }
 
@@ -182,6 +190,8 @@ button,
   display: grid;
   place-items: center;
   min-height: 52px;
+  padding: 8px 16px;
+  text-align: center;
   border: 0;
   border-radius: 26px;
   background: var(--surface-variant);
@@ -193,9 +203,24 @@ button,
   cursor: pointer;
 }
 
+:is(button:enabled, .button):active {
+  scale: 0.97;
+}
+
 button:disabled {
+  color: var(--muted);
+  cursor: default;
+}
+
+[aria-busy='true'] button {
   opacity: 0.6;
   cursor: progress;
+}
+
+.plain {
+  min-height: 44px;
+  background: none;
+  color: var(--primary);
 }
 
 .primary {
@@ -211,12 +236,92 @@ button:disabled {
 }
 
 .notice {
-  margin: 16px 0 0;
   padding: 12px 14px;
   border-radius: 14px;
+  font-size: 0.9375rem;
+  line-height: 1.35;
+}
+
+.error {
   background: var(--error-container);
   color: var(--error);
+}
+
+.warning {
+  background: var(--warning-container);
+  color: var(--warning);
+}
+
+.muted,
+.hint {
+  margin: 0;
+  color: var(--muted);
+}
+
+.hint {
+  margin-top: 12px;
+  font-size: 0.875rem;
+  text-align: center;
+}
+
+.entered-phone {
+  color: var(--text);
+  white-space: nowrap;
+}
+
+.outcome {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  text-align: center;
+}
+
+.outcome img {
+  width: min(280px, 80%);
+  height: auto;
+  margin: 0 auto 8px;
+}
+
+.outcome h1 {
+  margin: 0;
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+  margin: 12px 0;
+  padding: 0;
+  list-style: none;
+}
+
+.chips li {
+  margin: 0;
+  padding: 4px 12px;
+  border-radius: 16px;
+  background: var(--surface-variant);
+  font-size: 0.8125rem;
+}
+
+.prices {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 32px;
+  margin: 16px 0;
+  padding-top: 16px;
+  border-top: 1px solid var(--divider);
+}
+
+.prices dt {
+  color: var(--muted);
+  font-size: 0.8125rem;
+}
+
+.prices dd {
+  margin: 0;
+  font-size: 1.375rem;
   font-weight: 800;
+  line-height: 1.25;
 }
 
 .cover {

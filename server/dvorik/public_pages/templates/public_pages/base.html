@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="{% static 'public_pages/pages.css' %}">
     {% block head %}{% endblock %}
   </head>
-  <body>
+  <body class="{% block body_class %}{% endblock %}">
     <header>
       <span class="brand"><img src="{% static 'public_pages/logo.svg' %}" alt="" width="36" height="36">Dvorik</span>
       <nav aria-label="{% translate 'Language' %}">
@@ -24,7 +24,7 @@
         <a href="/privacy?lang={{ language }}">{% translate "Privacy policy" %}</a>
         <a href="/delete-account?lang={{ language }}">{% translate "Delete your account" %}</a>
       </nav>
-      <p>{{ operator_name }} · {{ operator_contact }}</p>
+      <p>{{ operator_name }} · {{ operator_contact|urlize }}</p>
     </footer>
   </body>
 </html>

@@ -1,6 +1,7 @@
 {% extends "public_pages/base.html" %}
 {% load i18n %}
 {% block title %}{{ title }}{% endblock %}
+{% block body_class %}narrow{% endblock %}
 {% block head %}
   <meta name="robots" content="noindex">
   <meta property="og:site_name" content="Dvorik">
@@ -11,11 +12,18 @@
 {% block content %}
   {% if photo_url %}<img class="cover" src="{{ photo_url }}" alt="">{% endif %}
   <h1>{{ title }}</h1>
-  <p>{{ address }}</p>
-  <p>
-    <strong>{% blocktranslate with price=rubles_per_hour|floatformat:"-2g" %}{{ price }} ₽ an hour{% endblocktranslate %}</strong>
-    {% if rubles_per_day %}· {% blocktranslate with price=rubles_per_day|floatformat:"-2g" %}{{ price }} ₽ a day{% endblocktranslate %}{% endif %}
-  </p>
+  <p class="muted">{{ address }}</p>
+  <ul class="chips">
+    <li>
+      {% if type == "open" %}{% translate "Open-air" %}{% elif type == "covered" %}{% translate "Covered" %}{% elif type == "underground" %}{% translate "Underground" %}{% else %}{% translate "Garage" %}{% endif %}
+    </li>
+    {% if ev_charging %}<li>{% translate "EV charging" %}</li>{% endif %}
+    {% if instant_booking %}<li>{% translate "Instant booking" %}</li>{% endif %}
+  </ul>
+  <dl class="prices">
+    <div><dt>{% translate "Per hour" %}</dt><dd>{{ hourly_price }}</dd></div>
+    {% if daily_price %}<div><dt>{% translate "Per day" %}</dt><dd>{{ daily_price }}</dd></div>{% endif %}
+  </dl>
   <a class="button primary" href="dvorik://spaces/{{ id }}">{% translate "Open in Dvorik" %}</a>
-  <p>{% translate "To see free times and book, open this page on a phone that has the Dvorik app." %}</p>
+  <p class="hint">{% translate "To see free times and book, open this page on a phone that has the Dvorik app." %}</p>
 {% endblock %}

@@ -35,5 +35,5 @@
   <p>Payments, refunds and star ratings stay, without personal data. Your payout account stays only until your earnings are paid out. If your account was suspended, we keep a keyed hash of your phone number for 180 days, and that number cannot register again during that time.</p>
 
   <h2>Questions</h2>
-  <p>To ask for a copy of your data or to correct it, write to {{ operator_contact }} or use the support chat in the app.</p>
+  <p>To ask for a copy of your data or to correct it, write to {{ operator_contact|urlize }} or use the support chat in the app.</p>
 {% endblock %}

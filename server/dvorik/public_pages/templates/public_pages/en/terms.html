@@ -34,5 +34,5 @@
   <p>Don’t post spam, fraud, insults or false information. You can report content and block users. Staff may hide content or suspend an account that breaks these terms. A suspension hides the user’s spaces and cancels their future bookings with full refunds.</p>
 
   <h2>Leaving and contact</h2>
-  <p>You can <a href="/delete-account?lang=en">delete your account</a> whenever you have no paid or active booking. The <a href="/privacy?lang=en">privacy policy</a> explains what happens to your data. For anything else, write to {{ operator_contact }}.</p>
+  <p>You can <a href="/delete-account?lang=en">delete your account</a> whenever you have no paid or active booking. The <a href="/privacy?lang=en">privacy policy</a> explains what happens to your data. For anything else, write to {{ operator_contact|urlize }}.</p>
 {% endblock %}
