@@ -27,7 +27,6 @@ AUTH_PASSWORD_VALIDATORS = [
 ]
 
 UNFOLD = {
-    "SITE_TITLE": "Dvorik",
     "SITE_FAVICONS": [
         {"rel": "icon", "type": "image/svg+xml", "href": lambda request: static("staff/logo.svg")}
     ],

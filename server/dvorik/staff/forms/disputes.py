@@ -1,24 +1,10 @@
-import re
-from decimal import Decimal
-from typing import Any
-
 from django import forms
 from django.db.models import TextChoices
 from django.utils.translation import gettext_lazy as _
 
 from dvorik.common.money import format_money
+from dvorik.staff.forms.amounts import AmountField, require_kopecks
 from dvorik.staff.forms.base import ConsoleForm, MultilineField
-
-SPACING_AND_CURRENCY_PATTERN = re.compile(r"\s|₽|р(уб)?\.?$", re.IGNORECASE)
-THOUSANDS_COMMA_PATTERN = re.compile(r"(?<!^0),(?=\d{3}\b)")
-RUBLES_PATTERN = re.compile(r"[0-9]{1,12}(\.[0-9]{1,2})?")
-
-
-def parse_kopecks(text: str) -> int | None:
-    """Parse rubles as typed (`19,99`, `19.99`, `1 200 ₽`, `1,200`), or return None."""
-    number = THOUSANDS_COMMA_PATTERN.sub("", SPACING_AND_CURRENCY_PATTERN.sub("", text))
-    number = number.replace(",", ".")
-    return int(Decimal(number) * 100) if RUBLES_PATTERN.fullmatch(number) else None
 
 
 class RefundChoice(TextChoices):
@@ -37,36 +23,27 @@ class ResolutionForm(DisputeRejectionForm):
     refund = forms.ChoiceField(
         label=_("Refund to the driver"), choices=RefundChoice, widget=forms.RadioSelect
     )
-    amount = forms.CharField(
-        label=_("Amount, ₽"),
-        max_length=30,
-        required=False,
-        widget=forms.TextInput({"inputmode": "decimal", "autocomplete": "off"}),
-    )
+    amount = AmountField(label=_("Amount, ₽"), required=False)
     # The amount that the page showed. The service checks it against the payment.
     refundable_amount = forms.IntegerField(min_value=0, widget=forms.HiddenInput)
 
-    field_order = ["refund", "amount", "resolution"]
+    # `clean_amount()` reads the fields that precede it.
+    field_order = ["refundable_amount", "refund", "amount", "resolution"]
 
-    def clean(self) -> dict[str, Any]:
-        """Add `refund_amount`, in kopecks."""
-        refundable_amount = self.cleaned_data.get("refundable_amount", 0)
+    def clean_amount(self) -> int:
+        """Return the kopecks to refund, for any choice of `refund`."""
+        refundable_amount: int = self.cleaned_data.get("refundable_amount", 0)
         match self.cleaned_data.get("refund"):
             case RefundChoice.FULL:
-                refund_amount = refundable_amount
+                return refundable_amount
             case RefundChoice.PARTIAL:
-                refund_amount = self.parse_partial_amount(refundable_amount)
+                return self.parse_partial_amount(refundable_amount)
             case _:
-                refund_amount = 0
-        return {**self.cleaned_data, "refund_amount": refund_amount}
+                return 0
 
     def parse_partial_amount(self, refundable_amount: int) -> int:
-        amount = parse_kopecks(self.cleaned_data.get("amount", ""))
-        if not amount:
-            raise forms.ValidationError({"amount": _("Enter an amount such as 300 or 149.50.")})
+        amount = require_kopecks(self.cleaned_data["amount"])
         if amount > refundable_amount:
             message = _("At most %(amount)s can be refunded.")
-            raise forms.ValidationError(
-                {"amount": message % {"amount": format_money(refundable_amount)}}
-            )
+            raise forms.ValidationError(message % {"amount": format_money(refundable_amount)})
         return amount

@@ -1,16 +1,12 @@
 from django import forms
 from django.utils.translation import gettext_lazy as _
 
+from dvorik.staff.forms.amounts import AmountField, require_kopecks
 from dvorik.staff.forms.base import ConsoleForm
-from dvorik.staff.forms.disputes import parse_kopecks
 
 
 class PayoutForm(ConsoleForm):
-    amount = forms.CharField(
-        label=_("Amount transferred, ₽"),
-        max_length=30,
-        widget=forms.TextInput({"inputmode": "decimal", "autocomplete": "off"}),
-    )
+    amount = AmountField(label=_("Amount transferred, ₽"))
     transfer_reference = forms.CharField(
         label=_("Payment order number"),
         help_text=_("The owner sees it."),
@@ -20,7 +16,4 @@ class PayoutForm(ConsoleForm):
     sequence_number = forms.IntegerField(widget=forms.HiddenInput)
 
     def clean_amount(self) -> int:
-        amount = parse_kopecks(self.cleaned_data["amount"])
-        if not amount:
-            raise forms.ValidationError(_("Enter an amount such as 300 or 149.50."))
-        return amount
+        return require_kopecks(self.cleaned_data["amount"])

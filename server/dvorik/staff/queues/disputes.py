@@ -1,4 +1,4 @@
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.urls import reverse
 from django.utils.translation import gettext_lazy as _
 
@@ -27,11 +27,17 @@ class DisputeQueue(Queue[Dispute]):
         )
 
     def get_ordered_items(self) -> QuerySet[Dispute]:
-        return self.get_items().order_by("-is_urgent", "created_at")
+        return self.get_items().order_by("-is_urgent", "created_at", "id")
 
-    def get_next_url(self, item: Dispute) -> str:
-        urgent_dispute = self.get_ordered_items().filter(is_urgent=True).exclude(id=item.id).first()
-        return self.build_row(urgent_dispute).url if urgent_dispute else super().get_next_url(item)
+    def build_later_condition(self, item: Dispute) -> Q:
+        is_later = super().build_later_condition(item)
+        return Q(is_urgent=False) | is_later if item.is_urgent else Q(is_urgent=False) & is_later
+
+    def get_url_after_decision(self, item: Dispute) -> str:
+        urgent_dispute = self.get_ordered_items().filter(is_urgent=True).first()
+        if urgent_dispute:
+            return self.build_row(urgent_dispute).url
+        return super().get_url_after_decision(item)
 
     def build_row(self, item: Dispute) -> QueueRow:
         labels = []

@@ -1,5 +1,7 @@
 import re
 from contextlib import suppress
+from functools import reduce
+from operator import or_
 from typing import NamedTuple
 from uuid import UUID
 
@@ -14,6 +16,8 @@ from dvorik.staff.selectors.bookings import get_bookings
 
 MAX_RESULT_COUNT = 25
 ID_PREFIX_PATTERN = re.compile(r"[0-9a-f]{8,32}")
+# Text matching scans the table, so it needs three letters in a row, which no phone number has.
+TEXT_QUERY_PATTERN = re.compile(r"[^\W\d_]{3}")
 
 
 class SearchResults(NamedTuple):
@@ -23,17 +27,28 @@ class SearchResults(NamedTuple):
 
 
 def search_records(*, query: str) -> SearchResults:
-    """Match `query` as a phone number, a plate, and an ID or its first 8 or more digits."""
+    """Match `query` as a phone, a plate, an ID prefix, and words of a name, title or address."""
     id_condition = build_id_condition(query)
-    user_condition = id_condition
+    user_condition = id_condition | build_text_condition(query, "name")
     with suppress(ValueError):
         user_condition |= Q(phone=normalize_phone(query))
+    spaces = Space.objects.filter(id_condition | build_text_condition(query, "title", "address"))
     bookings = get_bookings().filter(id_condition | Q(plate=normalize_plate(query)))
     return SearchResults(
-        users=list(User.objects.filter(user_condition)[:MAX_RESULT_COUNT]),
-        spaces=list(Space.objects.filter(id_condition)[:MAX_RESULT_COUNT]),
+        users=list(User.objects.filter(user_condition).order_by("-created_at")[:MAX_RESULT_COUNT]),
+        spaces=list(spaces.order_by("-created_at")[:MAX_RESULT_COUNT]),
         bookings=list(bookings[:MAX_RESULT_COUNT]),
     )
+
+
+def build_text_condition(query: str, *field_names: str) -> Q:
+    """Match rows that have each word of `query` in one of `field_names`."""
+    if not TEXT_QUERY_PATTERN.search(query):
+        return Q(id__in=[])
+    condition = Q()
+    for word in re.findall(r"\w+", query):
+        condition &= reduce(or_, (Q((f"{name}__icontains", word)) for name in field_names))
+    return condition
 
 
 def build_id_condition(query: str) -> Q:

@@ -11,7 +11,7 @@ from django.utils.translation import gettext as _
 
 from dvorik.accounts.models import User
 from dvorik.common.money import format_money
-from dvorik.staff.formatting import format_time
+from dvorik.staff.formatting import format_time, render_link
 from dvorik.staff.labels import LABELS_BY_ENUM, get_label
 from dvorik.staff.models import AuditEntry
 from dvorik.staff.queues.base import MAX_COUNTED_SIZE
@@ -89,8 +89,7 @@ def render_chip(value: str, enum_name: str) -> str:
 
 @register.filter
 def render_user_link(user: User) -> str:
-    url = reverse("staff:user", args=[user.id])
-    return format_html('<a class="link" href="{}">{}</a>', url, get_display_name(user))
+    return render_link(reverse("staff:user", args=[user.id]), get_display_name(user))
 
 
 @register.simple_tag

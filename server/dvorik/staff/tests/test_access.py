@@ -47,6 +47,7 @@ def test_action_without_a_csrf_token_is_refused(moderator):
     response = client.post(path, {"action": "approve_listing", "version": 1})
 
     assert response.status_code == 403
+    assert "Nothing was saved" in response.text
 
 
 def test_action_of_another_page_is_refused(console):

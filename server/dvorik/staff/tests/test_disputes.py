@@ -7,7 +7,7 @@ from dvorik.common.tests.concurrency import run_concurrently
 from dvorik.disputes.models import DisputeReason, DisputeStatus
 from dvorik.disputes.tests.factories import create_dispute
 from dvorik.payments.models import Refund
-from dvorik.staff.forms.disputes import parse_kopecks
+from dvorik.staff.forms.amounts import parse_kopecks
 from dvorik.staff.models import AuditEntry
 from dvorik.staff.tests.factories import create_console_client
 

@@ -66,7 +66,7 @@ def create_records(*, user, row_count=1):
         "booking": f"/staff/bookings/{booking.id}",
         "user_bookings": f"/staff/users/{user.id}?tab=owner",
         "user_spaces": f"/staff/users/{user.id}?tab=spaces",
-        "search": f"/staff/search?q={booking.plate}",
+        "search": "/staff/search?q=onerror",
         "audit_log": "/staff/audit-log",
         "owner_payouts": f"/staff/payouts/{create_paid_owner(payout_count=row_count).id}",
         **create_safety_records(booking=booking, row_count=row_count),
@@ -151,6 +151,12 @@ def test_pages_open_after_both_parties_deleted_their_accounts(clock, console, us
 
     # Deletion erases these two rows.
     assert missing_pages == ["revision", "content_change"]
+
+
+def test_owner_without_bookings_opens_on_their_spaces(console):
+    owner = create_complete_space().owner
+
+    assert console.get(f"/staff/users/{owner.id}").context["current_tab"] == "spaces"
 
 
 def test_audit_log_filters_by_the_affected_user(console, user):

@@ -62,3 +62,11 @@ def test_refused_amount_names_the_cause(console, amount, expected_message):
 
     assert expected_message in response.text
     assert not Payout.objects.exists()
+
+
+def test_payout_leads_to_the_next_owner(console):
+    paid_owner, next_owner = create_payable_owner(), create_payable_owner()
+
+    response = post_payout(console, paid_owner)
+
+    assert response.context["owner"] == next_owner

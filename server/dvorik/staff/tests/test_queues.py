@@ -2,23 +2,15 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from dvorik.accounts.tests.factories import UserFactory
-from dvorik.spaces.models import Space, SpaceStatus
+from dvorik.spaces.models import SpaceStatus
 from dvorik.spaces.tests.factories import SpaceFactory, create_complete_space, create_revision
 from dvorik.staff.pagination import PAGE_SIZE
 from dvorik.staff.queues.base import MAX_COUNTED_SIZE
-from dvorik.staff.tests.factories import create_pending_space
+from dvorik.staff.tests.factories import create_pending_space, insert_pending_spaces
 
 
 def get_queue_sizes(console):
     return {queue.slug: size for queue, size in console.get("/staff/").context["queue_sizes"]}
-
-
-def insert_pending_spaces(space_count):
-    fields = {"price_per_hour": 100_00, "lat": 55.7, "lon": 37.6, "owner": UserFactory()}
-    Space.objects.bulk_create(
-        Space(status=SpaceStatus.PENDING, **fields) for _ in range(space_count)
-    )
 
 
 def test_queue_size_counts_only_waiting_items(console):

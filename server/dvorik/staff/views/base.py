@@ -8,6 +8,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404, redirect, render
+from django.utils.html import format_html
+from django.utils.translation import gettext as _
 from django.views.generic import TemplateView
 
 from dvorik.accounts.models import User
@@ -15,6 +17,7 @@ from dvorik.common.errors import DomainError, RateLimitedError
 from dvorik.common.models import BaseModel
 from dvorik.common.write_limit import consume_write_limit
 from dvorik.staff.errors import describe_error
+from dvorik.staff.formatting import render_link
 from dvorik.staff.models import AuditAction
 from dvorik.staff.queues.base import Queue
 from dvorik.staff.queues.registry import QUEUE_CLASSES
@@ -37,7 +40,8 @@ class ConsolePage(TemplateView):
                 consume_write_limit(user_id=self.moderator.id)
             return super().dispatch(request, *args, **kwargs)
         except RateLimitedError as error:
-            return HttpResponse(describe_error(error), status=error.http_status)
+            context = {**self.get_layout_context(), "refusal": describe_error(error)}
+            return render(request, "staff/pages/rate_limited.html", context, status=429)
         except Http404:
             context = self.get_layout_context()
             return render(request, "staff/pages/not_found.html", context, status=404)
@@ -76,8 +80,9 @@ class ActionPage(ConsolePage, Generic[TargetT]):
     def get_affected_user_id(self) -> UUID | None:
         raise NotImplementedError
 
-    def get_success_url(self, action: AuditAction) -> str:
-        return self.request.path
+    def respond_to_action(self, action: AuditAction) -> HttpResponse:
+        messages.success(self.request, action.label)
+        return redirect(self.request.get_full_path())
 
     def load_target(self) -> None:
         self.target = get_object_or_404(self.get_queryset(), id=self.kwargs["target_id"])
@@ -96,8 +101,7 @@ class ActionPage(ConsolePage, Generic[TargetT]):
             except DomainError as error:
                 messages.error(request, describe_error(error))
             else:
-                messages.success(request, action.label)
-                return redirect(self.get_success_url(action))
+                return self.respond_to_action(action)
         return self.render_page(submitted_forms={action: form})
 
     @transaction.atomic
@@ -123,17 +127,28 @@ class ActionPage(ConsolePage, Generic[TargetT]):
 class QueueItemPage(ActionPage[TargetT]):
     """An `ActionPage` whose actions lead on to the next item of `queue_class`."""
 
-    queue_class: type[Queue[TargetT]]
+    queue_class: type[Queue[Any]]
+    # The actions that are no decision, so the page stays open after them.
+    in_place_actions: tuple[AuditAction, ...] = ()
+
+    def find_queue_item(self) -> BaseModel | None:
+        """Return the row that stands for the target in the queue, or None outside the queue."""
+        return self.target
+
+    def load_target(self) -> None:
+        super().load_target()
+        self.queue_item = self.find_queue_item()
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         context = super().get_context_data(**kwargs)
-        if self.is_queue_shown():
+        if self.queue_item:
             queue = self.queue_class(self.moderator)
-            context.update(current_queue=queue, next_url=queue.get_next_url(self.target))
+            context.update(current_queue=queue, position=queue.get_position(self.queue_item))
         return context
 
-    def is_queue_shown(self) -> bool:
-        return True
-
-    def get_success_url(self, action: AuditAction) -> str:
-        return self.queue_class(self.moderator).get_next_url(self.target)
+    def respond_to_action(self, action: AuditAction) -> HttpResponse:
+        if self.queue_item is None or action in self.in_place_actions:
+            return super().respond_to_action(action)
+        link = render_link(self.request.path, _("Open that item again"))
+        messages.success(self.request, format_html("{}. {}", action.label, link))
+        return redirect(self.queue_class(self.moderator).get_url_after_decision(self.queue_item))

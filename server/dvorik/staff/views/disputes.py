@@ -47,7 +47,7 @@ class DisputePage(QueueItemPage[Dispute]):
             moderator=self.moderator,
             dispute_id=self.target.id,
             resolution=form.cleaned_data["resolution"],
-            refund_amount=form.cleaned_data["refund_amount"],
+            refund_amount=form.cleaned_data["amount"],
         )
 
     def reject_dispute(self, form: DisputeRejectionForm) -> None:

@@ -75,13 +75,10 @@ class SpacePage(QueueItemPage[Space]):
             "is_published": self.target.status in PUBLISHED_STATUSES,
         }
 
-    def is_queue_shown(self) -> bool:
+    def find_queue_item(self) -> Space | None:
         # After a POST, the space may have left the queue through another moderator's decision.
-        return self.target.status == SpaceStatus.PENDING or "version" in self.request.POST
-
-    def get_success_url(self, action: AuditAction) -> str:
-        is_queue_decision = action != AuditAction.UNPUBLISH_SPACE
-        return super().get_success_url(action) if is_queue_decision else self.request.path
+        is_reviewed = self.target.status == SpaceStatus.PENDING or "version" in self.request.POST
+        return self.target if is_reviewed else None
 
     def approve_listing(self, form: ListingVersionForm) -> None:
         moderation.approve_listing(

@@ -1,6 +1,7 @@
 from typing import Any
 
-from django.http import Http404
+from django.http import Http404, HttpResponse
+from django.shortcuts import redirect
 
 from dvorik.staff.pagination import get_page
 from dvorik.staff.queues.registry import QUEUE_CLASSES
@@ -15,6 +16,12 @@ class DashboardPage(ConsolePage):
 
 class QueuePage(ConsolePage):
     template_name = "staff/pages/queue.html"
+
+    def render_to_response(self, context: dict[str, Any], **kwargs: Any) -> HttpResponse:
+        # Decisions shorten the list, and an emptied later page would claim that nothing waits.
+        if context["page"].number > 1 and not context["rows"]:
+            return redirect(self.request.path)
+        return super().render_to_response(context, **kwargs)
 
     def get_page_context(self) -> dict[str, Any]:
         if self.kwargs["slug"] not in QUEUE_CLASSES_BY_SLUG:

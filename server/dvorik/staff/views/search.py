@@ -17,6 +17,7 @@ class SearchPage(ConsolePage):
             return self.render_to_response(self.get_context_data())
         query = form.cleaned_data["q"]
         results = search_records(query=query)
-        if len(results.users) == 1 and not (results.spaces or results.bookings):
-            return redirect("staff:user", results.users[0].id)
+        matches = [*results.users, *results.spaces, *results.bookings]
+        if len(matches) == 1:
+            return redirect(f"staff:{matches[0]._meta.model_name}", matches[0].id)
         return self.render_to_response(self.get_context_data(query=query, results=results))

@@ -31,6 +31,7 @@ class ThreadPage(QueueItemPage[Thread]):
     template_name = "staff/pages/thread.html"
     queue_class = SupportQueue
     form_classes = {AuditAction.SEND_MESSAGE: ReplyForm, AuditAction.MARK_ANSWERED: SequenceForm}
+    in_place_actions = (AuditAction.SEND_MESSAGE,)
 
     def get_queryset(self) -> QuerySet[Thread]:
         return get_staff_threads(moderator=self.moderator)
@@ -45,12 +46,9 @@ class ThreadPage(QueueItemPage[Thread]):
             "bookings": get_bookings().filter(driver=self.target.user)[:HISTORY_LENGTH],
         }
 
-    def is_queue_shown(self) -> bool:
-        return self.target.kind == ThreadKind.SUPPORT and self.target.last_message_at is not None
-
-    def get_success_url(self, action: AuditAction) -> str:
-        is_finished = action == AuditAction.MARK_ANSWERED and self.is_queue_shown()
-        return super().get_success_url(action) if is_finished else self.request.path
+    def find_queue_item(self) -> Thread | None:
+        thread = self.target
+        return thread if thread.kind == ThreadKind.SUPPORT and thread.last_message_at else None
 
     def send_message(self, form: ReplyForm) -> None:
         send_staff_message(

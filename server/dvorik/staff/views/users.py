@@ -2,8 +2,8 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.http import Http404
-from django.urls import reverse
+from django.http import Http404, HttpResponse
+from django.shortcuts import redirect
 from django.utils.translation import gettext_lazy as _
 
 from dvorik.accounts.models import User
@@ -44,7 +44,8 @@ class UserPage(ActionPage[User]):
             "owner": get_bookings().filter(owner=account),
             "spaces": get_user_spaces(user=account),
         }
-        tab = self.request.GET.get("tab", "driver")
+        filled_tabs = (tab for tab, rows in rows_by_tab.items() if rows.exists())
+        tab = self.request.GET.get("tab") or next(filled_tabs, "driver")
         if tab not in rows_by_tab:
             raise Http404("tab is not one of the page's tabs")
         return {
@@ -55,10 +56,10 @@ class UserPage(ActionPage[User]):
             "page": get_page(self.request, rows_by_tab[tab]),
         }
 
-    def get_success_url(self, action: AuditAction) -> str:
+    def respond_to_action(self, action: AuditAction) -> HttpResponse:
         if action == AuditAction.OPEN_SUPPORT_THREAD:
-            return reverse("staff:thread", args=[self.support_thread.id])
-        return super().get_success_url(action)
+            return redirect("staff:thread", self.support_thread.id)
+        return super().respond_to_action(action)
 
     def open_support_thread(self, form: ConsoleForm) -> None:
         self.support_thread = open_support_thread(user=self.target)

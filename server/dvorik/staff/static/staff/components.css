@@ -1,5 +1,5 @@
 .card {
-  padding: 20px;
+  padding: clamp(16px, 4vw, 20px);
   border: 1px solid var(--outline-variant);
   border-radius: 20px;
   background: var(--surface);
@@ -7,11 +7,6 @@
 
 details.card[open] summary {
   margin-bottom: 16px;
-}
-
-.table-card {
-  padding: 0;
-  overflow-x: auto;
 }
 
 .link {
@@ -66,6 +61,49 @@ details.card[open] summary {
   font-weight: 700;
 }
 
+.icon-button {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border: 1px solid var(--outline-variant);
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--on-surface);
+
+  &:hover:not(:disabled) {
+    background: var(--surface-variant);
+  }
+
+  &:disabled {
+    opacity: 0.4;
+  }
+}
+
+kbd {
+  flex: none;
+  min-width: 20px;
+  padding: 0 5px;
+  border: 1px solid color-mix(in srgb, currentcolor 35%, transparent);
+  border-radius: 6px;
+  font: 600 0.6875rem / 18px var(--font-sans);
+  text-align: center;
+
+  button & {
+    margin-left: 6px;
+  }
+
+  @media (width < 800px) or (pointer: coarse) {
+    display: none;
+  }
+}
+
+/* One click selects the whole value. */
+.copyable {
+  user-select: all;
+}
+
 .empty {
   display: grid;
   justify-items: center;
@@ -81,7 +119,7 @@ details.card[open] summary {
 
 .facts {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(112px, 30vw, 140px), 1fr));
   gap: 16px;
 
   .wide {
@@ -102,7 +140,8 @@ details.card[open] summary {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 2px 12px;
   padding: 8px 0;
   overflow-wrap: anywhere;
 
@@ -110,8 +149,8 @@ details.card[open] summary {
     border-top: 1px solid var(--outline-variant);
   }
 
-  > .row-note {
-    flex: none;
+  > .grow {
+    flex-basis: 200px;
   }
 }
 
@@ -127,85 +166,3 @@ details.card[open] summary {
   text-align: right;
 }
 
-.data-table {
-  width: 100%;
-  text-align: left;
-
-  th,
-  td {
-    padding: 12px 20px;
-  }
-
-  td:first-child {
-    min-width: 200px;
-    overflow-wrap: anywhere;
-  }
-
-  th {
-    color: var(--on-surface-variant);
-    font-size: 0.8125rem;
-    font-weight: 600;
-  }
-
-  tbody tr {
-    position: relative;
-    border-top: 1px solid var(--outline-variant);
-  }
-
-  tr:has(.row-link):hover {
-    background: var(--background);
-  }
-
-  /* Makes the whole row the link's target. */
-  .row-link::after {
-    position: absolute;
-    inset: 0;
-    content: '';
-  }
-}
-
-.row-link {
-  font-weight: 700;
-
-  &:hover {
-    color: var(--primary);
-  }
-}
-
-.tabs {
-  display: flex;
-  gap: 24px;
-  padding: 0 20px;
-  border-bottom: 1px solid var(--outline-variant);
-  white-space: nowrap;
-
-  a {
-    padding: 16px 0 13px;
-    border-bottom: 3px solid transparent;
-    color: var(--on-surface-variant);
-    font-weight: 600;
-  }
-
-  [aria-current] {
-    border-color: var(--primary);
-    color: var(--primary);
-  }
-}
-
-.pagination {
-  display: flex;
-  padding: 14px 20px;
-  border-top: 1px solid var(--outline-variant);
-}
-
-@media (width < 800px) {
-  .data-table {
-    :is(th, td) {
-      padding-inline: 10px;
-    }
-
-    td:first-child {
-      min-width: 140px;
-    }
-  }
-}

@@ -11,6 +11,11 @@
   gap: 12px;
   padding: 20px;
   border-bottom: 1px solid var(--outline-variant);
+
+  .field {
+    flex: 0 1 260px;
+    min-width: 0;
+  }
 }
 
 .field {
@@ -24,7 +29,7 @@
   > :is(input, textarea, select) {
     display: block;
     width: 100%;
-    min-height: 42px;
+    min-height: 44px;
     padding: 10px 12px;
     border: 1px solid var(--outline);
     border-radius: 12px;
@@ -39,14 +44,16 @@
     color: var(--on-surface-variant);
   }
 
-  fieldset label {
+  fieldset label,
+  > .option {
     display: flex;
     gap: 10px;
     padding: 5px 0;
+    font-weight: 400;
     cursor: pointer;
   }
 
-  fieldset input {
+  :is(fieldset, .option) input {
     flex: none;
     width: 18px;
     height: 18px;
@@ -69,7 +76,8 @@
 
 .search {
   display: flex;
-  flex: 0 1 420px;
+  flex: 0 1 460px;
+  min-width: 0;
   align-items: center;
   gap: 8px;
   padding: 0 16px;
@@ -83,6 +91,7 @@
     min-width: 0;
     height: 42px;
     outline: none;
+    text-overflow: ellipsis;
     color: var(--on-surface);
   }
 
@@ -93,6 +102,11 @@
   &:focus-within {
     outline: 2px solid var(--primary);
   }
+}
+
+.preferences {
+  display: flex;
+  gap: 12px;
 }
 
 .segments {
@@ -119,6 +133,22 @@
   [aria-pressed='true'] {
     background: var(--surface);
     color: var(--primary);
+  }
+}
+
+/* iOS zooms the page when a field with smaller text gets the focus. */
+@media (pointer: coarse) {
+  :is(.field, .search) :is(input, textarea, select) {
+    font-size: 1rem;
+  }
+
+  .field fieldset label {
+    padding: 12px 0;
+  }
+
+  .segments button {
+    width: 44px;
+    height: 44px;
   }
 }
 

@@ -4,86 +4,11 @@
   min-height: 100vh;
 }
 
-.skip-link:not(:focus) {
-  position: absolute;
-  top: -100px;
-}
-
-.sidebar {
-  position: sticky;
-  top: 0;
-  display: flex;
-  flex-direction: column;
-  gap: 2px;
-  height: 100vh;
-  padding: 16px 12px;
-  overflow: auto;
-  border-right: 1px solid var(--outline-variant);
-  background: var(--surface);
-}
-
-.brand {
-  display: flex;
-  flex: none;
-  align-items: center;
-  gap: 12px;
-  padding: 0 10px 20px;
-  color: var(--on-surface-variant);
-  font-size: 0.75rem;
-
-  strong {
-    display: block;
-    color: var(--on-surface);
-    font-size: 1.125rem;
-    line-height: 1.1;
-  }
-}
-
-.nav-item {
-  display: flex;
-  flex: none;
-  align-items: center;
-  gap: 12px;
-  width: 100%;
-  min-height: 42px;
-  padding: 0 12px;
-  border-radius: 12px;
-  color: var(--on-surface-variant);
-  font-weight: 600;
-
-  &:hover {
-    background: var(--surface-variant);
-  }
-
-  &[aria-current] {
-    background: var(--primary-container);
-    color: var(--primary);
-  }
-}
-
-.badge {
-  min-width: 22px;
-  margin-left: auto;
-  padding: 1px 7px;
-  border-radius: 999px;
-  background: var(--primary);
-  color: var(--on-primary);
-  font-size: 0.75rem;
-  text-align: center;
-}
-
-.sidebar-account {
-  margin-top: auto;
-  padding: 16px 12px 6px;
-  border-top: 1px solid var(--outline-variant);
-  font-weight: 700;
-}
-
 .top-bar {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  gap: 12px;
+  justify-content: space-between;
+  gap: 8px;
   max-width: 1320px;
   margin: 0 auto;
   padding: 16px 32px;
@@ -92,21 +17,16 @@
 .page {
   max-width: 1320px;
   margin: 0 auto;
-  padding: 8px 32px 48px;
+  padding: 0 32px 48px;
 }
 
 #messages .notice,
 .connection-notice {
-  margin-bottom: 20px;
+  margin-bottom: 12px;
 }
 
 .page-heading {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: end;
-  justify-content: space-between;
-  gap: 16px;
-  margin-bottom: 24px;
+  margin-bottom: 20px;
 }
 
 .page-pretitle {
@@ -176,19 +96,21 @@ a.queue-oldest {
 }
 
 .sign-in-bar {
+  justify-content: end;
   max-width: none;
 }
 
 .sign-in {
-  display: grid;
-  place-items: center;
+  display: flex;
+  align-items: center;
+  justify-content: center;
   min-height: 80vh;
   padding: 16px;
 
   .card {
     gap: 20px;
     width: min(420px, 100%);
-    padding: 32px;
+    padding: clamp(20px, 6vw, 32px);
   }
 }
 
@@ -209,28 +131,6 @@ a.queue-oldest {
 @media (width < 800px) {
   .console {
     display: block;
-  }
-
-  .sidebar {
-    position: static;
-    flex-direction: row;
-    align-items: center;
-    height: auto;
-    padding: 8px;
-    border-right: 0;
-    white-space: nowrap;
-  }
-
-  .brand {
-    padding-bottom: 0;
-  }
-
-  .nav-item {
-    width: auto;
-  }
-
-  .sidebar-account {
-    display: none;
   }
 
   .top-bar,

@@ -1,6 +1,6 @@
 .photos {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(150px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(150px, 45%), 1fr));
   gap: 8px;
 
   li {
@@ -28,7 +28,7 @@
 
   :is(iframe, img) {
     width: 100%;
-    height: 560px;
+    height: min(560px, 110vw);
     border-radius: 14px;
     background: var(--surface-variant);
     object-fit: contain;
@@ -57,6 +57,24 @@
     color: var(--success);
     font-weight: 600;
     text-decoration: none;
+  }
+}
+
+@media (width < 600px) {
+  .data-table.comparison {
+    thead td {
+      display: none;
+    }
+
+    thead th,
+    tbody td {
+      flex: 1;
+      align-self: start;
+    }
+
+    tbody th {
+      width: 100%;
+    }
   }
 }
 

@@ -64,7 +64,7 @@ body {
 
 h1 {
   min-width: 0;
-  font-size: 1.75rem;
+  font-size: clamp(1.375rem, 6vw, 1.75rem);
   font-weight: 700;
   line-height: 1.2;
   letter-spacing: -0.02em;

@@ -1,5 +1,7 @@
 {% extends "staff/document.html" %}
-{% load i18n staff %}
+{% load i18n staff static %}
+
+{% block extrahead %}<script src="{% static 'staff/keyboard.js' %}" type="module"></script>{% endblock %}
 
 {% block base %}
   <a class="skip-link" href="#content">{% translate "Skip to content" %}</a>
@@ -8,13 +10,15 @@
 
     <div class="min-w-0">
       <header class="top-bar">
-        <form class="search" role="search" action="{% url 'staff:search' %}">
+        <button class="icon-button menu-button" popovertarget="sidebar" title="{% translate 'Menu' %}">{% render_icon "menu" %}</button>
+        <form class="search" role="search" action="{% url 'staff:search' %}" data-shortcut="Slash">
           {% render_icon "search" %}
           <input type="search" name="q" value="{{ query }}" maxlength="100" required
                  aria-label="{% translate 'Search' %}"
-                 placeholder="{% translate 'Phone, plate or ID' %}">
+                 placeholder="{% translate 'Phone, name, address, plate or ID' %}">
+          <kbd aria-hidden="true">/</kbd>
         </form>
-        {% include "staff/partials/preferences.html" %}
+        {% include "staff/partials/shortcuts.html" %}
       </header>
 
       <main id="content" class="page">
@@ -24,16 +28,14 @@
           {% translate "The page can't update: the connection is down or your session has ended. Your text is kept." %}
         </p>
         <div id="messages">{% include "staff/partials/messages.html" %}</div>
+        {% block navigation %}{% endblock %}
         <div class="page-heading">
-          <div class="min-w-0">
-            {% if pretitle %}<p class="page-pretitle">{{ pretitle }}</p>{% endif %}
-            <div class="flex flex-wrap gap-3 items-center">
-              <h1>{{ content_title }}</h1>
-              {% block status %}{% endblock %}
-            </div>
-            {% if content_subtitle %}<p class="mt-1 text-subtle">{{ content_subtitle }}</p>{% endif %}
+          {% if pretitle %}<p class="page-pretitle">{{ pretitle }}</p>{% endif %}
+          <div class="flex flex-wrap gap-x-3 gap-y-1 items-center">
+            <h1>{{ content_title }}</h1>
+            {% block status %}{% endblock %}
           </div>
-          {% block page_actions %}{% endblock %}
+          {% if content_subtitle %}<p class="mt-1 text-subtle">{{ content_subtitle }}</p>{% endif %}
         </div>
         {% block content %}{% endblock %}
       </main>

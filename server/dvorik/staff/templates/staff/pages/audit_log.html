@@ -10,32 +10,27 @@
       {% include "staff/partials/fields.html" %}
       {{ form.affected_user_id }}
       {% component "unfold/components/button.html" with submit=1 size="md" variant="default" %}{% translate "Apply" %}{% endcomponent %}
+      {% if filtered_user %}<span class="chip primary mb-2">{% translate "User" %}: {{ filtered_user|get_display_name }}</span>{% endif %}
       {% if form.has_changed %}<a class="link py-2" href="{% url 'staff:audit_log' %}">{% translate "Reset filters" %}</a>{% endif %}
     </form>
     {% if page.items %}
       <table class="data-table">
         <thead>
           <tr>
-            <th>{% translate "Time" %}</th><th>{% translate "Moderator" %}</th><th>{% translate "Action" %}</th>
-            <th>{% translate "Subject" %}</th><th>{% translate "User" %}</th>
+            <th>{% translate "Action" %}</th><th>{% translate "User" %}</th><th>{% translate "Moderator" %}</th>
           </tr>
         </thead>
         <tbody>
-          {% for entry in page.items %}
+          {% for entry, affected_user in rows %}
             <tr>
-              <td class="whitespace-nowrap">{{ entry.created_at|format_time }}</td>
-              <td>{{ entry.moderator|get_display_name }}</td>
-              <td class="font-semibold">{{ entry.action|get_label:"audit_action" }}</td>
-              <td title="{{ entry.target_id }}">
+              <td>
+                <span class="font-semibold">{{ entry.action|get_label:"audit_action" }}</span>
                 {% with url=entry|get_target_url %}
-                  {% if url %}<a class="link" href="{{ url }}">#{{ entry.target_id|shorten_id }}</a>{% else %}#{{ entry.target_id|shorten_id }}{% endif %}
+                  {% if url %}<a class="link" href="{{ url }}">#{{ entry.target_id|shorten_id }}</a>{% else %}<span class="text-subtle">#{{ entry.target_id|shorten_id }}</span>{% endif %}
                 {% endwith %}
               </td>
-              <td>
-                {% if entry.affected_user_id %}
-                  <a class="link" href="{% url 'staff:user' entry.affected_user_id %}">#{{ entry.affected_user_id|shorten_id }}</a>
-                {% endif %}
-              </td>
+              <td>{% if affected_user %}{{ affected_user|render_user_link }}{% endif %}</td>
+              <td>{{ entry.moderator|get_display_name }}<p class="row-note">{{ entry.created_at|format_time }}</p></td>
             </tr>
           {% endfor %}
         </tbody>

@@ -1,4 +1,4 @@
-{% extends "staff/detail_base.html" %}
+{% extends "staff/queue_item_base.html" %}
 {% load i18n staff %}
 
 {% block content_title %}{% translate "Booking" %} #{{ booking.id|shorten_id }}{% endblock %}
@@ -35,7 +35,7 @@
         <div><dt>{% translate "Next attempt" %}</dt><dd>{{ failed_refund.next_attempt_at|format_time }}</dd></div>
       </dl>
       {% if not is_involved %}
-        {% include "staff/partials/action_form.html" with action="retry_refunds" label=_("Retry now") variant="gradient-button" %}
+        {% include "staff/partials/action_form.html" with action="retry_refunds" label=_("Retry now") key="A" variant="gradient-button" %}
       {% endif %}
     </section>
   {% endif %}

@@ -49,13 +49,13 @@
       {% include "staff/partials/involvement_notice.html" %}
     {% else %}
       <p class="notice neutral">{% blocktranslate with amount=refundable_amount|format_money %}A full refund is {{ amount }}.{% endblocktranslate %}</p>
-      {% include "staff/partials/action_form.html" with action="resolve_dispute" form=forms.resolve_dispute label=_("Resolve the dispute") variant="gradient-button" hidden_name="refundable_amount" hidden_value=refundable_amount %}
+      {% include "staff/partials/action_form.html" with action="resolve_dispute" form=forms.resolve_dispute label=_("Resolve the dispute") key="A" variant="gradient-button" hidden_name="refundable_amount" hidden_value=refundable_amount %}
     {% endif %}
   </section>
   {% if dispute.status == "open" and not is_involved %}
     <details class="card" {% if forms.reject_dispute.is_bound %}open{% endif %}>
       <summary>{% translate "Reject as unfounded" %}</summary>
-      {% include "staff/partials/action_form.html" with action="reject_dispute" form=forms.reject_dispute label=_("Reject") variant="danger-button" %}
+      {% include "staff/partials/action_form.html" with action="reject_dispute" form=forms.reject_dispute label=_("Reject") key="R" variant="danger-button" %}
     </details>
   {% endif %}
   {% include "staff/partials/parties.html" %}

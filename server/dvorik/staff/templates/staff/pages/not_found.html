@@ -5,6 +5,6 @@
 
 {% block content %}
   <div class="card">
-    {% include "staff/partials/empty.html" with icon="wrong_location" heading=_("Nothing is at this address") text=_("Check the link, or search by phone, plate or ID.") %}
+    {% include "staff/partials/empty.html" with icon="wrong_location" heading=_("Nothing is at this address") text=_("Check the link, or use the search above.") has_dashboard_link=True %}
   </div>
 {% endblock %}

@@ -24,9 +24,9 @@
     <h2>{% translate "Payout account" %}</h2>
     {% if payout_account %}
       <dl class="facts">
-        <div class="wide"><dt>{% translate "Recipient" %}</dt><dd class="user-text">{{ payout_account.recipient_name }}</dd></div>
-        <div class="wide"><dt>{% translate "Account number" %}</dt><dd>{{ payout_account.account_number }}</dd></div>
-        <div><dt>{% translate "BIC" %}</dt><dd>{{ payout_account.bic }}</dd></div>
+        <div class="wide"><dt>{% translate "Recipient" %}</dt><dd class="user-text copyable">{{ payout_account.recipient_name }}</dd></div>
+        <div class="wide"><dt>{% translate "Account number" %}</dt><dd class="copyable">{{ payout_account.account_number }}</dd></div>
+        <div><dt>{% translate "BIC" %}</dt><dd class="copyable">{{ payout_account.bic }}</dd></div>
         <div><dt>{% translate "Last changed" %}</dt><dd>{{ payout_account.changed_at|format_time }}</dd></div>
       </dl>
     {% else %}
@@ -60,7 +60,7 @@
     <section class="card stack">
       <h2>{% translate "Record a payout" %}</h2>
       <p class="notice warning">{% blocktranslate with amount=balance.due|format_money %}Transfer up to {{ amount }} at the bank first. This only records the transfer, and can't be undone.{% endblocktranslate %}</p>
-      {% include "staff/partials/action_form.html" with action="record_payout" form=forms.record_payout label=_("Record payout") variant="gradient-button" hidden_name="sequence_number" hidden_value=sequence_number %}
+      {% include "staff/partials/action_form.html" with action="record_payout" form=forms.record_payout label=_("Record payout") key="A" variant="gradient-button" hidden_name="sequence_number" hidden_value=sequence_number %}
     </section>
   {% endif %}
   <section class="card">{% include "staff/partials/person.html" with person=owner role=_("Owner") %}</section>

@@ -6,7 +6,7 @@
 
 {% block content %}
   {# The list refreshes itself. It pauses while it has the focus, which a swap would remove. #}
-  <div hx-get="{{ request.get_full_path }}" hx-select="#queue"
+  <div hx-get="{{ request.get_full_path }}" hx-select="#queue" hx-select-oob="#{{ current_queue.slug }}-size"
        hx-trigger="every 5s [!document.hidden && !this.matches(':focus-within')]">
     <div id="queue" class="card table-card">
       {% if has_tabs %}
@@ -27,8 +27,8 @@
             {% for row in rows %}
               <tr>
                 <td>
-                  <a class="row-link" href="{{ row.url }}">{{ row.title }}</a>
-                  {% for text, color in row.labels %}<span class="chip {{ color }} ml-2">{{ text }}</span>{% endfor %}
+                  <a id="{{ row.element_id }}" class="row-link" href="{{ row.url }}">{{ row.title }}</a>
+                  {% for text, color in row.labels %}<span class="chip {{ color }}">{{ text }}</span>{% endfor %}
                   <p class="text-subtle">{{ row.detail|truncatechars:120 }}</p>
                 </td>
                 <td>{{ row.user|get_display_name }}</td>
@@ -40,8 +40,10 @@
             {% endfor %}
           </tbody>
         </table>
+      {% elif is_finished_tab %}
+        {% include "staff/partials/empty.html" with icon="inbox" heading=_("None yet") %}
       {% else %}
-        {% include "staff/partials/empty.html" with icon="check_circle" color="success" heading=_("All clear") text=_("New items appear here by themselves.") %}
+        {% include "staff/partials/empty.html" with icon="check_circle" color="success" heading=_("All clear") text=_("New items appear here by themselves.") has_dashboard_link=True %}
       {% endif %}
       {% include "staff/partials/pagination.html" %}
     </div>

@@ -40,11 +40,11 @@
       <h2>{% translate "Decision" %}</h2>
       <p class="text-subtle">{{ report.target_type|get_label:"hiding_effect" }} {% translate "Either choice closes every new report in the list." %}</p>
       {% if report.target_type == "space" %}
-        {% include "staff/partials/action_form.html" with action="hide_content" form=forms.hide_content label=_("Take off the map") variant="danger-button" %}
+        {% include "staff/partials/action_form.html" with action="hide_content" form=forms.hide_content label=_("Take off the map") key="R" variant="danger-button" %}
       {% else %}
-        {% include "staff/partials/action_form.html" with action="hide_content" label=_("Hide") variant="danger-button" %}
+        {% include "staff/partials/action_form.html" with action="hide_content" label=_("Hide") key="R" variant="danger-button" %}
       {% endif %}
-      {% include "staff/partials/action_form.html" with action="dismiss_reports" label=_("Dismiss") variant="neutral-button" %}
+      {% include "staff/partials/action_form.html" with action="dismiss_reports" label=_("Dismiss") key="A" variant="neutral-button" %}
     </section>
     {% if report.reported_user.is_active %}
       {% include "staff/partials/suspension.html" with consequence=_("The reported content is hidden too.") %}

@@ -6,9 +6,9 @@
 
 {% block content %}
   <div class="stack">
-    {% for person in results.users %}
-      <div class="card">{% include "staff/partials/person.html" %}</div>
-    {% endfor %}
+    {% if results.users %}
+      <div class="card table-card">{% include "staff/partials/user_table.html" with users=results.users %}</div>
+    {% endif %}
     {% if results.spaces %}
       <div class="card table-card">{% include "staff/partials/space_table.html" with spaces=results.spaces %}</div>
     {% endif %}
@@ -17,7 +17,7 @@
     {% endif %}
     {% if not results.users and not results.spaces and not results.bookings %}
       <div class="card">
-        {% include "staff/partials/empty.html" with icon="search_off" heading=_("Nothing found") text=_("Enter a whole phone number, a whole plate, or at least 8 characters of an ID.") %}
+        {% include "staff/partials/empty.html" with icon="search_off" heading=_("Nothing found") text=_("Enter a whole phone number or plate, a name, a title, an address, or at least 8 characters of an ID.") %}
       </div>
     {% endif %}
   </div>

@@ -1,7 +1,7 @@
 {% extends "staff/queue_item_base.html" %}
 {% load i18n staff %}
 
-{% block pretitle %}{% if current_queue %}{{ block.super }}{% else %}{% translate "Space" %} #{{ space.id|shorten_id }}{% endif %}{% endblock %}
+{% block pretitle %}{% if not position %}{% translate "Space" %} #{{ space.id|shorten_id }}{% endif %}{% endblock %}
 {% block content_title %}{{ space.title|default:"—" }}{% endblock %}
 {% block content_subtitle %}{{ space.address }}{% endblock %}
 {% block status %}{{ space.status|render_chip:"space_status" }}{% endblock %}

@@ -4,7 +4,7 @@
 {% block pretitle %}
   {% if thread.dispute_id %}
     <a class="link" href="{% url 'staff:dispute' thread.dispute_id %}">{% translate "Dispute" %} #{{ thread.dispute_id|shorten_id }}</a>
-  {% else %}
+  {% elif not position %}
     <a class="link" href="{% url 'staff:queue' 'support' %}">{% translate "Support" %}</a>
   {% endif %}
 {% endblock %}
@@ -15,6 +15,9 @@
 {% endblock %}
 
 {% block secondary %}
+  {% if position.number %}
+    {% include "staff/partials/action_form.html" with action="mark_answered" label=_("Mark as answered") key="A" variant="neutral-button" %}
+  {% endif %}
   <section class="card stack">
     <h2>{% translate "User" %}</h2>
     {% include "staff/partials/person.html" with person=thread.user %}
@@ -33,7 +36,4 @@
       </ul>
     </div>
   </section>
-  {% if current_queue %}
-    {% include "staff/partials/action_form.html" with action="mark_answered" label=_("Mark as answered") variant="neutral-button" %}
-  {% endif %}
 {% endblock %}

@@ -16,7 +16,8 @@
     {% else %}
       {# Only this conversation is replaced, so text typed elsewhere on the page stays. #}
       <form class="composer" hx-post="{% url 'staff:thread' thread.id %}" hx-target="#thread-{{ thread.id }}"
-            hx-select="#thread-{{ thread.id }}" hx-select-oob="#messages" hx-swap="outerHTML" hx-sync="this:drop">
+            hx-select="#thread-{{ thread.id }}" hx-select-oob="#messages,#support-size" hx-swap="outerHTML"
+            hx-sync="this:drop" data-shortcut="KeyM">
         {% csrf_token %}
         <input type="hidden" name="action" value="send_message">
         <input type="hidden" name="client_id" value="{{ conversation.client_id }}">
@@ -24,9 +25,7 @@
           {{ forms.send_message.text.errors }}
           <textarea id="reply-{{ thread.id }}" name="text" rows="2" required
                     aria-label="{% blocktranslate %}Reply to {{ name }}{% endblocktranslate %}"
-                    placeholder="{% translate 'Reply as Support. Ctrl+Enter sends.' %}"
-                    x-on:keydown.ctrl.enter="$el.form.requestSubmit()"
-                    x-on:keydown.meta.enter="$el.form.requestSubmit()">{{ forms.send_message.text.value|default:"" }}</textarea>
+                    placeholder="{% translate 'Reply as Support. Ctrl+Enter sends.' %}">{{ forms.send_message.text.value|default:"" }}</textarea>
         </div>
         {% component "unfold/components/button.html" with submit=1 size="md" %}{% translate "Send" %}{% endcomponent %}
       </form>

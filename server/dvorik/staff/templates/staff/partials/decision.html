@@ -6,9 +6,9 @@
   {% if space.owner == user %}
     {% include "staff/partials/involvement_notice.html" %}
   {% else %}
-    {% include "staff/partials/action_form.html" with action=approval form=None label=_("Approve") variant="gradient-button" %}
+    {% include "staff/partials/action_form.html" with action=approval form=None label=_("Approve") key="A" variant="gradient-button" %}
     <hr>
-    {% include "staff/partials/action_form.html" with action=rejection form=rejection_form label=_("Reject") variant="danger-button" %}
+    {% include "staff/partials/action_form.html" with action=rejection form=rejection_form label=_("Reject") key="R" variant="danger-button" %}
     {% include "staff/partials/language_hint.html" %}
   {% endif %}
 </section>

@@ -2,7 +2,7 @@
 {% get_current_language as current_language %}
 {% get_available_languages as languages %}
 
-<div class="flex gap-3 ml-auto">
+<div class="preferences">
   <form class="segments" method="post" action="{% url 'staff:language' %}">
     {% csrf_token %}
     <input type="hidden" name="next" value="{{ request.get_full_path }}">

@@ -2,10 +2,12 @@
 {% url "staff:index" as dashboard_url %}
 {% url "staff:audit_log" as audit_log_url %}
 
-<nav class="sidebar" aria-label="{% translate 'Console' %}">
+{# The popover is the menu of a narrow window. A wide one always shows it. #}
+<nav id="sidebar" class="sidebar" popover aria-label="{% translate 'Console' %}">
   <p class="brand">
     <img src="{% static 'staff/logo.svg' %}" alt="" width="36" height="36">
     <span><strong>Dvorik</strong> {% translate "Staff console" %}</span>
+    <button class="icon-button menu-button ml-auto" popovertarget="sidebar" title="{% translate 'Close' %}">{% render_icon "close" %}</button>
   </p>
 
   <a class="nav-item" href="{{ dashboard_url }}" {% if request.path == dashboard_url %}aria-current="page"{% endif %}>
@@ -14,7 +16,7 @@
   {% for queue, size in queue_sizes %}
     <a class="nav-item" href="{{ queue.get_url }}" {% if queue.slug == current_queue.slug %}aria-current="page"{% endif %}>
       {% render_icon queue.icon %} {{ queue.title }}
-      {% if size %}<span class="badge">{{ size|format_queue_size }}</span>{% endif %}
+      <span id="{{ queue.slug }}-size" class="badge">{% if size %}{{ size|format_queue_size }}{% endif %}</span>
     </a>
   {% endfor %}
   <a class="nav-item" href="{{ audit_log_url }}" {% if request.path == audit_log_url %}aria-current="page"{% endif %}>
@@ -29,4 +31,5 @@
     {% csrf_token %}
     <button class="nav-item">{% render_icon "logout" %} {% translate "Sign out" %}</button>
   </form>
+  {% include "staff/partials/preferences.html" %}
 </nav>

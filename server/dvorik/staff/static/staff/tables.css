@@ -1,0 +1,131 @@
+.table-card {
+  padding: 0;
+  overflow: clip;
+}
+
+.data-table {
+  width: 100%;
+  text-align: left;
+
+  th,
+  td {
+    padding: 12px 20px;
+  }
+
+  td {
+    overflow-wrap: anywhere;
+  }
+
+  td:first-child {
+    width: 50%;
+  }
+
+  th {
+    color: var(--on-surface-variant);
+    font-size: 0.8125rem;
+    font-weight: 600;
+  }
+
+  tbody tr {
+    position: relative;
+    border-top: 1px solid var(--outline-variant);
+  }
+
+  tr:has(.row-link):is(:hover, :focus-within) {
+    background: var(--background);
+  }
+
+  .row-link {
+    margin-right: 6px;
+    scroll-margin: 80px;
+  }
+
+  /* Makes the whole row the link's target. */
+  .row-link::after {
+    position: absolute;
+    inset: 0;
+    content: '';
+  }
+}
+
+.row-link {
+  font-weight: 700;
+
+  &:hover {
+    color: var(--primary);
+  }
+}
+
+.tabs {
+  display: flex;
+  gap: 24px;
+  padding: 0 20px;
+  border-bottom: 1px solid var(--outline-variant);
+  overflow-x: auto;
+
+  a {
+    outline-offset: -2px;
+    padding: 16px 0 13px;
+    border-bottom: 3px solid transparent;
+    color: var(--on-surface-variant);
+    font-weight: 600;
+  }
+
+  [aria-current] {
+    border-color: var(--primary);
+    color: var(--primary);
+  }
+}
+
+.pagination {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 10px 20px;
+  border-top: 1px solid var(--outline-variant);
+}
+
+/* A row becomes a block: its first cell, then the other cells on one line. */
+@media (width < 600px) {
+  .data-table {
+    &,
+    tbody {
+      display: block;
+    }
+
+    tr {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      justify-content: space-between;
+      gap: 6px 12px;
+      padding: 12px 16px;
+    }
+
+    :is(th, td) {
+      padding: 0;
+    }
+
+    td:first-child {
+      width: 100%;
+      min-width: 0;
+    }
+
+    &:not(.comparison) {
+      thead,
+      td:empty,
+      .whitespace-nowrap .row-note {
+        display: none;
+      }
+
+      tbody tr:first-child {
+        border-top: 0;
+      }
+    }
+  }
+
+  .tabs {
+    gap: 16px;
+    padding: 0 16px;
+  }
+}
