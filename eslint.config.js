@@ -9,6 +9,17 @@ function forbidImports(target, from) {
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**'];
 
+// Metro does no tree shaking, so each of these imports would add 150 to 700 KB to the bundle.
+const OVERSIZED_IMPORTS = [
+  { name: 'moment-timezone', message: 'Use utils/time, which loads ten years of zone rules.' },
+  { name: 'zod', message: 'Use zod/v3: this entry includes every locale and JSON Schema.' },
+  {
+    name: 'react-native-paper',
+    importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+    message: "Use DefaultTheme: Paper's Babel plugin keeps the whole library for these names.",
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '{.cache,android,ios,server}/',
@@ -36,6 +47,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }],
       'import/no-restricted-paths': [
         'error',
         {

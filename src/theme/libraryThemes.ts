@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as paperTheme, type MD3Theme } from 'react-native-paper';
 
 import { type Theme, typography } from './theme';
 
@@ -8,8 +8,12 @@ const paperFonts = configureFonts({
 });
 
 export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  return { ...baseTheme, fonts: paperFonts, colors: { ...baseTheme.colors, ...colors } };
+  return {
+    ...paperTheme,
+    dark: scheme === 'dark',
+    fonts: paperFonts,
+    colors: { ...paperTheme.colors, ...colors, onError: colors.surface },
+  };
 }
 
 export function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {

@@ -1,7 +1,7 @@
 import type { DateTimePickerProps } from '@/adapters/dateTimePicker/DateTimePickerAdapter';
 import { Button, Sheet } from '@/components/common';
 import { radii, typography, useTheme } from '@/theme/theme';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
