@@ -31,6 +31,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // AsyncStorage holds the session token, which must stay out of device backups.
     allowBackup: false,
+    // The stack navigator and the sheets handle Back in JavaScript, which this gesture bypasses.
+    predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       backgroundImage: './assets/adaptive-icon-background.png',
@@ -49,8 +51,12 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
     [
       'expo-notifications',
-      // Android draws only the icon's alpha channel, which makes the launcher icon a solid shape.
-      { icon: './assets/notification-icon.png', color: tokens.colors.light.primary },
+      {
+        // Android draws only the icon's alpha channel, which makes the launcher icon a solid shape.
+        icon: './assets/notification-icon.png',
+        color: tokens.colors.light.primary,
+        defaultChannel: 'updates',
+      },
     ],
     ['expo-build-properties', { android: { extraProguardRules: IN_APP_BROWSER_PROGUARD_RULES } }],
     [

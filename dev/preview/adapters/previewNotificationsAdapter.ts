@@ -12,8 +12,10 @@ async function getPushToken(): Promise<string> {
 
 /** A browser tab has no notification tray, so reminders are only listed in its local storage. */
 export const previewNotificationsAdapter: NotificationsAdapter = {
+  saveChannels: async () => {},
   requestPermission: async () => {},
   getPushToken,
+  subscribeToPushToken: () => () => {},
   subscribeToOpenedLinks: () => () => {},
   replaceReminders: async (reminders) =>
     localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),

@@ -1,9 +1,12 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { nativeNotificationsAdapter } from './nativeNotificationsAdapter';
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   getPermissionsAsync: async () => ({ granted: true }),
@@ -22,4 +25,31 @@ test('a rejected reminder does not prevent the later ones', async () => {
 
   const [lastRequest] = Notifications.scheduleNotificationAsync.mock.lastCall;
   expect(lastRequest.content.title).toBe('End');
+});
+
+describe('channels', () => {
+  const NAMES = { updates: 'Updates', reminders: 'Reminders' };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a reminder on Android goes to the channel that is named for reminders', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await nativeNotificationsAdapter.saveChannels(NAMES);
+
+    await nativeNotificationsAdapter.replaceReminders([{ ...REMINDER, title: 'Start' }]);
+
+    const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+      trigger.channelId,
+      expect.objectContaining({ name: 'Reminders' })
+    );
+  });
+
+  test('iOS creates no channel', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    await nativeNotificationsAdapter.saveChannels(NAMES);
+
+    expect(Notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
+  });
 });

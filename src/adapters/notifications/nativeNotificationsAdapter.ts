@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import type { NotificationsAdapter, Reminder } from './NotificationsAdapter';
+import type { ChannelNames, NotificationsAdapter, Reminder } from './NotificationsAdapter';
 
 import { getNow } from '@/utils/clock';
 
@@ -13,6 +14,19 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+async function saveChannels(names: ChannelNames): Promise<void> {
+  if (Platform.OS !== 'android') {
+    return;
+  }
+  for (const [channelId, name] of Object.entries(names)) {
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
+  }
+}
 
 async function requestPermission(): Promise<void> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -29,6 +43,11 @@ async function getPushToken(): Promise<string | null> {
     // Android has no token without Firebase configuration, and iOS none without the entitlement.
     return null;
   }
+}
+
+function subscribeToPushToken(listener: (token: string) => void): () => void {
+  const subscription = Notifications.addPushTokenListener(({ data }) => listener(String(data)));
+  return () => subscription.remove();
 }
 
 function subscribeToOpenedLinks(listener: (link: string) => void): () => void {
@@ -53,6 +72,7 @@ function scheduleReminder({ time, title, body, link }: Reminder): Promise<string
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: time + phoneClockOffsetMs,
+      channelId: 'reminders' satisfies keyof ChannelNames,
     },
   });
 }
@@ -68,8 +88,10 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 }
 
 export const nativeNotificationsAdapter: NotificationsAdapter = {
+  saveChannels,
   requestPermission,
   getPushToken,
+  subscribeToPushToken,
   subscribeToOpenedLinks,
   replaceReminders,
   dismissAll: Notifications.dismissAllNotificationsAsync,

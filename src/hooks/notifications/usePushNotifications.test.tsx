@@ -1,13 +1,27 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { setLanguage } from '@/stores/preferencesStore';
 import { endSession } from '@/stores/sessionStore';
 import { fakeNotificationsAdapter as notifications } from '@/testing/adapters/fakeNotificationsAdapter';
+import { buildBooking } from '@/testing/builders/bookings';
 import { fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { advanceTime, renderRoute } from '@/testing/render';
 
 async function tapPush(link) {
   const [listener] = notifications.subscribeToOpenedLinks.mock.lastCall;
   await act(async () => listener(link));
+}
+
+async function emitPushToken(token) {
+  const [listener] = notifications.subscribeToPushToken.mock.lastCall;
+  await act(async () => listener(token));
+  await advanceTime(0);
+}
+
+async function renderBooking(status) {
+  fakeServer.onGet('/bookings/booking-1').reply(200, buildBooking({ status }));
+  await renderRoute('BookingDetail', { bookingId: 'booking-1' });
+  await screen.findByText(buildBooking().space.title);
 }
 
 test('registers the device token', async () => {
@@ -17,6 +31,32 @@ test('registers the device token', async () => {
   await advanceTime(0);
 
   expect(getRequestBodies('put', '/me/push-token')).toEqual([{ token: 'device-token' }]);
+});
+
+test('registers a token that replaces the current one', async () => {
+  notifications.getPushToken.mockResolvedValueOnce('first-token');
+  await renderRoute('Profile');
+
+  await emitPushToken('second-token');
+
+  expect(getRequestBodies('put', '/me/push-token').at(-1)).toEqual({ token: 'second-token' });
+});
+
+test('registers a repeated token once', async () => {
+  notifications.getPushToken.mockResolvedValueOnce('device-token');
+  await renderRoute('Profile');
+
+  await emitPushToken('device-token');
+
+  expect(getRequestBodies('put', '/me/push-token')).toHaveLength(1);
+});
+
+test('renames the channels when the language changes', async () => {
+  await renderRoute('Profile');
+
+  await act(async () => setLanguage('ru'));
+
+  expect(notifications.saveChannels.mock.lastCall[0].reminders).toBe('Напоминания о парковке');
 });
 
 test('registers nothing on a device without a token', async () => {
@@ -59,8 +99,20 @@ test('does not ask for permission at launch', async () => {
   expect(notifications.requestPermission).not.toHaveBeenCalled();
 });
 
-test('asks for permission when a booking opens', async () => {
-  await renderRoute('BookingDetail', { bookingId: 'booking-1' });
+test.each(['requested', 'paid'])('asks for permission when a %s booking opens', async (status) => {
+  await renderBooking(status);
+
+  expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('does not ask for permission before a payment', async () => {
+  await renderBooking('awaitingPayment');
+
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('asks for permission when a thread opens', async () => {
+  await renderRoute('Thread', { threadId: 'thread-1' });
 
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
 });

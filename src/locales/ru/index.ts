@@ -8,6 +8,7 @@ import disputes from './disputes.json';
 import earnings from './earnings.json';
 import extensions from './extensions.json';
 import favourites from './favourites.json';
+import notifications from './notifications.json';
 import owner from './owner.json';
 import parking from './parking.json';
 import profile from './profile.json';
@@ -31,6 +32,7 @@ export const ru = {
   earnings,
   extensions,
   favourites,
+  notifications,
   owner,
   parking,
   profile,
