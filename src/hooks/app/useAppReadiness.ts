@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { useClockStore } from '@/stores/clockStore';
 import { usePassStore } from '@/stores/passStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -13,7 +14,7 @@ import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Keep the splash screen until the fonts, the stored session and the preferences have loaded. */
+/** Keep the splash screen until the fonts and the stores that the first screen reads have loaded. */
 export function useAppReadiness(): boolean {
   const [areFontsLoaded, fontError] = useFonts({
     Nunito_600SemiBold,
@@ -27,6 +28,7 @@ export function useAppReadiness(): boolean {
   useEffect(() => {
     void Promise.all([
       useSessionStore.persist.rehydrate(),
+      useClockStore.persist.rehydrate(),
       usePassStore.persist.rehydrate(),
       usePreferencesStore.persist.rehydrate(),
       useSpaceDraftStore.persist.rehydrate(),

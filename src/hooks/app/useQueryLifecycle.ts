@@ -14,9 +14,13 @@ export function useQueryLifecycle(): void {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active')
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') {
+        // iOS sends no connectivity event to an app in the background.
+        void NetInfo.refresh();
+      }
+    });
     return () => subscription.remove();
   }, []);
 }
