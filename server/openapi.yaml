@@ -2449,6 +2449,14 @@ components:
       description: Local hours of one weekday. A rule whose `to` is not after `from`
         ends the next day.
       properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        spaceId:
+          type: string
+          format: uuid
+          readOnly: true
         weekday:
           type: integer
           maximum: 6
@@ -2464,6 +2472,8 @@ components:
           example: 08:30
       required:
       - from
+      - id
+      - spaceId
       - to
       - weekday
     AvailabilityRuleRequest:
@@ -5117,11 +5127,15 @@ components:
           type: string
           format: date
           description: The local date of `start`.
+        total:
+          type: integer
+          description: The price of the day, whatever its state.
       required:
       - date
       - end
       - start
       - state
+      - total
     RatingCount:
       type: object
       description: |-
@@ -5451,12 +5465,16 @@ components:
         dayCount:
           type: integer
           description: The paid days that have not started.
+        refundedDayCount:
+          type: integer
+          description: Those of them that are refunded.
         refund:
           type: integer
           description: The sum of their refunds, extensions included.
       required:
       - dayCount
       - refund
+      - refundedDayCount
     SeriesQuote:
       type: object
       description: |-

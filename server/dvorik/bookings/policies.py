@@ -1,5 +1,6 @@
 """Deadlines, refunds and what each party may do or see. Bookings need their annotations."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 
@@ -33,6 +34,14 @@ class BookingAction(StrEnum):
     DECLINE = "decline"
     EXTEND = "extend"
     CHANGE_PLATE = "changePlate"
+
+
+@dataclass(frozen=True)
+class SeriesCancellation:
+    day_count: int
+    refunded_day_count: int
+    # Kopecks, the extensions of the days included.
+    refund: int
 
 
 ACTION_EVENTS_BY_ROLE = {
@@ -103,11 +112,15 @@ def calculate_cancellation_refund(*, booking: Booking, actor: BookingActor, now:
     return sum(calculate_single_refund(booking=row, actor=actor, now=now) for row in bookings)
 
 
-def calculate_series_refund(*, days: list[Booking], now: datetime) -> int:
-    """Return the kopecks refunded if the driver cancels all of `days` at `now`."""
-    return sum(
-        calculate_cancellation_refund(booking=day, actor=BookingActor.DRIVER, now=now)
-        for day in days
+def quote_series_cancellation(*, days: list[Booking], now: datetime) -> SeriesCancellation:
+    """Return what the driver gets back for cancelling all of `days` at `now`."""
+    actor = BookingActor.DRIVER
+    refunded_days = [
+        day for day in days if calculate_single_refund(booking=day, actor=actor, now=now) > 0
+    ]
+    refunds = [calculate_cancellation_refund(booking=day, actor=actor, now=now) for day in days]
+    return SeriesCancellation(
+        day_count=len(days), refunded_day_count=len(refunded_days), refund=sum(refunds)
     )
 
 

@@ -65,6 +65,7 @@ class TimelineSerializer(CamelCaseSerializer):
 
 class QuotedDaySerializer(IntervalSerializer):
     date = serializers.DateField(help_text="The local date of `start`.")
+    total = serializers.IntegerField(help_text="The price of the day, whatever its state.")
 
 
 class SeriesQuoteSerializer(CamelCaseSerializer):
@@ -82,6 +83,7 @@ class SeriesSummarySerializer(CamelCaseSerializer):
 
 class SeriesCancellationSerializer(CamelCaseSerializer):
     day_count = serializers.IntegerField(help_text="The paid days that have not started.")
+    refunded_day_count = serializers.IntegerField(help_text="Those of them that are refunded.")
     refund = serializers.IntegerField(help_text="The sum of their refunds, extensions included.")
 
 
@@ -243,8 +245,8 @@ class BookingSerializer(BookingSummarySerializer):
         days = list_remaining_days(booking=booking, now=self.context["now"])
         if self.get_viewer_role(booking) != BookingActor.DRIVER or days in ([], [booking]):
             return None
-        refund = policies.calculate_series_refund(days=days, now=self.context["now"])
-        return SeriesCancellationSerializer({"day_count": len(days), "refund": refund}).data
+        cancellation = policies.quote_series_cancellation(days=days, now=self.context["now"])
+        return SeriesCancellationSerializer(cancellation).data
 
     @extend_schema_field(RenewalSerializer(allow_null=True))
     def get_renewal(self, booking: Booking) -> Any:

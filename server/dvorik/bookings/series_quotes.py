@@ -15,6 +15,7 @@ class QuotedDay:
     start: datetime
     end: datetime
     state: IntervalState
+    total: int
 
 
 @dataclass(frozen=True)
@@ -58,14 +59,11 @@ def quote_periods(
             start=start,
             end=end,
             state=get_period_state(timeline=timeline, start=start, end=end, now=now),
+            total=calculate_space_price(space=space, start=start, end=end).total,
         )
         for start, end in periods
     ]
-    total = sum(
-        calculate_space_price(space=space, start=day.start, end=day.end).total
-        for day in days
-        if day.state == IntervalState.FREE
-    )
+    total = sum(day.total for day in days if day.state == IntervalState.FREE)
     return SeriesQuote(days=days, total=total)
 
 

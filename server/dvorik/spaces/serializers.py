@@ -21,6 +21,8 @@ class LocalTimeField(serializers.TimeField):
 class AvailabilityRuleSerializer(CamelCaseSerializer):
     """Local hours of one weekday. A rule whose `to` is not after `from` ends the next day."""
 
+    id = serializers.UUIDField(read_only=True)
+    space_id = serializers.UUIDField(read_only=True)
     weekday = serializers.IntegerField(min_value=0, max_value=6, help_text="0 is Monday.")
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:

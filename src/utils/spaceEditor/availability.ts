@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import type { Schemas } from '@/services/apiTypes';
 import { WEEKDAYS } from '@/utils/time';
 
-export type AvailabilityRule = Schemas['AvailabilityRule'];
+export type AvailabilityRule = Schemas['AvailabilityRuleRequest'];
 export type Hours = Omit<AvailabilityRule, 'weekday'>;
 
 export const MAX_RULES_PER_DAY = 4;

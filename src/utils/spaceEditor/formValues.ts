@@ -95,7 +95,7 @@ export function buildFormValues(space: OwnedSpace): SpaceFormValues {
     rules: space.rules,
     accessInfo: space.accessInfo,
     instantBooking: space.instantBooking,
-    availability: space.availability,
+    availability: space.availability.map(({ weekday, from, to }) => ({ weekday, from, to })),
     photos: space.photos.map(({ id, thumbnailUrl }) => ({
       key: id,
       name: '',

@@ -21,8 +21,8 @@ from dvorik.bookings.models import (
 from dvorik.bookings.notifications import emit_booking_updated
 from dvorik.bookings.policies import (
     calculate_cancellation_refund,
-    calculate_series_refund,
     calculate_single_refund,
+    quote_series_cancellation,
 )
 from dvorik.bookings.series import get_joint_bookings, list_remaining_days
 from dvorik.bookings.services.transitions import apply_event, lock_booking, lock_spaces
@@ -60,7 +60,7 @@ def cancel_remaining_days(*, booking_id: UUID, expected_refund: int | None = Non
     days = list_remaining_days(booking=booking, now=now)
     if not days:
         raise NoRemainingDaysError(f"booking_id={booking_id} has no paid series day to come")
-    refund_amount = calculate_series_refund(days=days, now=now)
+    refund_amount = quote_series_cancellation(days=days, now=now).refund
     require_expected_refund(refund_amount=refund_amount, expected_refund=expected_refund)
     cancel_locked_bookings(bookings=days, actor=BookingActor.DRIVER, reason="", now=now)
 

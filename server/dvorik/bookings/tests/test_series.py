@@ -46,6 +46,12 @@ def test_quote_marks_taken_and_closed_days_and_prices_the_rest():
     )
 
 
+def test_quote_states_the_price_of_each_day():
+    days = fetch_series_quote(SpaceFactory()).json()["days"]
+
+    assert [day["total"] for day in days] == [200_00] * 3
+
+
 @pytest.mark.parametrize(
     ("fields", "expected"),
     [

@@ -99,9 +99,9 @@ def test_booking_without_a_series_has_no_remaining_days():
 @pytest.mark.parametrize(
     ("hours_before_start", "expected"),
     [
-        (25, {"dayCount": 3, "refund": 600_00}),
-        (24, {"dayCount": 3, "refund": 400_00}),
-        (0, {"dayCount": 2, "refund": 400_00}),
+        (25, {"dayCount": 3, "refundedDayCount": 3, "refund": 600_00}),
+        (24, {"dayCount": 3, "refundedDayCount": 2, "refund": 400_00}),
+        (0, {"dayCount": 2, "refundedDayCount": 2, "refund": 400_00}),
     ],
 )
 def test_booking_states_the_remaining_days_and_their_refund(clock, hours_before_start, expected):
