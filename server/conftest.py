@@ -6,6 +6,8 @@ from django.conf import settings
 from django.db import transaction
 from django.utils.module_loading import import_string
 
+pytest_plugins = ["dvorik.notifications.tests.socket_fixtures"]
+
 PROVIDER_METHODS_BY_SETTING = {
     "SMS_SENDER": ["send"],
     "PUSH_GATEWAY": ["register", "send"],

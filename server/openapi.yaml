@@ -74,8 +74,14 @@ paths:
   /auth/verify:
     post:
       operationId: verifyCode
-      description: Adds the preview to a deletion token, which does not permit requesting
-        it.
+      description: An endpoint that needs no token and ignores one.
+      summary: Exchange an SMS code for a session token or a deletion token
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
       tags:
       - auth
       requestBody:
@@ -2554,12 +2560,20 @@ components:
         id:
           type: string
           format: uuid
+        blockerId:
+          type: string
+          format: uuid
+        blockedId:
+          type: string
+          format: uuid
         user:
           $ref: '#/components/schemas/PublicUser'
         createdAt:
           type: string
           format: date-time
       required:
+      - blockedId
+      - blockerId
       - createdAt
       - id
       - user
@@ -5292,6 +5306,9 @@ components:
         id:
           type: string
           format: uuid
+        reporterId:
+          type: string
+          format: uuid
         status:
           enum:
           - new
@@ -5306,6 +5323,7 @@ components:
       required:
       - id
       - reason
+      - reporterId
       - status
       - targetId
       - targetType
@@ -5337,6 +5355,9 @@ components:
         id:
           type: string
           format: uuid
+        bookingId:
+          type: string
+          format: uuid
         spaceId:
           type: string
           format: uuid
@@ -5358,6 +5379,7 @@ components:
       required:
       - author
       - authorId
+      - bookingId
       - createdAt
       - hidden
       - id
@@ -6207,7 +6229,9 @@ components:
         user:
           $ref: '#/components/schemas/Profile'
         deletionPreview:
-          $ref: '#/components/schemas/DeletionPreview'
+          allOf:
+          - $ref: '#/components/schemas/DeletionPreview'
+          description: Comes with a deletion token, which cannot request it.
       required:
       - token
       - user

@@ -10,7 +10,6 @@ urlpatterns = [
     path("", include("dvorik.uploads.urls")),
     path("", include("dvorik.spaces.urls")),
     path("", include("dvorik.bookings.urls")),
-    path("", include("dvorik.payments.urls")),
     path("", include("dvorik.chat.urls")),
     path("", include("dvorik.reviews.urls")),
     path("", include("dvorik.disputes.urls")),

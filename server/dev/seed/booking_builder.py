@@ -6,15 +6,11 @@ from typing import Any
 from uuid import uuid4
 
 from dvorik.accounts.models import User
-from dvorik.bookings.models import CONFIRMED_STATUSES, Booking, BookingStatus
-from dvorik.bookings.pricing import calculate_price
+from dvorik.bookings.models import PAID_STATUSES, Booking
+from dvorik.bookings.services import creation
+from dvorik.bookings.services.creation import BookingDraft
 from dvorik.payments.models import Payment, PaymentStatus
 from dvorik.spaces.models import Space
-
-COPIED_SPACE_FIELDS = [
-    *("owner_id", "price_per_hour", "price_per_day", "address", "lat", "lon", "time_zone", "rules")
-]
-PAID_STATUSES = (*CONFIRMED_STATUSES, BookingStatus.COMPLETED)
 
 
 def build_plate(driver: User) -> str:
@@ -24,21 +20,11 @@ def build_plate(driver: User) -> str:
 def build_booking(
     *, space: Space, driver: User, start: datetime, hour_count: int, **fields: Any
 ) -> Booking:
-    duration = timedelta(hours=hour_count)
-    price = calculate_price(
-        duration=duration, price_per_hour=space.price_per_hour, price_per_day=space.price_per_day
-    )
-    copied_fields = {name: getattr(space, name) for name in COPIED_SPACE_FIELDS}
-    return Booking(
-        space=space,
-        driver=driver,
-        start=start,
-        end=start + duration,
-        total=price.total,
-        plate=build_plate(driver),
-        **copied_fields,
-        **fields,
-    )
+    draft = BookingDraft(space.id, start, start + timedelta(hours=hour_count), build_plate(driver))
+    booking = creation.build_booking(driver=driver, space=space, draft=draft)
+    for name, value in {"space": space, **fields}.items():
+        setattr(booking, name, value)
+    return booking
 
 
 def save_bookings(bookings: Sequence[Booking]) -> None:

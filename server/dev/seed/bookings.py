@@ -6,11 +6,12 @@ from typing import Any, NamedTuple
 from django.db.models import Count, QuerySet
 from django.utils import timezone
 
-from dev.seed.booking_builder import build_booking, save_bookings
+from dev.seed.booking_builder import build_booking, build_plate, save_bookings
 from dev.seed.space_samples import ALWAYS_OPEN
 from dev.seed.spaces import CENTRAL_SPACE_TITLE
 from dev.seed.users import DRIVER_PHONE, OWNER_PHONE, get_residents
 from dvorik.accounts.models import User
+from dvorik.accounts.selectors import list_vehicles
 from dvorik.bookings.models import RESERVING_STATUSES, Booking, BookingActor, BookingStatus
 from dvorik.spaces.models import Space, SpaceStatus
 from dvorik.spaces.weekly_schedule import convert_rules_to_minute_ranges
@@ -48,6 +49,11 @@ def get_always_open_spaces() -> QuerySet[Space]:
     return spaces.exclude(title=CENTRAL_SPACE_TITLE)
 
 
+def get_driver_plate(driver: User) -> str:
+    vehicle = list_vehicles(user=driver).first()
+    return vehicle.plate if vehicle else build_plate(driver)
+
+
 def create_sample_booking(
     sample: BookingSample, *, spaces: QuerySet[Space], driver: User, now: datetime
 ) -> None:
@@ -68,12 +74,11 @@ def create_sample_booking(
         driver=driver,
         start=start,
         hour_count=sample.hour_count,
+        plate=get_driver_plate(driver),
         status=sample.status,
         created_at=min(now, start - timedelta(days=1)),
         **sample.fields,
     )
-    if vehicle := driver.vehicles.order_by("created_at").first():
-        booking.plate = vehicle.plate
     save_bookings([booking])
 
 

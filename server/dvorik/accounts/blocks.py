@@ -2,13 +2,17 @@
 
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from dvorik.accounts.models import Block
 
 
-def has_block_between(*, first_user_id: UUID, second_user_id: UUID) -> bool:
+def get_blocks_between(*, first_user_id: UUID, second_user_id: UUID) -> QuerySet[Block]:
     return Block.objects.filter(
         Q(blocker_id=first_user_id, blocked_id=second_user_id)
         | Q(blocker_id=second_user_id, blocked_id=first_user_id)
-    ).exists()
+    )
+
+
+def has_block_between(*, first_user_id: UUID, second_user_id: UUID) -> bool:
+    return get_blocks_between(first_user_id=first_user_id, second_user_id=second_user_id).exists()

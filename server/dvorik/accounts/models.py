@@ -65,6 +65,8 @@ class Session(BaseModel):
 
     user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
     push_token = models.CharField(max_length=512, unique=True, null=True)
+    # The keyed hash of the code and the idempotency key that opened the session.
+    sign_in_hash = models.CharField(max_length=64, blank=True, db_default="")
 
 
 class Block(BaseModel):

@@ -8,6 +8,7 @@ from dvorik.accounts.public_profile import PublicUserSerializer
 from dvorik.accounts.services.codes import CODE_LENGTH
 from dvorik.common.serializers import CamelCaseSerializer
 
+CODE_PATTERN = rf"^[0-9]{{{CODE_LENGTH}}}$"
 NAME_MAX_LENGTH = 50
 LANGUAGE_CODES = [code for code, _name in settings.LANGUAGES]
 
@@ -46,7 +47,7 @@ class SentCodeSerializer(CamelCaseSerializer):
 
 
 class VerifyCodeSerializer(SendCodeSerializer):
-    code = serializers.RegexField(rf"^[0-9]{{{CODE_LENGTH}}}$")
+    code = serializers.RegexField(CODE_PATTERN)
     name = serializers.CharField(
         max_length=NAME_MAX_LENGTH,
         required=False,

@@ -23,6 +23,8 @@ class PushTitles(NamedTuple):
     owner: "StrOrPromise"
 
 
+BOOKING_LINK_PREFIX = "dvorik://bookings/"
+
 REQUESTED_TITLES = PushTitles(_("Request sent to the owner"), _("New booking request"))
 RESERVED_TITLES = PushTitles(
     _("Space on hold: pay within 15 minutes"), _("New booking, awaiting payment")
@@ -125,7 +127,8 @@ def push_to_party(
         return
     with translation.override(party.language):
         body = f"{describe_booking(booking=booking, day_count=day_count)}\n{remark}".strip()
-    create_notification(user=party, title=title, body=body, link=f"dvorik://bookings/{booking.id}")
+    link = f"{BOOKING_LINK_PREFIX}{booking.id}"
+    create_notification(user=party, title=title, body=body, link=link)
 
 
 def describe_booking(*, booking: Booking, day_count: int = 1) -> str:

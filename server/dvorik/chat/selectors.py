@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import OuterRef, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
-from dvorik.accounts.models import Block, User, UserStatus
+from dvorik.accounts.blocks import get_blocks_between
+from dvorik.accounts.models import User, UserStatus
 from dvorik.bookings.models import Booking
 from dvorik.chat.models import Membership, Message, ReadOnlyReason, Thread
 from dvorik.common.errors import NotFoundError
@@ -76,9 +77,7 @@ def get_read_only_reason(
         return ReadOnlyReason.USER_DELETED
     if counterpart.status == UserStatus.SUSPENDED:
         return ReadOnlyReason.USER_SUSPENDED
-    blocks = Block.objects.filter(
-        Q(blocker=user, blocked=counterpart) | Q(blocker=counterpart, blocked=user)
-    )
+    blocks = get_blocks_between(first_user_id=user.id, second_user_id=counterpart.id)
     blocker_ids = set(blocks.values_list("blocker_id", flat=True))
     if user.id in blocker_ids:
         return ReadOnlyReason.BLOCKED_BY_ME

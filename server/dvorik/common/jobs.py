@@ -1,7 +1,13 @@
 from collections.abc import Callable
 from datetime import timedelta
+from typing import TypeVar
 
 from celery import Task, current_app, shared_task
+from django.db import transaction
+from django.db.models import Model, QuerySet
+from django.utils import timezone
+
+ModelT = TypeVar("ModelT", bound=Model)
 
 
 def register_periodic_task(
@@ -20,3 +26,17 @@ def register_periodic_task(
         return task
 
     return register
+
+
+@transaction.atomic
+def claim_due_row(rows: QuerySet[ModelT], *, retry_delay: timedelta) -> ModelT | None:
+    """Return the row with the earliest past `next_attempt_at`, and postpone that by `retry_delay`.
+
+    No other worker takes the row meanwhile, and it is retried if this one fails or is killed.
+    """
+    now = timezone.now()
+    due_rows = rows.filter(next_attempt_at__lte=now).order_by("next_attempt_at")
+    row = due_rows.select_for_update(skip_locked=True).first()
+    if row is not None:
+        rows.filter(pk=row.pk).update(next_attempt_at=now + retry_delay)
+    return row

@@ -10,6 +10,7 @@ from django.utils import timezone, translation
 
 from dvorik.accounts.models import Session, User
 from dvorik.common.events import publish_event
+from dvorik.common.jobs import claim_due_row
 from dvorik.notifications.gateway import PushPayload, PushUnavailableError, get_push_gateway
 from dvorik.notifications.models import Notification
 
@@ -47,7 +48,8 @@ def queue_delivery_task() -> None:
 
 def send_due_notifications() -> None:
     gateway = get_push_gateway()
-    while notification := claim_due_notification():
+    unsent_notifications = Notification.objects.filter(sent_at=None)
+    while notification := claim_due_row(unsent_notifications, retry_delay=RETRY_DELAY):
         payload = PushPayload(
             id=str(notification.id),
             title=notification.title,
@@ -60,22 +62,6 @@ def send_due_notifications() -> None:
             logger.exception("The push gateway failed for notification_id=%s", notification.id)
             return
         Notification.objects.filter(id=notification.id).update(sent_at=timezone.now())
-
-
-@transaction.atomic
-def claim_due_notification() -> Notification | None:
-    """Return an unsent notification that no other worker will take during `RETRY_DELAY`."""
-    now = timezone.now()
-    notification = (
-        Notification.objects.filter(sent_at=None, next_attempt_at__lte=now)
-        .order_by("next_attempt_at")
-        .select_for_update(skip_locked=True)
-        .first()
-    )
-    if notification is not None:
-        notification.next_attempt_at = now + RETRY_DELAY
-        notification.save(update_fields=["next_attempt_at"])
-    return notification
 
 
 def delete_old_notifications() -> None:

@@ -3,7 +3,7 @@ from datetime import date
 from django.core.validators import MaxValueValidator, MinValueValidator
 from rest_framework import serializers
 
-from dvorik.accounts.services.codes import CODE_LENGTH
+from dvorik.accounts.serializers import CODE_PATTERN
 from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.payouts.bank_details import BankDetailsSerializer
 from dvorik.payouts.models import PayoutAccount
@@ -63,7 +63,7 @@ class EarningsSerializer(CamelCaseSerializer):
 
 
 class ChangePayoutAccountSerializer(BankDetailsSerializer):
-    code = serializers.RegexField(rf"^[0-9]{{{CODE_LENGTH}}}$")
+    code = serializers.RegexField(CODE_PATTERN)
 
 
 class PayoutSerializer(CamelCaseSerializer):

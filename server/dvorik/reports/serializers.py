@@ -15,4 +15,5 @@ class CreateReportSerializer(CamelCaseSerializer):
 
 class ReportSerializer(CreateReportSerializer):
     id = serializers.UUIDField()
+    reporter_id = serializers.UUIDField()
     status = serializers.ChoiceField(ReportStatus.values)

@@ -1,4 +1,4 @@
-from dvorik.bookings.errors import ConflictError
+from dvorik.common.errors import ConflictError
 
 
 class BookingNotCompletedError(ConflictError):

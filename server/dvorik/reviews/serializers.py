@@ -14,6 +14,7 @@ class CreateReviewSerializer(CamelCaseSerializer):
 
 class ReviewSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
+    booking_id = serializers.UUIDField()
     space_id = serializers.UUIDField()
     author_id = serializers.UUIDField()
     author = PublicUserSerializer()

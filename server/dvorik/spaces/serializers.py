@@ -6,10 +6,7 @@ from rest_framework import serializers
 from dvorik.accounts.public_profile import PublicUserSerializer
 from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.spaces.models import ReviewStatus, Space, SpaceRevision, SpaceStatus, SpaceType
-from dvorik.uploads.serializers import (
-    DocumentSerializer,
-    PublicFileUrlField,
-)
+from dvorik.uploads.serializers import DocumentSerializer, PublicFileUrlField
 
 
 @extend_schema_field({"type": "string", "pattern": r"^\d\d:\d\d$", "example": "08:30"})

@@ -3,7 +3,7 @@ from django.urls import path
 from dvorik.workflows.views import account, blocks, closed_dates, owned_spaces
 
 urlpatterns = [
-    path("auth/verify", account.VerificationView.as_view()),
+    path("auth/verify", account.VerifyCodeView.as_view()),
     path("me", account.AccountView.as_view()),
     path("me/deletion-preview", account.DeletionPreviewView.as_view()),
     path("me/blocks", blocks.BlockListView.as_view()),

@@ -65,17 +65,17 @@ class BookingWorkload:
                 await self.follow_booking(booking, space_id=space_id, token=token)
 
     async def create_booking(self, fields: dict[str, Any], *, token: str) -> Any:
-        """Return the new booking, or None if it is refused. Some attempts are a double tap."""
+        """Return the new booking, or None if it is refused. Some attempts are sent twice."""
         key = uuid.uuid4().hex
         options: dict[str, Any] = {
             "json": {**fields, "plate": "А482КМ797", "note": key},
             "headers": {"Idempotency-Key": key},
         }
-        tap_count = 2 if random.random() < 0.05 else 1
+        request_count = 2 if random.random() < 0.05 else 1
         responses = await asyncio.gather(
             *(
                 self.client.send_request("POST", "/bookings", token=token, **options)
-                for _ in range(tap_count)
+                for _ in range(request_count)
             )
         )
         status, body = min(responses, key=lambda response: response.status)

@@ -15,7 +15,7 @@ class ApiResponse(NamedTuple):
 
 
 class RetryingClient:
-    """Repeats a request after a 5xx or a network error, as a user who taps Retry does."""
+    """Repeats a request after a 5xx or a network error, with the same idempotency key."""
 
     def __init__(self, session: aiohttp.ClientSession) -> None:
         self.session = session

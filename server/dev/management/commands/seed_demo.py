@@ -9,6 +9,7 @@ from django.db import transaction
 from dev.seed.bookings import seed_test_login_bookings
 from dev.seed.conversations import seed_conversations
 from dev.seed.earnings import seed_earnings
+from dev.seed.linked_bookings import seed_extension, seed_series
 from dev.seed.reviews import seed_reviews
 from dev.seed.safety import seed_dispute, seed_reports
 from dev.seed.spaces import seed_owner_spaces, seed_resident_spaces
@@ -22,6 +23,8 @@ SEED_STEPS = [
     seed_resident_spaces,
     seed_owner_spaces,
     seed_test_login_bookings,
+    seed_series,
+    seed_extension,
     seed_reviews,
     seed_earnings,
     seed_conversations,

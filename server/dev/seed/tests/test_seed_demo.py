@@ -17,7 +17,7 @@ from dvorik.spaces.models import Space, SpaceStatus
 
 
 @pytest.fixture(autouse=True)
-def small_city(settings, monkeypatch, clock):
+def use_small_city(settings, monkeypatch, clock):
     monkeypatch.setattr("dev.seed.spaces.RESIDENT_SPACE_COUNT", 30)
     settings.DEFAULT_CITY = {"name": "Moscow", **CENTER._asdict()}
     offsets = [step * 0.004 for step in range(-5, 6)]
@@ -78,6 +78,24 @@ def test_test_login_has_a_booking_in_every_status(party):
     run_seed()
 
     assert get_effective_statuses(**party) == set(BookingStatus.values)
+
+
+@pytest.mark.parametrize(
+    ("party", "expected_status"),
+    [({"driver__phone": DRIVER_PHONE}, "paid"), ({"owner__phone": OWNER_PHONE}, "requested")],
+)
+def test_test_login_has_a_series(party, expected_status):
+    run_seed()
+
+    days = Booking.objects.filter(series__isnull=False, **party)
+    assert [day.status for day in days] == [expected_status] * 5
+
+
+def test_running_booking_of_the_driver_has_an_extension():
+    run_seed()
+
+    booking = Booking.objects.get(driver__phone=DRIVER_PHONE, status=BookingStatus.ACTIVE)
+    assert booking.extensions.get().start == booking.end
 
 
 def test_later_run_restores_the_statuses_that_have_passed(clock):

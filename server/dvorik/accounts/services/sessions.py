@@ -1,14 +1,21 @@
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
+from django.utils.crypto import salted_hmac
 
 from dvorik.accounts.authentication import require_active_user
-from dvorik.accounts.errors import AccountNotFoundError, AccountSuspendedError, NameRequiredError
+from dvorik.accounts.errors import (
+    AccountNotFoundError,
+    AccountSuspendedError,
+    CodeExpiredError,
+    NameRequiredError,
+)
 from dvorik.accounts.models import CodePurpose, RegistrationBan, Session, User
 from dvorik.accounts.phones import hash_phone
-from dvorik.accounts.services.codes import redeem_code
+from dvorik.accounts.services.codes import CODE_LIFETIME, redeem_code
 from dvorik.accounts.tokens import SessionToken
 from dvorik.common.events import publish_event
 
@@ -16,8 +23,39 @@ SESSION_REVOKED_EVENT = "session_revoked"
 REGISTRATION_BAN_DURATION = timedelta(days=180)
 
 
-def sign_in(*, phone: str, code: str, name: str, language: str | None) -> Session:
-    """Open a session, first registering `phone` under `name` if it has no account."""
+def sign_in(
+    *, phone: str, code: str, name: str, language: str | None, idempotency_key: UUID | None
+) -> Session:
+    """Open a session, first registering `phone` under `name` if it has no account.
+
+    A code opens one session. For `CODE_LIFETIME`, repeating it with the same `idempotency_key`
+    returns that session again, so a client whose response was lost needs no second SMS.
+    """
+    # Without a key from the client, a random one makes the sign-in unrepeatable.
+    sign_in_hash = hash_sign_in(code=code, key=idempotency_key or uuid4())
+    try:
+        return open_session(
+            phone=phone, code=code, name=name, language=language, sign_in_hash=sign_in_hash
+        )
+    except CodeExpiredError:
+        session = find_recent_session(phone=phone, sign_in_hash=sign_in_hash)
+        if session is None:
+            raise
+        return session
+
+
+def hash_sign_in(*, code: str, key: UUID) -> str:
+    return salted_hmac("sign_in", f"{code}:{key}", algorithm="sha256").hexdigest()
+
+
+def find_recent_session(*, phone: str, sign_in_hash: str) -> Session | None:
+    sessions = Session.objects.filter(user__phone=phone, sign_in_hash=sign_in_hash)
+    return sessions.filter(created_at__gt=timezone.now() - CODE_LIFETIME).first()
+
+
+def open_session(
+    *, phone: str, code: str, name: str, language: str | None, sign_in_hash: str
+) -> Session:
     with redeem_code(phone=phone, purpose=CodePurpose.SIGN_IN, code=code):
         # The lock orders this against a concurrent suspension or deletion.
         user = User.objects.select_for_update(no_key=True).filter(phone=phone).first()
@@ -27,7 +65,7 @@ def sign_in(*, phone: str, code: str, name: str, language: str | None) -> Sessio
         if language is not None:
             user.language = language
             user.save(update_fields=["language"])
-        return Session.objects.create(user=user)
+        return Session.objects.create(user=user, sign_in_hash=sign_in_hash)
 
 
 def register_user(*, phone: str, name: str) -> User:

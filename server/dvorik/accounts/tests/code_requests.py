@@ -14,8 +14,9 @@ def request_code(phone=PHONE, **fields):
     return get_latest_code(phone)
 
 
-def post_verification(code, phone=PHONE, **fields):
-    return APIClient().post("/auth/verify", {"phone": phone, "code": code, **fields})
+def post_verification(code, phone=PHONE, *, headers=None, **fields):
+    body = {"phone": phone, "code": code, **fields}
+    return APIClient().post("/auth/verify", body, headers=headers)
 
 
 def build_wrong_code(code):

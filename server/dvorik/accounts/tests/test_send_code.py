@@ -133,7 +133,7 @@ def test_exhausted_total_limit_sends_nothing_to_a_new_phone_without_revealing_it
     assert not SentSms.objects.exists()
 
 
-def test_exhausted_total_limit_locks_no_user_out(settings):
+def test_exhausted_total_limit_does_not_affect_existing_accounts(settings):
     settings.DAILY_CODE_LIMIT_FOR_NEW_PHONES = 0
     UserFactory(phone=PHONE)
 

@@ -1,6 +1,7 @@
 """API calls that several test modules make."""
 
 from datetime import timedelta
+from functools import partial
 
 from rest_framework.test import APIClient
 
@@ -8,8 +9,9 @@ from dev.checkout.models import FakeCheckout
 from dev.checkout.provider import build_webhook
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.bookings.models import Booking, BookingStatus
+from dvorik.bookings.services.confirmation import confirm_checkout
 from dvorik.bookings.tests.factories import BookingFactory, build_period
-from dvorik.payments.models import PaymentStatus
+from dvorik.payments.models import PaymentStatus, Refund
 from dvorik.spaces.tests.factories import SpaceFactory
 
 
@@ -100,3 +102,22 @@ def create_paid_series():
     days = create_series()
     complete_checkout(open_checkout(days[0]))
     return days
+
+
+def prepare_confirmation(booking):
+    """Charge the booking at the provider and return the call that tells the server."""
+    checkout = open_checkout(booking)
+    settle_checkout(checkout)
+    return partial(confirm_checkout, provider_ref=str(checkout.id))
+
+
+def get_status_and_refunds():
+    return Booking.objects.get().status, list(Refund.objects.values_list("amount", flat=True))
+
+
+def list_refund_amounts():
+    return sorted(Refund.objects.values_list("amount", flat=True))
+
+
+def list_passes(user):
+    return create_api_client(user).get("/passes").json()["results"]

@@ -16,20 +16,16 @@ from dvorik.bookings.tests.api import (
     create_unpaid_booking,
     fetch_booking,
     get_refusal,
+    list_refund_amounts,
     post_action,
 )
 from dvorik.bookings.tests.factories import BookingFactory
-from dvorik.payments.models import Refund
 
 STARTS_SOON = timedelta(hours=2)
 
 
 def create_paid_booking(lead_time):
     return BookingFactory(start=timezone.now() + lead_time)
-
-
-def list_refund_amounts():
-    return sorted(Refund.objects.values_list("amount", flat=True))
 
 
 @pytest.mark.parametrize(

@@ -9,21 +9,29 @@ from dev.checkout.models import FakeRefund
 from dvorik.accounts.tests.factories import UserFactory
 from dvorik.bookings.errors import TimeUnavailableError
 from dvorik.bookings.models import Booking, BookingActor, BookingStatus
-from dvorik.bookings.services.cancellation import cancel_booking, refund_booking
+from dvorik.bookings.services.cancellation import (
+    cancel_booking,
+    cancel_remaining_days,
+    refund_booking,
+)
 from dvorik.bookings.services.checkout import start_checkout
-from dvorik.bookings.services.confirmation import confirm_checkout, reconcile_booking_payment
+from dvorik.bookings.services.confirmation import reconcile_booking_payment
 from dvorik.bookings.services.requests import accept_booking
 from dvorik.bookings.tasks import apply_booking_deadlines, send_pending_refunds
 from dvorik.bookings.tests.api import (
+    create_paid_series,
     create_request,
     create_series,
     create_unpaid_booking,
     get_refusal,
+    get_status_and_refunds,
+    list_refund_amounts,
     list_statuses,
     open_checkout,
     post_booking,
     post_extension,
     post_series,
+    prepare_confirmation,
     settle_checkout,
 )
 from dvorik.bookings.tests.factories import BookingFactory, build_period
@@ -35,18 +43,7 @@ from dvorik.spaces.tests.factories import SpaceFactory
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-def prepare_confirmation(booking):
-    """Charge the booking at the provider and return the call that tells the server."""
-    checkout = open_checkout(booking)
-    settle_checkout(checkout)
-    return partial(confirm_checkout, provider_ref=str(checkout.id))
-
-
-def get_outcome():
-    return Booking.objects.get().status, list(Refund.objects.values_list("amount", flat=True))
-
-
-def test_fifty_bookings_of_one_slot_have_one_winner():
+def test_only_one_of_fifty_bookings_of_one_slot_succeeds():
     space = SpaceFactory()
     drivers = UserFactory.create_batch(50)
 
@@ -74,7 +71,7 @@ def test_simultaneous_calls_with_one_idempotency_key_return_one_booking():
     assert [response.json()["id"] for response in responses] == [str(Booking.objects.get().id)] * 2
 
 
-def test_simultaneous_acceptances_of_overlapping_requests_have_one_winner():
+def test_only_one_of_simultaneous_overlapping_acceptances_succeeds():
     first_request = create_request(**build_period(10, 12))
     second_request = create_request(space=first_request.space, **build_period(11, 13))
 
@@ -99,7 +96,7 @@ def test_simultaneous_confirmations_pay_once():
 
     run_concurrently(confirm, confirm)
 
-    assert get_outcome() == (BookingStatus.PAID, [])
+    assert get_status_and_refunds() == (BookingStatus.PAID, [])
 
 
 def test_payment_that_races_the_deadline_is_either_applied_or_refunded(clock):
@@ -112,7 +109,7 @@ def test_payment_that_races_the_deadline_is_either_applied_or_refunded(clock):
 
     run_concurrently(confirm, pass_deadline)
 
-    assert get_outcome() in [(BookingStatus.PAID, []), (BookingStatus.EXPIRED, [200_00])]
+    assert get_status_and_refunds() in [(BookingStatus.PAID, []), (BookingStatus.EXPIRED, [200_00])]
 
 
 def test_payment_that_races_a_cancellation_is_refunded_once():
@@ -121,7 +118,7 @@ def test_payment_that_races_a_cancellation_is_refunded_once():
 
     run_concurrently(prepare_confirmation(booking), cancel)
 
-    assert get_outcome() == (BookingStatus.CANCELLED, [200_00])
+    assert get_status_and_refunds() == (BookingStatus.CANCELLED, [200_00])
 
 
 def test_simultaneous_partial_refunds_cannot_exceed_the_payment():
@@ -129,7 +126,7 @@ def test_simultaneous_partial_refunds_cannot_exceed_the_payment():
 
     run_concurrently(refund, refund)
 
-    assert get_outcome() == (BookingStatus.PAID, [150_00])
+    assert get_status_and_refunds() == (BookingStatus.PAID, [150_00])
 
 
 def test_two_workers_apply_a_deadline_once():
@@ -148,7 +145,7 @@ def test_two_workers_send_a_refund_once():
     assert (Refund.objects.get().attempt_count, FakeRefund.objects.count()) == (1, 1)
 
 
-def test_series_and_a_booking_of_its_last_day_have_one_winner():
+def test_only_one_of_a_series_and_a_booking_of_its_last_day_succeeds():
     space = SpaceFactory()
 
     responses = run_concurrently(
@@ -190,7 +187,18 @@ def test_series_payment_that_races_a_cancellation_is_all_or_nothing():
     ]
 
 
-def test_simultaneous_extension_requests_have_one_winner():
+def test_series_cancellation_that_races_the_cancellation_of_a_day_refunds_each_day_once():
+    day = create_paid_series()[1]
+
+    run_concurrently(
+        partial(cancel_remaining_days, booking_id=day.id),
+        partial(cancel_booking, booking_id=day.id, actor=BookingActor.DRIVER),
+    )
+
+    assert list_refund_amounts() == [200_00] * 3
+
+
+def test_only_one_of_simultaneous_extension_requests_succeeds():
     extend = partial(post_extension, BookingFactory(space__instant_booking=False))
 
     responses = run_concurrently(extend, extend)

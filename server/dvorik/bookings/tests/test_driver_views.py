@@ -92,6 +92,12 @@ def test_driver_loses_the_access_instruction_on_cancellation():
     assert post_action(booking, "cancel", user=booking.driver).json()["accessInfo"] is None
 
 
+def test_owner_sees_the_access_instruction_before_payment():
+    booking = BookingFactory(status=BookingStatus.REQUESTED)
+
+    assert fetch_booking(booking, viewer=booking.owner)["accessInfo"] == ACCESS_INFO
+
+
 def test_edited_access_instruction_reaches_an_existing_booking():
     booking = BookingFactory()
 

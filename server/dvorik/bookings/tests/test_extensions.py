@@ -10,6 +10,7 @@ from dvorik.bookings.tests.api import (
     complete_checkout,
     fetch_booking,
     get_refusal,
+    list_refund_amounts,
     list_statuses,
     open_checkout,
     post_action,
@@ -21,7 +22,6 @@ from dvorik.bookings.tests.factories import (
     build_period,
     create_extension,
 )
-from dvorik.payments.models import Refund
 
 
 @pytest.fixture
@@ -32,10 +32,6 @@ def booking():
 def get_combined_period(booking):
     body = fetch_booking(booking)
     return body["combinedStart"], body["combinedEnd"]
-
-
-def list_refund_amounts():
-    return sorted(Refund.objects.values_list("amount", flat=True))
 
 
 @pytest.mark.parametrize(
@@ -148,7 +144,7 @@ def test_cancellation_refunds_the_booking_and_its_extension(booking):
     assert (list_statuses(), list_refund_amounts()) == (["cancelled"] * 2, [100_00, 200_00])
 
 
-def test_stated_refund_judges_each_booking_by_its_own_start(booking, clock):
+def test_stated_refund_is_calculated_from_each_bookings_own_start(booking, clock):
     create_extension(booking)
 
     clock.move_to(booking.start - timedelta(hours=23))
@@ -165,7 +161,7 @@ def test_late_cancellation_refunds_only_the_extension_that_is_over_a_day_away(bo
     assert list_refund_amounts() == [100_00]
 
 
-def test_cancelled_extension_takes_only_later_extensions_with_it(booking):
+def test_cancelling_an_extension_cancels_only_the_later_extensions(booking):
     first_extension = create_extension(booking)
     create_extension(first_extension)
 

@@ -4,14 +4,11 @@ import pytest
 
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.tests.api import list_passes
 from dvorik.bookings.tests.factories import BookingFactory, build_period
 from dvorik.spaces.tests.factories import SpacePhotoFactory
 
 pytestmark = pytest.mark.usefixtures("clock")
-
-
-def list_passes(user):
-    return create_api_client(user).get("/passes").json()["results"]
 
 
 def test_pass_has_the_access_instruction():

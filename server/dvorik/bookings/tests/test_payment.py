@@ -217,6 +217,16 @@ def test_charge_for_a_cancelled_booking_is_refunded(booking):
     assert list_refunds() == [(200_00, RefundReason.UNAPPLIED_CHARGE)]
 
 
+def test_periodic_task_finds_a_charge_for_a_cancelled_booking(booking):
+    checkout = open_checkout(booking)
+    post_action(booking, "cancel", user=booking.driver)
+    settle_checkout(checkout)
+
+    reconcile_pending_payments()
+
+    assert list_refunds() == [(200_00, RefundReason.UNAPPLIED_CHARGE)]
+
+
 def test_duplicate_charge_is_refunded_and_the_booking_stays_paid(booking):
     first_checkout = open_checkout(booking)
     complete_checkout(first_checkout, PaymentStatus.FAILED)

@@ -52,6 +52,14 @@ def test_owner_gets_one_push_with_the_new_plate():
     )
 
 
+def test_change_past_the_hourly_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("dvorik.bookings.services.plates.MAX_PLATE_CHANGES_PER_HOUR", 1)
+    booking = BookingFactory()
+    put_plate(booking)
+
+    assert get_refusal(put_plate(booking, OLD_PLATE)) == (429, "rate_limited")
+
+
 def test_extensions_follow_the_plate():
     booking = BookingFactory()
     create_extension(booking)

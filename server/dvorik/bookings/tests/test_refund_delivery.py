@@ -1,5 +1,4 @@
 from datetime import timedelta
-from unittest.mock import patch
 
 import pytest
 
@@ -8,6 +7,7 @@ from dvorik.bookings.services.cancellation import refund_booking
 from dvorik.bookings.tasks import send_pending_refunds
 from dvorik.bookings.tests.api import fetch_booking
 from dvorik.bookings.tests.factories import BookingFactory
+from dvorik.common.models import StaffMail
 from dvorik.payments.errors import InvalidRefundAmountError
 from dvorik.payments.models import Refund, RefundStatus
 
@@ -62,9 +62,8 @@ def test_failed_refund_is_retried_with_its_id_as_the_idempotency_key(
 def test_staff_get_one_mail_for_a_refund_that_keeps_failing(booking, provider_outage, clock):
     refund_booking(booking_id=booking.id, amount=200_00)
 
-    with patch("dvorik.payments.services.queue_staff_mail") as queue_staff_mail:
-        send_pending_refunds()
-        clock.shift(timedelta(minutes=1))
-        send_pending_refunds()
+    send_pending_refunds()
+    clock.shift(timedelta(minutes=1))
+    send_pending_refunds()
 
-    assert (Refund.objects.get().attempt_count, queue_staff_mail.call_count) == (2, 1)
+    assert (Refund.objects.get().attempt_count, StaffMail.objects.count()) == (2, 1)

@@ -57,7 +57,7 @@ def test_period_that_was_requested_again_is_not_offered(booking):
 
 
 @pytest.mark.parametrize(("original_status", "expected"), [("paid", True), ("cancelled", False)])
-def test_extension_is_offered_only_while_its_original_stands(original_status, expected):
+def test_extension_is_offered_only_while_its_original_is_paid(original_status, expected):
     extension = create_extension(BookingFactory(status=original_status), status="expired")
 
     assert (fetch_booking(extension)["renewal"] is not None) is expected

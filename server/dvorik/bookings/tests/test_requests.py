@@ -98,9 +98,9 @@ def test_decline_needs_a_reason(booking):
 
 
 def test_payment_declines_an_overlapping_request_and_tells_its_driver_why(booking):
-    rival_booking = create_unpaid_booking(space=booking.space, **build_period(11, 13))
+    overlapping_booking = create_unpaid_booking(space=booking.space, **build_period(11, 13))
 
-    complete_checkout(open_checkout(rival_booking))
+    complete_checkout(open_checkout(overlapping_booking))
 
     body = fetch_booking(booking)
     assert (body["status"], body["closedBy"]) == ("declined", "system")

@@ -40,6 +40,14 @@ def test_quote_has_the_total_its_breakdown_and_the_cancellation_deadline():
     }
 
 
+def test_quote_charges_elapsed_time_across_a_daylight_saving_change():
+    period = {"start": "2027-10-31T01:00:00+02:00", "end": "2027-10-31T04:00:00+01:00"}
+
+    quote = fetch_resource(SpaceFactory(time_zone="Europe/Berlin"), "quote", **period).json()
+
+    assert quote["price"]["hourCount"] == 4
+
+
 def test_quote_within_a_day_of_the_start_has_no_free_cancellation():
     quote = fetch_resource(SpaceFactory(), "quote", **build_period(9, 12, day=13)).json()
 

@@ -8,10 +8,10 @@ from django.utils import timezone
 
 from dvorik.accounts.models import User
 from dvorik.bookings.models import Booking
+from dvorik.bookings.selectors import get_booking_for_party
 from dvorik.chat.errors import OwnSpaceThreadError
 from dvorik.chat.models import Membership, Thread, ThreadKind
 from dvorik.chat.selectors import get_thread
-from dvorik.common.errors import NotFoundError
 from dvorik.common.rate_limits import consume_rate_limit
 from dvorik.notifications.services import emit_to_users
 from dvorik.spaces.selectors import get_space, get_visible_spaces
@@ -52,9 +52,7 @@ def open_space_thread(*, driver: User, space_id: UUID) -> Thread:
 
 def open_booking_thread(*, user: User, booking_id: UUID) -> Thread:
     """Return the thread of the booking's driver and space. `user` is the driver or the owner."""
-    booking = Booking.objects.filter_by_party(user_id=user.id).filter(id=booking_id).first()
-    if booking is None:
-        raise NotFoundError(f"user_id={user.id} is not a party of booking_id={booking_id}")
+    booking = get_booking_for_party(party=user, booking_id=booking_id)
     return get_or_create_thread(
         kind=ThreadKind.BOOKING,
         user_id=booking.driver_id,

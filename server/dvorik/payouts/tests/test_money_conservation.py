@@ -23,7 +23,11 @@ from dev.checkout.models import FakeCheckout, FakeRefund
 from dvorik.accounts.tests.factories import UserFactory
 from dvorik.bookings.models import LIVE_STATUSES, PAID_STATUSES, Booking, BookingActor
 from dvorik.bookings.series import get_local_date, list_series_days
-from dvorik.bookings.services.cancellation import cancel_booking, refund_booking
+from dvorik.bookings.services.cancellation import (
+    cancel_booking,
+    cancel_remaining_days,
+    refund_booking,
+)
 from dvorik.bookings.services.checkout import start_checkout
 from dvorik.bookings.services.confirmation import confirm_checkout
 from dvorik.bookings.services.creation import BookingDraft, create_booking
@@ -80,21 +84,21 @@ class MoneyMachine(RuleBasedStateMachine):
 
     @initialize(target=bookings)
     def start_with_due_earnings(self):
-        booking = self.book(lead_hours=2)
-        self.pay(booking, PaymentStatus.SUCCEEDED)
+        booking = self.book_space(lead_hours=2)
+        self.pay_booking(booking, PaymentStatus.SUCCEEDED)
         self.clock.shift(timedelta(hours=52))
         return booking
 
     @rule(target=bookings, lead_hours=LEAD_HOURS)
-    def book(self, lead_hours):
+    def book_space(self, lead_hours):
         start = timezone.now() + timedelta(hours=lead_hours)
         draft = build_draft(space=SpaceFactory(owner=self.owner), start=start)
         return create_booking(driver=UserFactory(), draft=draft, expected_total=BOOKING_TOTAL)
 
     @rule(target=bookings, lead_hours=LEAD_HOURS)
     def book_and_pay(self, lead_hours):
-        booking = self.book(lead_hours)
-        self.pay(booking, PaymentStatus.SUCCEEDED)
+        booking = self.book_space(lead_hours)
+        self.pay_booking(booking, PaymentStatus.SUCCEEDED)
         return booking
 
     @rule(target=bookings, lead_hours=LEAD_HOURS, outcome=OUTCOMES)
@@ -108,28 +112,28 @@ class MoneyMachine(RuleBasedStateMachine):
             expected_total=SERIES_DAY_COUNT * BOOKING_TOTAL,
             repeat_dates=[first_date + timedelta(days=index) for index in range(SERIES_DAY_COUNT)],
         )
-        self.pay(first_day, outcome)
+        self.pay_booking(first_day, outcome)
         return multiple(*list_series_days(booking=first_day))
 
     @rule(target=bookings, booking=bookings, outcome=OUTCOMES)
-    def extend(self, booking, outcome):
+    def extend_booking(self, booking, outcome):
         original_id = booking.original_booking_id or booking.id
         draft = build_draft(space=booking.space, start=booking.end, original_booking_id=original_id)
         with suppress(DomainError):
             extension = create_booking(
                 driver=booking.driver, draft=draft, expected_total=BOOKING_TOTAL
             )
-            self.pay(extension, outcome)
+            self.pay_booking(extension, outcome)
             return extension
         return multiple()
 
     @rule(target=bookings, lead_hours=LEAD_HOURS, outcome=OUTCOMES)
     def book_and_extend(self, lead_hours, outcome):
         booking = self.book_and_pay(lead_hours)
-        return multiple(booking, self.extend(booking, outcome))
+        return multiple(booking, self.extend_booking(booking, outcome))
 
     @rule(target=checkouts, booking=bookings, outcome=OUTCOMES)
-    def pay(self, booking, outcome):
+    def pay_booking(self, booking, outcome):
         with suppress(DomainError):
             checkout_id = start_checkout(booking_id=booking.id).rsplit("/", 1)[1]
             report_outcome(checkout_id, outcome)
@@ -138,21 +142,29 @@ class MoneyMachine(RuleBasedStateMachine):
 
     @rule(target=checkouts, lead_hours=LEAD_HOURS, retry_outcome=OUTCOMES)
     def retry_failed_payment(self, lead_hours, retry_outcome):
-        booking = self.book(lead_hours)
-        return multiple(self.pay(booking, PaymentStatus.FAILED), self.pay(booking, retry_outcome))
+        booking = self.book_space(lead_hours)
+        return multiple(
+            self.pay_booking(booking, PaymentStatus.FAILED),
+            self.pay_booking(booking, retry_outcome),
+        )
 
     @rule(checkout_id=checkouts)
-    def charge(self, checkout_id):
+    def charge_checkout(self, checkout_id):
         """Depending on the history, this is a timely, late or duplicate charge, or a replay."""
         report_outcome(checkout_id, PaymentStatus.SUCCEEDED)
 
     @rule(booking=bookings, actor=ACTORS)
-    def cancel(self, booking, actor):
+    def cancel_single_booking(self, booking, actor):
         with suppress(DomainError):
             cancel_booking(booking_id=booking.id, actor=actor, reason="Plans changed.")
 
+    @rule(booking=bookings)
+    def cancel_series(self, booking):
+        with suppress(DomainError):
+            cancel_remaining_days(booking_id=booking.id)
+
     @rule(booking=bookings, amount=AMOUNTS)
-    def refund(self, booking, amount):
+    def refund_payment(self, booking, amount):
         with suppress(DomainError):
             refund_booking(booking_id=booking.id, amount=amount)
 
@@ -163,7 +175,7 @@ class MoneyMachine(RuleBasedStateMachine):
         return multiple()
 
     @rule(dispute=disputes, amount=AMOUNTS)
-    def resolve(self, dispute, amount):
+    def close_dispute(self, dispute, amount):
         with suppress(DomainError):
             resolve_dispute(
                 moderator=self.moderator, dispute_id=dispute.id, resolution="", refund_amount=amount

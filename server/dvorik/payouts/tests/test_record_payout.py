@@ -93,7 +93,7 @@ def test_queue_refresh_updates_the_amount_and_keeps_the_waiting_time(clock, owne
     assert (account.due_amount, account.due_since) == (2_300_00, first_refresh_time)
 
 
-def test_full_payout_takes_the_owner_off_the_queue(owner):
+def test_full_payout_removes_the_owner_from_the_queue(owner):
     refresh_payout_queue()
 
     pay_out(owner, 2_000_00)

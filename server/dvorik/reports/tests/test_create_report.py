@@ -24,6 +24,19 @@ def test_second_report_of_the_same_target_is_refused():
     assert post_report(review, reporter=reporter).json()["code"] == "already_reported"
 
 
+def test_report_names_its_reporter():
+    reporter = UserFactory()
+
+    assert post_report(SpaceFactory(), reporter=reporter).json()["reporterId"] == str(reporter.id)
+
+
+def test_report_past_the_daily_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("dvorik.reports.services.DAILY_REPORT_LIMIT", 1)
+    reporter = report_target(SpaceFactory()).reporter
+
+    assert post_report(SpaceFactory(), reporter=reporter).json()["code"] == "rate_limited"
+
+
 def test_report_of_own_content_is_refused():
     space = SpaceFactory()
 

@@ -29,6 +29,12 @@ def test_driver_reviews_a_completed_booking():
     assert (response.json()["rating"], response.json()["text"]) == (4, "Easy to find.")
 
 
+def test_review_names_its_booking():
+    booking = CompletedBookingFactory()
+
+    assert post_review(booking).json()["bookingId"] == str(booking.id)
+
+
 def test_ended_booking_is_reviewable_before_the_worker_completes_it():
     booking = CompletedBookingFactory(status=BookingStatus.ACTIVE)
 

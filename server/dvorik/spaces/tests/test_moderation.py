@@ -116,7 +116,7 @@ def test_two_moderators_give_one_decision_on_a_content_change(space):
     assert sum(isinstance(result, ReviewOutdatedError) for result in results) == 1
 
 
-def test_rejected_revision_leaves_the_live_version_alone(moderator, space):
+def test_rejected_revision_leaves_the_live_version_unchanged(moderator, space):
     revision = create_revision(space, price_per_hour=150_00)
 
     reject_revision(moderator=moderator, revision_id=revision.id, reason="Too high")

@@ -8,6 +8,7 @@ from dvorik.accounts.locks import lock_users
 from dvorik.accounts.models import Block, User, UserRole, UserStatus
 from dvorik.accounts.services.sessions import ban_registration, revoke_user_sessions
 from dvorik.bookings.models import Booking
+from dvorik.bookings.notifications import BOOKING_LINK_PREFIX
 from dvorik.bookings.services.cancellation import cancel_unpaid_bookings
 from dvorik.chat.services.messages import anonymize_user_messages
 from dvorik.chat.services.threads import emit_threads_changed_to_counterparts
@@ -72,5 +73,5 @@ def erase_booking_details(*, user: User) -> None:
 
     # The body of a push can quote a reason, a plate or a space's title. An unsent push still goes
     # out, because its title tells the other party about a cancellation.
-    links = bookings.values(link=Concat(Value("dvorik://bookings/"), Cast("id", CharField())))
+    links = bookings.values(link=Concat(Value(BOOKING_LINK_PREFIX), Cast("id", CharField())))
     Notification.objects.filter(link__in=links).update(body="")

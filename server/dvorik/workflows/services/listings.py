@@ -5,11 +5,10 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext_lazy as _
 
-from dvorik.accounts.authentication import require_active_user
-from dvorik.accounts.locks import lock_users
+from dvorik.accounts.locks import lock_active_user
 from dvorik.accounts.models import User
 from dvorik.bookings.models import Booking
-from dvorik.bookings.notifications import emit_booking_updated
+from dvorik.bookings.notifications import BOOKING_LINK_PREFIX, emit_booking_updated
 from dvorik.bookings.services.cancellation import cancel_unpaid_bookings
 from dvorik.notifications.services import create_notification
 from dvorik.spaces.listing import Listing, Location, read_location
@@ -24,7 +23,7 @@ from dvorik.workflows.selectors import get_confirmed_bookings
 @transaction.atomic
 def submit_space(*, owner: User, listing: Listing, idempotency_key: UUID | None) -> Space:
     """Create a pending space. A repeated `idempotency_key` edits the space that it created."""
-    require_active_user(user=lock_users(owner.id)[owner.id])
+    lock_active_user(user_id=owner.id)
     if idempotency_key and (space := owner.spaces.filter(idempotency_key=idempotency_key).first()):
         return edit_space(owner=owner, space_id=space.id, listing=listing)
     return create_space(owner=owner, listing=listing, idempotency_key=idempotency_key)
@@ -81,11 +80,13 @@ def require_movable_space(*, space: Space, location: Location) -> None:
 
 
 def notify_drivers_of_access_change(*, space: Space) -> None:
-    for booking in get_confirmed_bookings(space=space).select_related("driver"):
+    """Send each driver one push and one event, which name their earliest booking."""
+    bookings = get_confirmed_bookings(space=space).order_by("driver_id", "start")
+    for booking in bookings.distinct("driver_id").select_related("driver"):
         create_notification(
             user=booking.driver,
             title=_("The access instruction has changed"),
             body=_("Check your parking pass before you arrive."),
-            link=f"dvorik://bookings/{booking.id}",
+            link=f"{BOOKING_LINK_PREFIX}{booking.id}",
         )
         emit_booking_updated(booking=booking)

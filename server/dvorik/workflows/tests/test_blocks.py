@@ -1,32 +1,21 @@
-from datetime import timedelta
 from functools import partial
 
 import pytest
-from django.utils import timezone
 
 from dvorik.accounts.models import Block
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.bookings.models import UNPAID_STATUSES, Booking, BookingStatus
+from dvorik.bookings.tests.api import post_booking
 from dvorik.bookings.tests.factories import BookingFactory
 from dvorik.common.tests.concurrency import run_concurrently
 from dvorik.spaces.tests.factories import SpaceFactory
 from dvorik.workflows.services.blocks import block_user
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 
 def post_block(blocker, blocked):
     return create_api_client(blocker).post("/me/blocks", {"userId": blocked.id})
-
-
-def post_booking(driver, space):
-    start = timezone.now() + timedelta(days=1)
-    body = {
-        "spaceId": space.id,
-        "start": start,
-        "end": start + timedelta(hours=1),
-        "plate": "А482КМ797",
-        "expectedTotal": space.price_per_hour,
-    }
-    return create_api_client(driver).post("/bookings", body)
 
 
 @pytest.mark.parametrize(
@@ -68,9 +57,9 @@ def test_blocked_driver_cannot_book():
     space, driver = SpaceFactory(), UserFactory()
     post_block(space.owner, driver)
 
-    post_booking(driver, space)
+    response = post_booking(space, driver=driver)
 
-    assert not Booking.objects.exists()
+    assert response.json()["code"] == "user_blocked"
 
 
 def test_unblocked_driver_can_book():
@@ -79,7 +68,7 @@ def test_unblocked_driver_can_book():
 
     create_api_client(space.owner).delete(f"/me/blocks/{driver.id}")
 
-    assert post_booking(driver, space).status_code == 201
+    assert post_booking(space, driver=driver).status_code == 201
 
 
 def test_blocked_user_cannot_remove_the_block():
@@ -89,6 +78,22 @@ def test_blocked_user_cannot_remove_the_block():
     create_api_client(blocked).delete(f"/me/blocks/{blocker.id}")
 
     assert Block.objects.exists()
+
+
+def test_block_names_both_users():
+    blocker, blocked = UserFactory.create_batch(2)
+
+    block = post_block(blocker, blocked).json()
+
+    assert (block["blockerId"], block["blockedId"]) == (str(blocker.id), str(blocked.id))
+
+
+def test_block_past_the_daily_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("dvorik.workflows.services.blocks.DAILY_BLOCK_LIMIT", 1)
+    blocker = UserFactory()
+    post_block(blocker, UserFactory())
+
+    assert post_block(blocker, UserFactory()).json()["code"] == "rate_limited"
 
 
 def test_user_cannot_block_themselves():
@@ -111,6 +116,8 @@ def test_block_list_makes_a_constant_number_of_queries(django_assert_num_queries
 def test_block_concurrent_with_a_booking_leaves_no_unpaid_booking():
     space, driver = SpaceFactory(), UserFactory()
 
-    run_concurrently(partial(post_block, space.owner, driver), partial(post_booking, driver, space))
+    run_concurrently(
+        partial(post_block, space.owner, driver), partial(post_booking, space, driver=driver)
+    )
 
     assert not Booking.objects.filter(status__in=UNPAID_STATUSES).exists()

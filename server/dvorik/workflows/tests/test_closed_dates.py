@@ -58,7 +58,7 @@ def test_closing_without_a_space_closes_all_of_the_owner():
     assert list_closed_dates(yard.owner) == {"Yard": ["2027-05-14"], "Garage": ["2027-05-14"]}
 
 
-def test_closing_all_spaces_leaves_other_owners_alone():
+def test_closing_all_spaces_does_not_affect_other_owners():
     other_space = SpaceFactory(title="Yard")
 
     change_dates(SpaceFactory().owner)

@@ -9,10 +9,13 @@ from rest_framework.test import APIClient
 from dvorik.accounts.errors import AccountSuspendedError
 from dvorik.accounts.models import UserStatus
 from dvorik.accounts.services.sessions import register_user
+from dvorik.accounts.tests.code_requests import post_verification, request_code
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.accounts.tokens import issue_deletion_token
 from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.services.cancellation import refund_booking
 from dvorik.bookings.services.plates import change_plate
+from dvorik.bookings.tasks import send_pending_refunds
 from dvorik.bookings.tests.factories import BookingFactory
 from dvorik.chat.tests.factories import (
     create_booking_thread,
@@ -22,7 +25,7 @@ from dvorik.chat.tests.factories import (
 )
 from dvorik.disputes.services import resolve_dispute
 from dvorik.disputes.tests.factories import create_dispute
-from dvorik.payments.models import Payment
+from dvorik.payments.models import Payment, PaymentStatus
 from dvorik.reports.tests.factories import report_target
 from dvorik.reviews.tests.factories import ReviewFactory
 from dvorik.search.favourites import add_favourite
@@ -105,7 +108,7 @@ def test_deletion_leaves_no_file_in_either_storage(tmp_path, django_capture_on_c
 
 
 def test_session_token_cannot_delete_the_account():
-    assert create_api_client(UserFactory()).delete("/me").status_code in (401, 403)
+    assert create_api_client(UserFactory()).delete("/me").status_code == 403
 
 
 def test_deletion_revokes_the_session_with_its_reason():
@@ -137,6 +140,15 @@ def test_preview_names_the_blocking_booking():
     response = create_api_client(booking.driver).get("/me/deletion-preview")
 
     assert response.json()["blockingBooking"]["id"] == str(booking.id)
+
+
+def test_deletion_token_comes_with_the_preview():
+    booking = BookingFactory(driver__phone=PHONE)
+    code = request_code(PHONE, purpose="deleteAccount")
+
+    body = post_verification(code, PHONE, purpose="deleteAccount").json()
+
+    assert body["deletionPreview"]["blockingBooking"]["id"] == str(booking.id)
 
 
 def test_deletion_cancels_unpaid_bookings():
@@ -171,6 +183,16 @@ def test_deletion_keeps_payments():
     request_deletion(booking.driver)
 
     assert Payment.objects.get().amount == booking.total
+
+
+def test_pending_refund_completes_after_deletion():
+    booking = create_finished_booking()
+    refund_booking(booking_id=booking.id, amount=booking.total)
+    request_deletion(booking.driver)
+
+    send_pending_refunds()
+
+    assert Payment.objects.get().status == PaymentStatus.REFUNDED
 
 
 def test_open_dispute_can_refund_after_deletion():

@@ -4,8 +4,11 @@ import pytest
 
 from dvorik.accounts.models import UserStatus
 from dvorik.bookings.models import BookingStatus
-from dvorik.bookings.tests.api import create_unpaid_booking
-from dvorik.bookings.tests.test_concurrency import get_outcome, prepare_confirmation
+from dvorik.bookings.tests.api import (
+    create_unpaid_booking,
+    get_status_and_refunds,
+    prepare_confirmation,
+)
 from dvorik.common.tests.concurrency import run_concurrently
 from dvorik.workflows.services.deletion import delete_account
 
@@ -20,7 +23,7 @@ def test_deletion_that_races_a_payment_is_either_refused_or_refunds_it(party_nam
     run_concurrently(prepare_confirmation(booking), partial(delete_account, user_id=party.id))
 
     party.refresh_from_db()
-    assert (party.status, *get_outcome()) in [
+    assert (party.status, *get_status_and_refunds()) in [
         (UserStatus.ACTIVE, BookingStatus.PAID, []),
         (UserStatus.DELETED, BookingStatus.CANCELLED, [booking.total]),
     ]

@@ -4,12 +4,13 @@ from datetime import date, timedelta
 
 import pytest
 
-from dvorik.accounts.tests.factories import UserFactory, create_api_client
+from dvorik.accounts.tests.factories import UserFactory
 from dvorik.bookings.models import BookingStatus
 from dvorik.bookings.tests.api import (
     complete_checkout,
     create_series,
     get_refusal,
+    list_passes,
     list_statuses,
     open_checkout,
     post_action,
@@ -26,10 +27,6 @@ from dvorik.workflows.services.suspension import suspend_user
 pytestmark = pytest.mark.usefixtures("clock")
 
 SECOND_SERIES_DATE = date(2027, 5, 17)
-
-
-def list_passes(driver):
-    return create_api_client(driver).get("/passes").json()["results"]
 
 
 def test_one_closed_date_prevents_the_whole_series():
@@ -88,7 +85,7 @@ def test_running_extension_blocks_deletion(clock):
         delete_account(user_id=booking.driver_id)
 
 
-def test_suspension_of_a_parked_driver_cancels_and_refunds_only_the_extension(clock):
+def test_suspension_during_a_booking_cancels_and_refunds_only_the_extension(clock):
     booking = BookingFactory()
     extension = create_extension(booking)
     clock.move_to(booking.start)

@@ -94,6 +94,15 @@ def test_edited_access_instruction_is_announced_without_its_text(client, space):
     assert "9999" not in notification.title + notification.body
 
 
+def test_driver_with_several_bookings_gets_one_push_about_the_access_instruction(client, space):
+    driver = BookingFactory(space=space, **build_period(10, 12, day=17)).driver
+    earliest_booking = BookingFactory(space=space, driver=driver, **build_period(10, 12))
+
+    edit_space(client, space, accessInfo="Gate code 9999")
+
+    assert driver.notifications.get().link == f"dvorik://bookings/{earliest_booking.id}"
+
+
 def test_unchanged_access_instruction_is_not_announced(client, space):
     BookingFactory(space=space)
 
@@ -106,6 +115,15 @@ def test_narrower_hours_keep_existing_bookings(client, space):
     booking = BookingFactory(space=space, **build_period(14, 16))
 
     edit_space(client, space, availability=FRIDAY_MORNING)
+
+    booking.refresh_from_db()
+    assert booking.status == BookingStatus.PAID
+
+
+def test_pause_keeps_existing_bookings(client, space):
+    booking = BookingFactory(space=space)
+
+    client.post(f"/me/spaces/{space.id}/pause")
 
     booking.refresh_from_db()
     assert booking.status == BookingStatus.PAID

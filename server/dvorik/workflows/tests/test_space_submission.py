@@ -37,6 +37,9 @@ def test_owner_reads_back_what_they_submitted(owner):
 
     space = create_api_client(owner).post("/me/spaces", body).json()
 
+    space["availability"] = [
+        {name: rule[name] for name in MONDAY_RULE} for rule in space["availability"]
+    ]
     space["photoIds"] = [photo["id"] for photo in space["photos"]]
     space["documentIds"] = [document["id"] for document in space["documents"]]
     assert {name: space[name] for name in body} == body

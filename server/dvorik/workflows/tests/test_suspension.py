@@ -7,6 +7,7 @@ from dvorik.accounts.models import UserStatus
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.bookings.models import BookingStatus
 from dvorik.bookings.tests.factories import BookingFactory
+from dvorik.notifications.selectors import list_push_tokens
 from dvorik.payments.models import Refund
 from dvorik.reports.tests.factories import report_target
 from dvorik.reviews.tests.factories import ReviewFactory
@@ -45,13 +46,22 @@ def test_suspension_refunds_an_imminent_booking_in_full(role):
     assert Refund.objects.get().amount == booking.total
 
 
-def test_suspension_leaves_a_parked_driver_parked():
+def test_suspension_keeps_an_active_booking():
     booking = BookingFactory(start=timezone.now() - timedelta(hours=1))
 
     suspend_account(booking.driver)
 
     booking.refresh_from_db()
     assert booking.status == BookingStatus.ACTIVE
+
+
+def test_suspension_removes_the_push_tokens():
+    user = UserFactory()
+    create_api_client(user).put("/me/push-token", {"token": "device-1"})
+
+    suspend_account(user)
+
+    assert list_push_tokens(user_id=user.id) == []
 
 
 def test_suspension_hides_the_users_spaces():

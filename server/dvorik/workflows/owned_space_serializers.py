@@ -1,6 +1,5 @@
 from rest_framework import serializers
 
-from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.spaces.models import Space
 from dvorik.spaces.serializers import OwnedSpaceSerializer
 from dvorik.workflows.selectors import get_confirmed_bookings
@@ -13,7 +12,3 @@ class OwnedSpaceDetailSerializer(OwnedSpaceSerializer):
 
     def get_confirmed_booking_count(self, space: Space) -> int:
         return get_confirmed_bookings(space=space).count()
-
-
-class IdempotencyKeySerializer(CamelCaseSerializer):
-    idempotency_key = serializers.UUIDField(allow_null=True)

@@ -20,6 +20,15 @@ def test_suspension_updates_the_counterpart(connect_socket):
     assert socket.receive_event() == THREADS_CHANGED_EVENT
 
 
+def test_suspension_disconnects_the_user(connect_socket):
+    user = UserFactory()
+    socket = connect_socket(create_session_token(user))
+
+    suspend_user(moderator=UserFactory(), user_id=user.id)
+
+    assert socket.receive_event() == ("disconnect", "server disconnect")
+
+
 def test_lifted_suspension_updates_the_counterpart(connect_socket):
     thread = create_booking_thread()
     thread.owner.status = UserStatus.SUSPENDED

@@ -1,0 +1,17 @@
+from datetime import timedelta
+
+import pytest
+
+from dvorik.common.models import RateLimitCounter
+from dvorik.common.rate_limits import consume_rate_limit
+from dvorik.common.tasks import delete_expired_rate_limit_counters
+
+
+@pytest.mark.parametrize(("age_hours", "expected_count"), [(25, 1), (26, 0)])
+def test_counter_is_deleted_over_a_day_after_its_window(clock, age_hours, expected_count):
+    consume_rate_limit(scope="test", subject="", limit=1, window=timedelta(hours=1))
+    clock.shift(timedelta(hours=age_hours))
+
+    delete_expired_rate_limit_counters()
+
+    assert RateLimitCounter.objects.count() == expected_count
