@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Text } from '@/components/common';
 import { useAvailability } from '@/hooks/bookingForm/useAvailability';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useNow } from '@/hooks/common/useNow';
 import type { Booking } from '@/services/bookingService';
 import { parsePeriod, serializePeriod } from '@/utils/bookingPeriods';
@@ -15,7 +14,6 @@ import { formatPeriod, MINUTE_MS } from '@/utils/time';
 export function BookAgainBar({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const now = useNow(MINUTE_MS);
   const { data: intervals } = useAvailability(booking.spaceId);
   const { spaceId, combinedStart: start, combinedEnd: end } = booking;
@@ -34,9 +32,9 @@ export function BookAgainBar({ booking }: { booking: Booking }) {
         {t('favourites.nextFreePeriod', { period: formatPeriod(period, timeZone) })}
       </Text>
       <Button
-        label={t(isOnline ? 'favourites.bookAgain' : 'space.connectToBook')}
+        label={t('favourites.bookAgain')}
+        offlineLabel={t('space.connectToBook')}
         icon="repeat"
-        isDisabled={!isOnline}
         onPress={() =>
           navigation.navigate('BookingForm', { spaceId, period: serializePeriod(period) })
         }

@@ -29,12 +29,15 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       navigationBarTranslucent
       onRequestClose={onClose}>
       {/* On Android, a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: fixedColors.dark }}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={{ flex: 1, backgroundColor: fixedColors.dark }}>
         <StatusBar style="light" />
         <PhotoPager
           photos={photos}
           initialIndex={initialIndex}
           isScrollEnabled={!isZoomed}
+          hasArrows={!isZoomed}
           counterOffset={bottomPadding}
           renderPhoto={(photo, index) => (
             <ZoomablePhoto

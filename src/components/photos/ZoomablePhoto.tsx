@@ -13,7 +13,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 5;
 
 /** `cacheKey` identifies an image whose signed `url` changes between requests. */
-export type ViewerPhoto = { url: string; cacheKey?: string };
+export type ViewerPhoto = { url: string; thumbnailUrl?: string; cacheKey?: string };
 
 type ZoomablePhotoProps = {
   photo: ViewerPhoto;
@@ -69,6 +69,8 @@ export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: Zoomable
             accessible
             accessibilityLabel={label}
             source={{ uri: photo.url, cacheKey: photo.cacheKey }}
+            placeholder={photo.thumbnailUrl}
+            placeholderContentFit="contain"
             allowDownscaling={false}
             contentFit="contain"
             style={{ flex: 1 }}

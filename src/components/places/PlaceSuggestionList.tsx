@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { PlaceMessage } from './PlaceMessage';
 import { PlaceRow } from './PlaceRow';
 
-import { Button, InlineAlert, Text } from '@/components/common';
+import { InlineAlert, RetryAlert } from '@/components/common';
 import type { Place } from '@/services/placeService';
 import { getErrorMessage } from '@/utils/apiError';
 
@@ -25,21 +26,14 @@ function SuggestionStatus({ query }: Pick<PlaceSuggestionListProps, 'query'>) {
     return <ActivityIndicator aria-label={t('common.loading')} />;
   }
   if (query.error) {
-    return (
-      <InlineAlert
-        tone="error"
-        message={getErrorMessage(query.error)}
-        action={
-          <Button label={t('common.retry')} variant="text" size="small" onPress={query.refetch} />
-        }
-      />
-    );
+    return <RetryAlert message={getErrorMessage(query.error)} onRetry={query.refetch} />;
   }
   return (
-    <View aria-live="polite" className="gap-0.5">
-      <Text variant="bodyBold">{t('search.places.emptyTitle')}</Text>
-      <Text variant="caption">{t('search.places.emptyMessage')}</Text>
-    </View>
+    <PlaceMessage
+      icon="search"
+      title={t('search.places.emptyTitle')}
+      message={t('search.places.emptyMessage')}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { ReviewForm } from './ReviewForm';
 import { ReviewItem } from './ReviewItem';
 import { type RatingValue, StarInput } from './Stars';
 
-import { Button, Card, InlineAlert, Sheet, Text } from '@/components/common';
+import { Card, InlineAlert, RetryAlert, Sheet, Text } from '@/components/common';
 import { useBookingReview } from '@/hooks/reviews/useBookingReview';
 
 type BookingReviewCardProps = { bookingId: string; spaceTitle: string };
@@ -52,10 +52,7 @@ export function BookingReviewCard(props: BookingReviewCardProps) {
   const { data: review, isLoadingError, refetch } = useBookingReview(props.bookingId);
 
   if (isLoadingError) {
-    const retryButton = (
-      <Button label={t('common.retry')} variant="text" size="small" onPress={refetch} />
-    );
-    return <InlineAlert tone="neutral" message={t('reviews.loadFailed')} action={retryButton} />;
+    return <RetryAlert tone="neutral" message={t('reviews.loadFailed')} onRetry={refetch} />;
   }
   if (review === undefined) {
     return null;

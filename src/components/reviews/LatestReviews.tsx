@@ -4,22 +4,26 @@ import { View } from 'react-native';
 
 import { ReviewItem } from './ReviewItem';
 
-import { Button, Skeleton, Text } from '@/components/common';
+import { Button, InlineAlert, RetryAlert, Skeleton, Text } from '@/components/common';
 import { useSpaceReviews } from '@/hooks/reviews/useSpaceReviews';
 import type { Space } from '@/services/spaceService';
+import { formatNumber } from '@/utils/numbers';
 
 const SHOWN_REVIEW_COUNT = 3;
 
 function LatestReviewList({ spaceId }: { spaceId: string }) {
   const { t } = useTranslation();
-  const { data, isFetching } = useSpaceReviews(spaceId);
+  const { data, isFetching, isPaused, refetch } = useSpaceReviews(spaceId);
   const reviews = data?.pages[0]?.results.slice(0, SHOWN_REVIEW_COUNT);
 
+  if (!reviews && isPaused) {
+    return <InlineAlert tone="neutral" icon="cloud-offline" message={t('common.offlineMessage')} />;
+  }
   if (!reviews) {
     return isFetching ? (
       <Skeleton className="h-16" />
     ) : (
-      <Text color="onSurfaceVariant">{t('reviews.loadFailed')}</Text>
+      <RetryAlert tone="neutral" message={t('reviews.loadFailed')} onRetry={refetch} />
     );
   }
   return (
@@ -38,13 +42,13 @@ export function LatestReviews({ space }: { space: Space }) {
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between">
         <Text role="heading" variant="subtitle">
           {t('reviews.title')}
         </Text>
         {hasReviews && (
           <Button
-            label={t('reviews.seeAll', { total: space.ratingCount })}
+            label={t('reviews.seeAll', { total: formatNumber(space.ratingCount) })}
             variant="text"
             size="small"
             className="-my-2 -mr-4"

@@ -16,13 +16,13 @@ export function RatingDistribution({ ratings }: { ratings: RatingCount[] }) {
   const average = ratings.reduce((sum, row) => sum + row.rating * row.reviewCount, 0) / totalCount;
 
   return (
-    <Card className="mb-3 flex-row items-center gap-5">
+    <Card className="mb-3 flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
       <View className="items-center gap-1">
         <Text variant="display">{formatNumber(average, 1)}</Text>
-        <Stars rating={Math.round(average)} />
+        <Stars rating={average} />
         <Text variant="caption">{t('reviews.reviewCount', { count: totalCount })}</Text>
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="grow basis-1/2 gap-0.5">
         {ratings.map(({ rating, reviewCount }) => (
           <View
             key={rating}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { type RatingValue, StarInput } from './Stars';
 
 import { Button, RefusalAlert, Text, TextField } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useCreateReview } from '@/hooks/reviews/useBookingReview';
 
 const MAX_TEXT_LENGTH = 1000;
@@ -20,7 +19,6 @@ type ReviewFormProps = {
 export function ReviewForm(props: ReviewFormProps) {
   const { rating, onRatingChange, onTextChange } = props;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const creation = useCreateReview(props.bookingId);
   const [text, setText] = useState(props.initialText);
 
@@ -44,8 +42,8 @@ export function ReviewForm(props: ReviewFormProps) {
       />
       <RefusalAlert error={creation.refusal} />
       <Button
-        label={t(isOnline ? 'reviews.publish' : 'reviews.connectToPublish')}
-        isDisabled={!isOnline}
+        label={t('reviews.publish')}
+        offlineLabel={t('reviews.connectToPublish')}
         isBusy={creation.isPending}
         onPress={() => creation.mutate({ rating, text })}
       />

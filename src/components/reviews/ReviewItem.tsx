@@ -22,7 +22,7 @@ export function ReviewItem({ review, maxLineCount }: { review: Review; maxLineCo
           <Text variant="bodyBold" numberOfLines={1}>
             {authorName}
           </Text>
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Stars rating={review.rating} />
             <Text variant="caption">{formatDate(review.createdAt)}</Text>
           </View>

@@ -1,21 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Touchable } from '@/components/common';
+import { Icon, type IconName, Touchable } from '@/components/common';
 import { playSelectionHaptic } from '@/utils/haptics';
+import { formatNumber } from '@/utils/numbers';
 
 const RATINGS = [1, 2, 3, 4, 5] as const;
 
 export type RatingValue = (typeof RATINGS)[number];
 
-function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
-  return (
-    <Icon
-      name={isFilled ? 'star' : 'star-outline'}
-      size={size}
-      color={isFilled ? 'accent' : 'outline'}
-    />
-  );
+/** The name of the icon at `position`, with `rating` rounded to half a star. */
+function getStarIcon(position: RatingValue, rating: number): IconName {
+  const roundedRating = Math.round(rating * 2) / 2;
+  if (roundedRating >= position) {
+    return 'star';
+  }
+  return roundedRating > position - 1 ? 'star-half' : 'star-outline';
+}
+
+function Star({ position, rating, size }: { position: RatingValue; rating: number; size: number }) {
+  const name = getStarIcon(position, rating);
+  return <Icon name={name} size={size} color={name === 'star-outline' ? 'outline' : 'accent'} />;
 }
 
 export function Stars({ rating }: { rating: number }) {
@@ -25,10 +30,12 @@ export function Stars({ rating }: { rating: number }) {
     <View
       accessible
       role="img"
-      aria-label={t('common.rating', { value: rating })}
+      aria-label={t('common.rating', {
+        value: formatNumber(rating, Number.isInteger(rating) ? 0 : 1),
+      })}
       className="flex-row">
       {RATINGS.map((value) => (
-        <Star key={value} isFilled={value <= rating} size={14} />
+        <Star key={value} position={value} rating={rating} size={14} />
       ))}
     </View>
   );
@@ -54,7 +61,7 @@ export function StarInput({ rating, onChange }: StarInputProps) {
           aria-checked={value === rating}
           onPress={() => selectRating(value)}
           className="size-12 items-center justify-center">
-          <Star isFilled={value <= (rating ?? 0)} size={34} />
+          <Star position={value} rating={rating ?? 0} size={34} />
         </Touchable>
       ))}
     </View>

@@ -5,15 +5,16 @@ import { MapNotice } from './MapNotice';
 
 import { Button } from '@/components/common';
 import { useEmptyAreaContent } from '@/hooks/search/useEmptyAreaContent';
+import type { MapController } from '@/hooks/search/useMapCamera';
 import type { MapMarkers } from '@/services/searchService';
 import { getErrorMessage } from '@/utils/apiError';
 
-type AreaNoticeProps = { query: UseQueryResult<MapMarkers>; onZoomOut: () => void };
+type AreaNoticeProps = { query: UseQueryResult<MapMarkers>; map: MapController };
 
 /** Says why the area shows no current pins: the request failed or it found nothing. */
-export function AreaNotice({ query, onZoomOut }: AreaNoticeProps) {
+export function AreaNotice({ query, map }: AreaNoticeProps) {
   const { t } = useTranslation();
-  const { title, message, action } = useEmptyAreaContent(onZoomOut);
+  const { title, message, action } = useEmptyAreaContent(map);
 
   if (query.error && !query.isFetching && !query.isPaused) {
     return (
@@ -21,8 +22,14 @@ export function AreaNotice({ query, onZoomOut }: AreaNoticeProps) {
         icon="alert-circle"
         title={t('search.loadFailed')}
         message={getErrorMessage(query.error)}
-        trailing={
-          <Button label={t('common.retry')} variant="tonal" size="small" onPress={query.refetch} />
+        actions={
+          <Button
+            label={t('common.retry')}
+            variant="tonal"
+            size="small"
+            className="grow"
+            onPress={query.refetch}
+          />
         }
       />
     );
@@ -35,7 +42,7 @@ export function AreaNotice({ query, onZoomOut }: AreaNoticeProps) {
       icon="car"
       title={title}
       message={message}
-      actions={<Button variant="tonal" size="small" className="grow" {...action} />}
+      actions={<Button variant="tonal" size="small" className="shrink grow" {...action} />}
     />
   );
 }

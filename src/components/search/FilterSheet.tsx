@@ -50,7 +50,9 @@ function ShowSpacesButton({ onPress }: { onPress: () => void }) {
       ? t('search.filters.show', { count: spaceCount, value: formatNumber(spaceCount) })
       : t(query.data ? 'search.filters.showNone' : 'common.done');
 
-  return <Button label={label} isBusy={query.isLoading} onPress={onPress} className="flex-1" />;
+  return (
+    <Button label={label} isBusy={query.isLoading} onPress={onPress} className="shrink grow-[4]" />
+  );
 }
 
 /** Each change applies at once, so the map behind the sheet and the button's count follow it. */
@@ -73,8 +75,13 @@ export function FilterSheet({ section, onClose }: { section: FilterSection; onCl
       {showsAll && <FeatureFilters />}
       {section !== 'period' && <LimitFilter name="maxPricePerHour" />}
       {showsAll && <LimitFilter name="minHeightCm" />}
-      <View className="mt-2 flex-row gap-2">
-        <Button label={t('search.filters.reset')} variant="neutral" onPress={resetSection} />
+      <View className="mt-2 flex-row flex-wrap gap-2">
+        <Button
+          label={t('search.filters.reset')}
+          variant="neutral"
+          onPress={resetSection}
+          className="grow"
+        />
         <ShowSpacesButton onPress={onClose} />
       </View>
     </Sheet>

@@ -41,6 +41,7 @@ export function LimitFilter({ name }: { name: keyof typeof LIMITS }) {
         trailing={<Text color="onSurfaceVariant">{t(`search.filters.${name}.unit`)}</Text>}
         value={text}
         inputMode="decimal"
+        enterKeyHint="done"
         maxLength={10}
         error={
           isInvalid ? t('search.filters.range', { min: format(min), max: format(max) }) : undefined

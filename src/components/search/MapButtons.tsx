@@ -31,12 +31,13 @@ export function MapButtons(props: MapButtonsProps) {
         aria-label={listLabel}
         aria-busy={isLoading}
         onPress={props.onOpenList}
-        className="min-h-11 flex-row items-center gap-2 rounded-full bg-surface px-4"
+        className="mr-auto min-h-11 shrink flex-row items-center gap-2 rounded-full bg-surface px-4"
         style={{ boxShadow: floatingShadow }}>
         {isLoading ? <ActivityIndicator size={18} /> : <Icon name="list" size={18} />}
-        <Text variant="bodyBold">{listLabel}</Text>
+        <Text aria-live="polite" variant="bodyBold" className="shrink">
+          {listLabel}
+        </Text>
       </Touchable>
-      <View pointerEvents="none" className="flex-1" />
       <IconActionButton
         icon="heart-outline"
         label={t('favourites.title')}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type PropsWithChildren, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +17,8 @@ import { countActiveFilters } from '@/utils/search/filters';
 // Fades the map behind the controls, where price pins would read as filter chips.
 const SCRIM_HEIGHT = 132;
 
-// Memoized because the parent renders on every pan.
-const SearchControls = memo(function SearchControls() {
+/** The search bar and the filters over the map. Memoized, as the parent renders on every pan. */
+export const MapHeader = memo(function MapHeader() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -27,7 +27,7 @@ const SearchControls = memo(function SearchControls() {
   const [openSection, setOpenSection] = useState<FilterSection | null>(null);
 
   return (
-    <>
+    <View pointerEvents="box-none">
       <LinearGradient
         pointerEvents="none"
         colors={[`${colors.background}F2`, `${colors.background}B3`, `${colors.background}00`]}
@@ -42,7 +42,11 @@ const SearchControls = memo(function SearchControls() {
         <View>
           <IconActionButton
             icon="options-outline"
-            label={t('search.filters.title')}
+            label={
+              filterCount > 0
+                ? t('search.filters.titleWithCount', { value: filterCount })
+                : t('search.filters.title')
+            }
             variant="floating"
             size={52}
             onPress={() => setOpenSection('all')}
@@ -61,16 +65,6 @@ const SearchControls = memo(function SearchControls() {
       </View>
       {isOnline && <FilterChips onOpenSection={setOpenSection} />}
       {openSection && <FilterSheet section={openSection} onClose={() => setOpenSection(null)} />}
-    </>
-  );
-});
-
-/** The search bar and the filters over the map, with `children` below them. */
-export function MapHeader({ children }: PropsWithChildren) {
-  return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
-      <SearchControls />
-      {children}
     </View>
   );
-}
+});

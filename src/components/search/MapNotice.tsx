@@ -15,12 +15,12 @@ type MapNoticeProps = {
 
 export function MapNotice({ icon, title, message, trailing, actions }: MapNoticeProps) {
   return (
-    <FloatingCard aria-live="polite" className="gap-3">
-      <View className="flex-row items-center gap-3">
+    <FloatingCard>
+      <View className="flex-row items-start gap-3">
         <View className="size-11 items-center justify-center rounded-full bg-primaryContainer">
           <Icon name={icon} color="primary" />
         </View>
-        <View className="flex-1">
+        <View className="flex-1 self-center">
           <Text variant="bodyBold">{title}</Text>
           <Text variant="caption">{message}</Text>
         </View>

@@ -18,6 +18,7 @@ export function SearchBar() {
       className="min-h-[52px] flex-1 flex-row items-center rounded-full bg-surface pr-1"
       style={{ boxShadow: floatingShadow }}>
       <Touchable
+        accessibilityHint={t('search.searchBarHint')}
         onPress={() => navigation.navigate('AddressSearch')}
         className="min-h-[52px] flex-1 flex-row items-center gap-2.5 pl-4">
         <Icon name="search" size={20} />

@@ -4,23 +4,18 @@ import { Text } from '@/components/common';
 import type { SpaceCard } from '@/services/searchService';
 import { formatDistance } from '@/utils/numbers';
 
-/** A space's title over its address. A long address is cut before the distance is. */
+/** A space's title over its address. The distance comes first, so a long address cannot cut it. */
 export function SpaceCaption({ space }: { space: SpaceCard }) {
+  const { title, address, distanceMeters } = space;
+
   return (
     <View>
-      <Text variant="bodyBold" numberOfLines={1}>
-        {space.title}
+      <Text variant="bodyBold" numberOfLines={2}>
+        {title}
       </Text>
-      <View className="flex-row gap-1">
-        <Text variant="caption" numberOfLines={1} className="shrink">
-          {space.address}
-        </Text>
-        {space.distanceMeters !== null && (
-          <Text variant="caption" className="shrink-0">
-            · {formatDistance(space.distanceMeters)}
-          </Text>
-        )}
-      </View>
+      <Text variant="caption" numberOfLines={2}>
+        {distanceMeters === null ? address : `${formatDistance(distanceMeters)} · ${address}`}
+      </Text>
     </View>
   );
 }

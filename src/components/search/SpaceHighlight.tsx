@@ -7,7 +7,7 @@ const TYPE_ICONS = {
   open: 'sunny',
   covered: 'umbrella',
   underground: 'layers',
-  garage: 'lock-closed',
+  garage: 'home',
 } as const;
 
 /** One chip for the most notable feature of a space. */

@@ -20,16 +20,16 @@ export function SpaceListItem({ space, onPress }: SpaceListItemProps) {
     space.total === null ? [hourlyPrice, dailyPrice] : [formatMoney(space.total), hourlyPrice];
 
   return (
-    <Touchable onPress={() => onPress(space)} className="flex-row items-center gap-3 py-3">
+    <Touchable onPress={() => onPress(space)} className="flex-row items-start gap-3 py-3">
       <Photo url={space.thumbnailUrl} width={92} height={92} />
       <View className="flex-1 gap-1.5">
         <SpaceCaption space={space} />
-        <View className="flex-row items-end gap-2">
-          <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-end gap-x-2 gap-y-1">
+          <View className="shrink gap-1">
             <Rating average={space.ratingAvg} count={space.ratingCount} />
             <SpaceHighlight space={space} />
           </View>
-          <View className="items-end">
+          <View className="grow items-end">
             <Text variant="subtitle">{mainPrice}</Text>
             {secondaryPrice ? <Text variant="caption">{secondaryPrice}</Text> : null}
           </View>

@@ -1,21 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar, Button, StatusChip, Text } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { SpaceCard } from '@/services/searchService';
 import type { Space } from '@/services/spaceService';
-import { useSessionStore } from '@/stores/sessionStore';
+import type { IsoPeriod } from '@/utils/bookingPeriods';
 import { formatMoney } from '@/utils/numbers';
 
-export function SpaceActionBar({ space, onBook }: { space: Space; onBook: () => void }) {
+type SpaceActionBarProps = PropsWithChildren<{
+  space: Space | SpaceCard;
+  period?: IsoPeriod;
+  isOwnSpace?: boolean;
+}>;
+
+/** The prices and the Book button, with `children` above them. */
+export function SpaceActionBar({ space, period, isOwnSpace, children }: SpaceActionBarProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isOwnSpace = useSessionStore((state) => state.session?.userId === space.ownerId);
+  const navigation = useNavigation();
 
   return (
     <ActionBar>
-      <View className="min-h-[52px] flex-row items-center justify-between gap-4">
-        <View accessible>
+      {children}
+      <View className="min-h-[52px] flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <View accessible className="grow">
           <Text variant="title">
             {formatMoney(space.pricePerHour)}
             <Text color="onSurfaceVariant">{t('common.pricePerHour', { price: '' })}</Text>
@@ -30,10 +39,10 @@ export function SpaceActionBar({ space, onBook }: { space: Space; onBook: () => 
           <StatusChip tone="primary" icon="eye" label={t('space.ownerPreview')} />
         ) : (
           <Button
-            label={t(isOnline ? 'space.book' : 'space.connectToBook')}
-            isDisabled={!isOnline}
-            onPress={onBook}
-            className="min-w-[50%] shrink"
+            label={t('space.book')}
+            offlineLabel={t('space.connectToBook')}
+            onPress={() => navigation.navigate('BookingForm', { spaceId: space.id, period })}
+            className="min-w-[45%] shrink grow"
           />
         )}
       </View>

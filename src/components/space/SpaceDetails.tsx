@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SpaceFeatures } from './SpaceFeatures';
 import { SpaceOwner } from './SpaceOwner';
 import { SpacePanel } from './SpacePanel';
+import { SpaceTitle } from './SpaceTitle';
 import { WeekAvailability } from './WeekAvailability';
 
 import { Icon, Text } from '@/components/common';
@@ -17,7 +18,8 @@ export function SpaceDetails({ space, highlightedDay, distanceMeters }: SpaceDet
   const { t } = useTranslation();
 
   return (
-    <SpacePanel space={space} distanceMeters={distanceMeters}>
+    <SpacePanel>
+      <SpaceTitle space={space} distanceMeters={distanceMeters} />
       <SpaceFeatures space={space} />
       <WeekAvailability space={space} highlightedDay={highlightedDay} />
       <View className="gap-2">
@@ -26,7 +28,7 @@ export function SpaceDetails({ space, highlightedDay, distanceMeters }: SpaceDet
         </Text>
         {space.rules ? <Text color="onSurfaceVariant">{space.rules}</Text> : null}
         <View className="flex-row gap-2">
-          <Icon name="shield-checkmark" size={18} color="success" />
+          <Icon name="shield-checkmark" size={18} color="success" scalesWithText />
           <Text variant="caption" className="flex-1">
             {t('space.cancellationPolicy')}
           </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Space } from '@/services/spaceService';
 import { formatLength } from '@/utils/numbers';
 
@@ -11,7 +12,7 @@ type Feature = { icon: IconName; title: string; caption: string };
 const TYPE_ICONS = {
   open: 'sunny-outline',
   covered: 'umbrella-outline',
-  underground: 'arrow-down-circle-outline',
+  underground: 'layers-outline',
   garage: 'home-outline',
 } as const;
 
@@ -57,6 +58,7 @@ function listFeatures(space: Space, t: TFunction): Feature[] {
 
 export function SpaceFeatures({ space }: { space: Space }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const features = listFeatures(space, t);
   // Two columns keep the fourth of four tiles from filling a row alone.
   const flexBasis = features.length === 4 ? '40%' : '30%';
@@ -68,8 +70,8 @@ export function SpaceFeatures({ space }: { space: Space }) {
           key={icon}
           accessible
           className="grow items-center rounded-field bg-surfaceVariant px-1 py-2.5"
-          style={{ flexBasis }}>
-          <Icon name={icon} size={20} color="primary" />
+          style={{ flexBasis: isLargeText ? '100%' : flexBasis }}>
+          <Icon name={icon} size={20} color="primary" scalesWithText />
           <Text variant="label" className="mt-0.5 text-center">
             {title}
           </Text>

@@ -10,24 +10,23 @@ import { ShareAndFavouriteButtons } from '@/components/favourites/ShareAndFavour
 import { ReportButton } from '@/components/safety/ReportButton';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Space } from '@/services/spaceService';
-import { useSessionStore } from '@/stores/sessionStore';
 import { fixedColors } from '@/theme/theme';
 
-type SpaceHeaderProps = { space: Space; isOverPhoto: boolean };
+/** `space` is undefined while it loads. */
+type SpaceHeaderProps = { space?: Space; isOwnSpace?: boolean; isOverPhoto: boolean };
 
 /** Floats over the photo, and becomes a titled bar once the photo has scrolled away. */
-export function SpaceHeader({ space, isOverPhoto }: SpaceHeaderProps) {
+export function SpaceHeader({ space, isOwnSpace, isOverPhoto }: SpaceHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
-  const isOwnSpace = useSessionStore((state) => state.session?.userId === space.ownerId);
   const buttonVariant = isOverPhoto ? 'floating' : 'plain';
 
   return (
     <View
-      className="absolute inset-x-0 top-0 flex-row items-center gap-2 px-4 pb-2"
+      className="absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 px-4 pb-2"
       style={{ paddingTop: insets.top + 8, pointerEvents: 'box-none' }}>
       {isOverPhoto ? (
         <LinearGradient
@@ -48,14 +47,14 @@ export function SpaceHeader({ space, isOverPhoto }: SpaceHeaderProps) {
       <View className="flex-1" style={{ pointerEvents: 'none' }}>
         {!isOverPhoto && (
           <Text variant="subtitle" numberOfLines={1}>
-            {space.title}
+            {space?.title}
           </Text>
         )}
       </View>
-      {space.status === 'approved' && (
+      {space?.status === 'approved' && (
         <ShareAndFavouriteButtons space={space} variant={buttonVariant} />
       )}
-      {!isOwnSpace && (
+      {space && !isOwnSpace && (
         <ReportButton targetType="space" targetId={space.id} variant={buttonVariant} />
       )}
     </View>

@@ -1,40 +1,61 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SpaceActionBar } from './SpaceActionBar';
+import { SpaceHeader } from './SpaceHeader';
 import { SpacePanel } from './SpacePanel';
-import { PHOTO_HEIGHT } from './SpacePhotos';
+import { SpaceTitle } from './SpaceTitle';
 
-import { IconActionButton, Photo, Screen, Skeleton } from '@/components/common';
+import { LoadingView, Photo, Screen, Skeleton } from '@/components/common';
+import { usePhotoHeight } from '@/hooks/space/usePhotoHeight';
 import type { SpaceCard } from '@/services/searchService';
+import type { IsoPeriod } from '@/utils/bookingPeriods';
 
-type SpaceLoadingViewProps = { card: SpaceCard; distanceMeters?: number };
+type SpaceLoadingViewProps = {
+  /** The search result that opened the screen. A link has none. */
+  card: SpaceCard | undefined;
+  period?: IsoPeriod;
+  distanceMeters?: number;
+};
 
-/** The top of the Space screen, drawn from a search result while the full space loads. */
-export function SpaceLoadingView({ card, distanceMeters }: SpaceLoadingViewProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+function TileRowSkeleton({ tileCount, className }: { tileCount: number; className: string }) {
+  return (
+    <View className="flex-row gap-2">
+      {Array.from({ length: tileCount }, (_value, index) => (
+        <Skeleton key={index} className={`flex-1 ${className}`} />
+      ))}
+    </View>
+  );
+}
+
+/** The Space screen while the space loads, with everything that `card` already gives. */
+export function SpaceLoadingView({ card, period, distanceMeters }: SpaceLoadingViewProps) {
+  const photoHeight = usePhotoHeight();
 
   return (
     <Screen isPlain isEdgeToEdge>
-      <Photo url={card.thumbnailUrl} width="100%" height={PHOTO_HEIGHT} borderRadius={0} />
-      <SpacePanel space={card} distanceMeters={distanceMeters}>
-        <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-4">
-          <Skeleton className="h-[72px]" />
-          <Skeleton className="h-12" />
-          <Skeleton className="h-24" />
-        </View>
-      </SpacePanel>
-      <View className="absolute left-4" style={{ top: insets.top + 8 }}>
-        <IconActionButton
-          icon="chevron-back"
-          label={t('common.back')}
-          variant="floating"
-          onPress={navigation.goBack}
-        />
+      <SpaceHeader isOverPhoto />
+      <View className="flex-1 overflow-hidden">
+        <Photo url={card?.thumbnailUrl} width="100%" height={photoHeight} borderRadius={0} />
+        <SpacePanel>
+          {card && <SpaceTitle space={card} distanceMeters={distanceMeters} />}
+          <LoadingView>
+            <View className="gap-4">
+              {!card && (
+                <View className="gap-2">
+                  <Skeleton className="h-7 w-3/4" />
+                  <Skeleton className="h-4 w-1/2" />
+                </View>
+              )}
+              <TileRowSkeleton tileCount={3} className="h-[74px]" />
+              <Skeleton className="h-5 w-1/3" />
+              <TileRowSkeleton tileCount={7} className="h-12" />
+              <Skeleton className="h-5 w-1/4" />
+              <Skeleton className="h-16" />
+            </View>
+          </LoadingView>
+        </SpacePanel>
       </View>
+      {card && <SpaceActionBar space={card} period={period} />}
     </Screen>
   );
 }

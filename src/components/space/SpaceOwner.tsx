@@ -3,20 +3,26 @@ import { View } from 'react-native';
 
 import { ChatWithOwnerButton } from '@/components/chat/ChatWithOwnerButton';
 import { Avatar, Rating, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Space } from '@/services/spaceService';
 
 export function SpaceOwner({ space }: { space: Space }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { owner } = space;
+  const chatButton = <ChatWithOwnerButton spaceId={space.id} ownerId={owner.id} />;
 
   return (
-    <View className="flex-row items-center gap-3 border-y border-outlineVariant py-3">
-      <Avatar name={owner.name} url={owner.avatarUrl} />
-      <View className="flex-1 items-start">
-        <Text variant="bodyBold">{t('space.owner', { name: owner.name })}</Text>
-        <Rating average={owner.ratingAvg} count={owner.ratingCount} />
+    <View className="gap-3 border-y border-outlineVariant py-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={owner.name} url={owner.avatarUrl} />
+        <View className="flex-1 items-start">
+          <Text variant="bodyBold">{t('space.owner', { name: owner.name })}</Text>
+          <Rating average={owner.ratingAvg} count={owner.ratingCount} />
+        </View>
+        {!isLargeText && chatButton}
       </View>
-      <ChatWithOwnerButton spaceId={space.id} ownerId={owner.id} />
+      {isLargeText && chatButton}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Space } from '@/services/spaceService';
 import { useTheme } from '@/theme/theme';
 import {
@@ -52,28 +53,44 @@ function formatHours(rule: Rule): string {
   return isOvernight(rule) ? `${hours}*` : hours;
 }
 
-type WeekdayCellProps = { weekday: number; rules: Rule[]; isHighlighted: boolean };
+/** Whether the hours of `rule` are too long for one of seven cells in a row. */
+function hasMinutes(rule: Rule): boolean {
+  return formatHours(rule).includes(':');
+}
 
-function WeekdayCell({ weekday, rules, isHighlighted }: WeekdayCellProps) {
+type WeekdayCellProps = { weekday: number; rules: Rule[]; isHighlighted: boolean; isRow: boolean };
+
+function WeekdayCell({ weekday, rules, isHighlighted, isRow }: WeekdayCellProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isClosed = rules.length === 0;
   const openState = isHighlighted ? 'highlighted' : 'open';
   const { content, caption, container, border } = CELL_COLORS[isClosed ? 'closed' : openState];
   const hours = rules.map((rule) => (isAllDay(rule) ? t('space.allDay') : formatHours(rule)));
+  const hoursLine = hours.join(', ') || t('space.closed');
 
   return (
     <View
       accessible
-      aria-label={`${formatWeekday(weekday)}: ${hours.join(', ') || t('space.closed')}`}
-      className="flex-1 items-center rounded-field border py-2"
+      aria-label={`${formatWeekday(weekday)}: ${hoursLine}`}
+      className={`items-center rounded-field border ${isRow ? 'flex-row gap-3 px-3 py-1.5' : 'flex-1 py-2'}`}
       style={{ backgroundColor: colors[container], borderColor: colors[border] }}>
-      <Text variant="label" color={content} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={content}>
         {formatWeekday(weekday)}
       </Text>
-      <Text variant="micro" color={caption} maxFontSizeMultiplier={1.1} className="text-center">
-        {hours.join('\n') || t('space.closedShort')}
-      </Text>
+      {isRow ? (
+        <Text variant="caption" color={caption} className="flex-1 text-right">
+          {hoursLine}
+        </Text>
+      ) : (
+        <Text
+          variant="micro"
+          color={caption}
+          maxFontSizeMultiplier={1.2}
+          className="-mx-1 text-center">
+          {hours.join('\n') || t('space.closedShort')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -86,6 +103,7 @@ export function WeekAvailability({
   highlightedDay: Instant;
 }) {
   const { t } = useTranslation();
+  const isList = useIsLargeText() || space.availability.some(hasMinutes);
   const highlightedWeekday = getZonedTime(highlightedDay, space.timeZone).isoWeekday() - 1;
   const zone = formatTimeZoneLabel(highlightedDay, space.timeZone);
 
@@ -97,12 +115,13 @@ export function WeekAvailability({
         </Text>
         {zone && <Text variant="caption">{t('space.localTime', { zone })}</Text>}
       </View>
-      <View className="flex-row gap-1">
+      <View className={`gap-1 ${isList ? '' : 'flex-row'}`}>
         {WEEKDAYS.map((weekday) => (
           <WeekdayCell
             key={weekday}
             weekday={weekday}
             rules={space.availability.filter((rule) => rule.weekday === weekday)}
+            isRow={isList}
             isHighlighted={weekday === highlightedWeekday}
           />
         ))}

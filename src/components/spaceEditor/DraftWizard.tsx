@@ -7,7 +7,7 @@ import { WizardProgress } from './WizardProgress';
 import { WizardStep } from './WizardStep';
 
 import { AppBar } from '@/components/common';
-import { useBackPress } from '@/hooks/search/useBackPress';
+import { useBackPress } from '@/hooks/common/useBackPress';
 import { useDraftWizard } from '@/hooks/spaceEditor/useDraftWizard';
 import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
 import { formatStepProgress, STEP_NAMES } from '@/utils/spaceEditor/steps';

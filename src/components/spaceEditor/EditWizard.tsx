@@ -6,7 +6,7 @@ import { WizardActions } from './WizardActions';
 import { WizardStep } from './WizardStep';
 
 import { AppBar, DiscardSheet } from '@/components/common';
-import { useBackPress } from '@/hooks/search/useBackPress';
+import { useBackPress } from '@/hooks/common/useBackPress';
 import { useEditWizard } from '@/hooks/spaceEditor/useEditWizard';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { showToast } from '@/stores/toastStore';

@@ -1,33 +1,53 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Linking } from 'react-native';
 
-import { CITY_ZOOM, type useMapCamera } from './useMapCamera';
+import { CITY_ZOOM, type MapController } from './useMapCamera';
 import { useUserLocation } from './useUserLocation';
 
 import { useConfig } from '@/hooks/common/useConfig';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { UserLocation } from '@/services/locationService';
 import { clearPlace, subscribeToPlaceSelection, useSearchStore } from '@/stores/searchStore';
+import type { Coordinates } from '@/utils/geography';
 
-/** Centres `map` on the user at launch and on request, and reports why it could not. */
-export function useLocationTracking(map: ReturnType<typeof useMapCamera>) {
+/** Centres `map` on the user at launch, on request and after Settings, or reports why not. */
+export function useLocationTracking(map: MapController) {
   const isOnline = useIsOnline();
   const defaultCity = useConfig().data?.defaultCity;
   const [isProblemDismissed, setIsProblemDismissed] = useState(false);
   const { location, isLocating, locateUser } = useUserLocation(moveToInitialLocation);
+  const hasOpenedSettings = useRef(false);
 
   useEffect(() => subscribeToPlaceSelection(() => setIsProblemDismissed(true)), []);
+
+  function centerOnUser(coordinates: Coordinates) {
+    hasOpenedSettings.current = false;
+    clearPlace();
+    map.moveTo(coordinates);
+  }
+
+  const handleLocationChange = useEffectEvent(() => {
+    if (hasOpenedSettings.current && location?.coordinates) {
+      centerOnUser(location.coordinates);
+    }
+  });
+  useEffect(() => handleLocationChange(), [location]);
+
+  function openSettings() {
+    hasOpenedSettings.current = true;
+    void Linking.openSettings();
+  }
 
   function moveToInitialLocation({ coordinates }: UserLocation) {
     // Offline, only the last viewport has pins.
     if (!isOnline || !map.isAtInitialCamera()) {
       return;
     }
-    const center = coordinates ?? useSearchStore.getState().recentPlaces[0];
+    const [lastPlace] = useSearchStore.getState().recentPlaces;
     if (coordinates) {
-      clearPlace();
-    }
-    if (center) {
-      map.moveTo(center);
+      centerOnUser(coordinates);
+    } else if (lastPlace) {
+      map.moveTo(lastPlace);
     } else if (defaultCity) {
       map.moveTo(defaultCity, CITY_ZOOM);
     }
@@ -37,8 +57,7 @@ export function useLocationTracking(map: ReturnType<typeof useMapCamera>) {
     const { coordinates } = await locateUser();
     setIsProblemDismissed(false);
     if (coordinates) {
-      clearPlace();
-      map.moveTo(coordinates);
+      centerOnUser(coordinates);
     }
   }
 
@@ -48,6 +67,7 @@ export function useLocationTracking(map: ReturnType<typeof useMapCamera>) {
     problem: showsProblem && location?.status !== 'granted' ? location?.status : undefined,
     isLocating,
     moveToUser,
+    openSettings,
     dismissProblem: () => setIsProblemDismissed(true),
   };
 }

@@ -7,7 +7,8 @@ import type { Coordinates, MapCamera, Viewport } from '@/utils/geography';
 
 export const CITY_ZOOM = 14;
 const STREET_ZOOM = 15;
-const ZOOM_STEP = 2;
+const ZOOM_STEP = 1;
+const LARGE_ZOOM_STEP = 2;
 // The mini card and the buttons above it cover about this part of the map's height.
 const COVERED_HEIGHT_FRACTION = 0.32;
 
@@ -54,7 +55,11 @@ export function useMapCamera(initialCamera: MapCamera) {
     revealAboveCard,
     isAtInitialCamera: () => !hasMoved.current,
     moveTo: (center: Coordinates, zoom = STREET_ZOOM) => moveCamera({ center, zoom }),
-    zoomToCluster: (center: Coordinates) => changeZoom(ZOOM_STEP, center),
+    zoomToCluster: (center: Coordinates) => changeZoom(LARGE_ZOOM_STEP, center),
+    widenArea: () => changeZoom(-LARGE_ZOOM_STEP),
+    zoomIn: () => changeZoom(ZOOM_STEP),
     zoomOut: () => changeZoom(-ZOOM_STEP),
   };
 }
+
+export type MapController = ReturnType<typeof useMapCamera>;

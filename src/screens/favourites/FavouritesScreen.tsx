@@ -1,7 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, Divider, EmptyView, QueryFallback, Screen } from '@/components/common';
+import {
+  AppBar,
+  Divider,
+  EmptyView,
+  QueryFallback,
+  Screen,
+  ThemedRefreshControl,
+} from '@/components/common';
+import { SpaceListSkeleton } from '@/components/search/SpaceCardSkeleton';
 import { SpaceListItem } from '@/components/search/SpaceListItem';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
@@ -17,7 +25,13 @@ function FavouriteList({ onFindParking }: { onFindParking: () => void }) {
   const openSpace = useOpenSpace(undefined);
 
   if (!query.data) {
-    return <QueryFallback query={query} errorTitle={t('favourites.loadFailed')} />;
+    return (
+      <QueryFallback
+        query={query}
+        skeleton={<SpaceListSkeleton />}
+        errorTitle={t('favourites.loadFailed')}
+      />
+    );
   }
   if (query.data.length === 0) {
     return (
@@ -37,7 +51,7 @@ function FavouriteList({ onFindParking }: { onFindParking: () => void }) {
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Divider}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
-      {...refresh}
+      refreshControl={<ThemedRefreshControl {...refresh} />}
     />
   );
 }

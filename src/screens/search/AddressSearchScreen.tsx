@@ -4,13 +4,15 @@ import { TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button, IconActionButton, Screen, Text } from '@/components/common';
+import { PlaceMessage } from '@/components/places/PlaceMessage';
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { PlaceSuggestionList } from '@/components/places/PlaceSuggestionList';
+import { useBottomPadding } from '@/hooks/common/useBottomPadding';
+import { useInputAppearance } from '@/hooks/common/useInputAppearance';
 import { MAX_PLACE_QUERY_LENGTH, usePlaceSuggestions } from '@/hooks/places/usePlaceSuggestions';
 import type { ScreenProps } from '@/navigation/types';
 import type { Place } from '@/services/placeService';
 import { clearRecentPlaces, selectPlace, useSearchStore } from '@/stores/searchStore';
-import { typography, useTheme } from '@/theme/theme';
 
 function RecentPlaces({ onSelect }: { onSelect: (place: Place) => void }) {
   const { t } = useTranslation();
@@ -18,14 +20,18 @@ function RecentPlaces({ onSelect }: { onSelect: (place: Place) => void }) {
 
   if (recentPlaces.length === 0) {
     return (
-      <Text color="onSurfaceVariant" className="px-8 py-6 text-center">
-        {t('search.places.hint')}
-      </Text>
+      <View className="p-4">
+        <PlaceMessage
+          icon="location"
+          title={t('search.places.hintTitle')}
+          message={t('search.places.hint')}
+        />
+      </View>
     );
   }
   return (
     <>
-      <View className="flex-row items-center justify-between pl-4">
+      <View className="flex-row flex-wrap items-center justify-between pl-4">
         <Text role="heading" variant="label" color="onSurfaceVariant">
           {t('search.places.recent')}
         </Text>
@@ -45,12 +51,12 @@ function RecentPlaces({ onSelect }: { onSelect: (place: Place) => void }) {
 
 export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>) {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const paddingBottom = useBottomPadding();
   const [text, setText] = useState('');
   const mapCenter = useSearchStore((state) => state.viewport?.center);
   const query = usePlaceSuggestions(text, mapCenter);
   const hasText = text.trim() !== '';
-  const { fontFamily, fontSize } = typography[hasText ? 'subtitle' : 'body'];
+  const inputAppearance = useInputAppearance(hasText ? 'subtitle' : 'body');
 
   function handleSelect(place: Place) {
     selectPlace(place);
@@ -77,17 +83,14 @@ export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>
           placeholder={t('search.placeholder')}
           value={text}
           autoFocus
+          autoComplete="street-address"
           autoCorrect={false}
           enterKeyHint="search"
-          keyboardAppearance={scheme}
           maxLength={MAX_PLACE_QUERY_LENGTH}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
           onChangeText={setText}
           onSubmitEditing={selectFirstSuggestion}
           className="min-h-[52px] min-w-0 flex-1"
-          style={{ fontFamily, fontSize, color: colors.onSurface }}
+          {...inputAppearance}
         />
         {text !== '' && (
           <IconActionButton
@@ -98,7 +101,11 @@ export function AddressSearchScreen({ navigation }: ScreenProps<'AddressSearch'>
           />
         )}
       </View>
-      <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom }}>
         {hasText ? (
           <PlaceSuggestionList query={query} onSelect={handleSelect} />
         ) : (

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { QueryFallback, Screen, Skeleton } from '@/components/common';
@@ -10,6 +10,9 @@ import { MapHeader } from '@/components/search/MapHeader';
 import { ResultsSheet } from '@/components/search/ResultsSheet';
 import { SpaceMap } from '@/components/search/SpaceMap';
 import { SpacePreviewCard } from '@/components/search/SpacePreviewCard';
+import { ZoomButtons } from '@/components/search/ZoomButtons';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useBackPress } from '@/hooks/common/useBackPress';
 import { useConfig } from '@/hooks/common/useConfig';
 import { useLocationTracking } from '@/hooks/search/useLocationTracking';
 import { CITY_ZOOM, useMapCamera } from '@/hooks/search/useMapCamera';
@@ -18,6 +21,7 @@ import { useSearchOrigin } from '@/hooks/search/useSearchParameters';
 import { useSearchRestoration } from '@/hooks/search/useSearchRestoration';
 import { useSearchStore } from '@/stores/searchStore';
 import type { MapCamera } from '@/utils/geography';
+import { formatSpaceCount } from '@/utils/search/spaceCount';
 
 export function MapScreen() {
   const isRestored = useSearchRestoration();
@@ -46,12 +50,16 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
   const origin = useSearchOrigin(location.coordinates);
   const [selectedSpaceId, setSelectedSpaceId] = useState<string>();
   const [isListOpen, setIsListOpen] = useState(false);
-  const closeList = useCallback(() => setIsListOpen(false), []);
   const selectedPin = markers?.pins.find(({ id }) => id === selectedSpaceId);
+
+  useAnnouncement(query.data ? formatSpaceCount(spaceCount ?? 0) : null);
+  useBackPress(isListOpen || selectedPin !== undefined, () =>
+    isListOpen ? setIsListOpen(false) : setSelectedSpaceId(undefined)
+  );
 
   function selectSpace(spaceId: string | undefined) {
     setSelectedSpaceId(spaceId);
-    closeList();
+    setIsListOpen(false);
     const pin = markers?.pins.find(({ id }) => id === spaceId);
     if (pin) {
       map.revealAboveCard(pin);
@@ -69,42 +77,45 @@ function SearchMap({ initialCamera }: { initialCamera: MapCamera }) {
         onSelectSpace={selectSpace}
         onPressCluster={map.zoomToCluster}
       />
-      <MapHeader>
-        {location.problem && !isListOpen && (
-          <LocationNotice
-            status={location.problem}
-            onRetry={location.moveToUser}
-            onClose={location.dismissProblem}
+      <View pointerEvents="box-none" className="absolute inset-0">
+        <MapHeader />
+        {isListOpen ? (
+          <ResultsSheet
+            spaceCount={spaceCount ?? 0}
+            origin={origin}
+            map={map}
+            onClose={() => setIsListOpen(false)}
           />
+        ) : (
+          <View pointerEvents="box-none" className="flex-1 gap-3 px-4 pb-6 pt-1">
+            {location.problem && !selectedPin && (
+              <LocationNotice
+                status={location.problem}
+                onOpenSettings={location.openSettings}
+                onRetry={location.moveToUser}
+                onClose={location.dismissProblem}
+              />
+            )}
+            <ZoomButtons onZoomIn={map.zoomIn} onZoomOut={map.zoomOut} />
+            <MapButtons
+              spaceCount={spaceCount}
+              isLoading={query.isLoading}
+              hasLocation={location.coordinates !== undefined}
+              isLocating={location.isLocating}
+              onOpenList={() => setIsListOpen(true)}
+              onLocate={location.moveToUser}
+            />
+            {selectedPin ? (
+              <SpacePreviewCard pin={selectedPin} origin={origin} />
+            ) : (
+              <>
+                <AreaNotice query={query} map={map} />
+                <PassShortcut />
+              </>
+            )}
+          </View>
         )}
-      </MapHeader>
-      {isListOpen ? (
-        <ResultsSheet
-          spaceCount={spaceCount ?? 0}
-          origin={origin}
-          onZoomOut={map.zoomOut}
-          onClose={closeList}
-        />
-      ) : (
-        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-6 gap-3">
-          <MapButtons
-            spaceCount={spaceCount}
-            isLoading={query.isLoading}
-            hasLocation={location.coordinates !== undefined}
-            isLocating={location.isLocating}
-            onOpenList={() => setIsListOpen(true)}
-            onLocate={location.moveToUser}
-          />
-          {selectedPin ? (
-            <SpacePreviewCard pin={selectedPin} origin={origin} />
-          ) : (
-            <>
-              <AreaNotice query={query} onZoomOut={map.zoomOut} />
-              <PassShortcut />
-            </>
-          )}
-        </View>
-      )}
+      </View>
     </Screen>
   );
 }

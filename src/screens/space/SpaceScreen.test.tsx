@@ -1,10 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
+import { fakeExternalAppsAdapter } from '@/testing/adapters/fakeExternalAppsAdapter';
 import { buildReview } from '@/testing/builders/reviews';
 import { buildSpace } from '@/testing/builders/space';
 import { buildErrorBody, buildPage, fakeServer } from '@/testing/fakeServer';
 import { CURRENT_USER_ID, renderRoute, setOnline } from '@/testing/render';
+import { stubQuote } from '@/testing/spaceStubs';
+
+const SEARCHED_PERIOD = { start: '2027-05-14T07:00:00.000Z', end: '2027-05-14T10:00:00.000Z' };
 
 async function renderSpace(overrides = {}, params = {}) {
   fakeServer.onGet('/spaces/space-1').reply(200, buildSpace(overrides));
@@ -62,6 +66,51 @@ test('opens a photo in the viewer', async () => {
   await user.press(screen.getByRole('button', { name: 'Photo 1 of 2' }));
 
   expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
+test('the viewer has no previous photo on the first one', async () => {
+  const user = await renderSpace();
+
+  await user.press(screen.getByRole('button', { name: 'Photo 1 of 2' }));
+
+  expect(screen.getByRole('button', { name: 'Previous photo' })).toBeDisabled();
+});
+
+test('the address opens directions', async () => {
+  const user = await renderSpace();
+
+  await user.press(screen.getByRole('link', { name: 'Chaplygina St, 15' }));
+
+  expect(fakeExternalAppsAdapter.openDirections).toHaveBeenCalledWith({
+    lat: 55.7625,
+    lon: 37.6475,
+  });
+});
+
+test('shows the total for the searched period', async () => {
+  stubQuote();
+
+  await renderSpace({}, { period: SEARCHED_PERIOD });
+
+  expect(await screen.findByText('450 ₽ total')).toBeOnTheScreen();
+});
+
+test('says when the searched period is not free', async () => {
+  stubQuote({ isAvailable: false });
+
+  await renderSpace({}, { period: SEARCHED_PERIOD });
+
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
+
+test('loads the reviews again after a failure', async () => {
+  const user = await renderSpace();
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  fakeServer.onGet('/spaces/space-1/reviews').reply(200, buildPage([buildReview()]));
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText(buildReview().text)).toBeOnTheScreen();
 });
 
 test("previews the user's own space without Book", async () => {

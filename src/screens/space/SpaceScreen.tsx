@@ -1,52 +1,51 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen, Skeleton } from '@/components/common';
+import { Screen, ThemedRefreshControl } from '@/components/common';
+import { PeriodTotal } from '@/components/space/PeriodTotal';
 import { SpaceActionBar } from '@/components/space/SpaceActionBar';
 import { SpaceDetails } from '@/components/space/SpaceDetails';
 import { SpaceFallback } from '@/components/space/SpaceFallback';
 import { SpaceHeader } from '@/components/space/SpaceHeader';
 import { SpaceLoadingView } from '@/components/space/SpaceLoadingView';
-import { PHOTO_HEIGHT, SpacePhotos } from '@/components/space/SpacePhotos';
+import { SpacePhotos } from '@/components/space/SpacePhotos';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { getStoredSpaceCard } from '@/hooks/space/spaceCardCache';
+import { usePhotoHeight } from '@/hooks/space/usePhotoHeight';
 import { useSpace } from '@/hooks/space/useSpace';
 import type { ScreenProps } from '@/navigation/types';
+import { useSessionStore } from '@/stores/sessionStore';
 import { hasErrorCode } from '@/utils/apiError';
+import { parsePeriod } from '@/utils/bookingPeriods';
 import { getNow } from '@/utils/clock';
 
-function SpaceSkeleton() {
-  return (
-    <View className="gap-4 px-5">
-      <Skeleton className="h-48" />
-      <Skeleton className="h-7 w-3/4" />
-      <Skeleton className="h-4 w-1/2" />
-      <Skeleton className="h-[72px]" />
-      <Skeleton className="h-12" />
-      <Skeleton className="h-24" />
-    </View>
-  );
-}
-
-export function SpaceScreen({ navigation, route }: ScreenProps<'Space'>) {
+export function SpaceScreen({ route }: ScreenProps<'Space'>) {
   const { spaceId, period, distanceMeters } = route.params;
+  const insets = useSafeAreaInsets();
+  const photoHeight = usePhotoHeight();
   const spaceQuery = useSpace(spaceId);
+  const refresh = usePullToRefresh(spaceQuery.refetch);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
   const space = spaceQuery.data;
-  const card = getStoredSpaceCard(spaceId);
+  const isOwnSpace = useSessionStore((state) => state.session?.userId === space?.ownerId);
 
-  if (spaceQuery.isLoading && card) {
-    return <SpaceLoadingView card={card} distanceMeters={distanceMeters} />;
+  if (spaceQuery.isLoading) {
+    const card = getStoredSpaceCard(spaceId);
+    return <SpaceLoadingView card={card} period={period} distanceMeters={distanceMeters} />;
   }
   // A failed refetch keeps the saved space, unless it shows that the space is no longer listed.
   if (!space || hasErrorCode(spaceQuery.error, 'not_found')) {
-    return <SpaceFallback query={spaceQuery} skeleton={<SpaceSkeleton />} />;
+    return <SpaceFallback query={spaceQuery} />;
   }
   return (
     <Screen isPlain isEdgeToEdge>
+      <SpaceHeader space={space} isOwnSpace={isOwnSpace} isOverPhoto={isPhotoVisible} />
       <ScrollView
+        refreshControl={<ThemedRefreshControl progressViewOffset={insets.top} {...refresh} />}
         scrollEventThrottle={32}
         onScroll={(event) =>
-          setIsPhotoVisible(event.nativeEvent.contentOffset.y < PHOTO_HEIGHT / 2)
+          setIsPhotoVisible(event.nativeEvent.contentOffset.y < photoHeight / 2)
         }>
         <SpacePhotos photos={space.photos} />
         <SpaceDetails
@@ -55,11 +54,9 @@ export function SpaceScreen({ navigation, route }: ScreenProps<'Space'>) {
           distanceMeters={distanceMeters}
         />
       </ScrollView>
-      <SpaceHeader space={space} isOverPhoto={isPhotoVisible} />
-      <SpaceActionBar
-        space={space}
-        onBook={() => navigation.navigate('BookingForm', { spaceId, period })}
-      />
+      <SpaceActionBar space={space} period={period} isOwnSpace={isOwnSpace}>
+        {period && !isOwnSpace && <PeriodTotal space={space} period={parsePeriod(period)} />}
+      </SpaceActionBar>
     </Screen>
   );
 }
