@@ -3,12 +3,24 @@
 import math
 from datetime import timedelta
 
-from django.db.models import F
+from django.db import connection
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 
 from dvorik.common.errors import RateLimitedError
 from dvorik.common.models import RateLimitCounter
+
+# Every write runs this. It changes no row at the limit; the ORM has no conditional upsert.
+COUNT_HIT = """
+    INSERT INTO common_ratelimitcounter AS counter (key, hit_count, expires_at)
+    SELECT %(key)s, 1, %(window_end)s WHERE %(limit)s > 0
+    ON CONFLICT (key) DO UPDATE SET
+        hit_count = CASE WHEN counter.expires_at > %(now)s THEN counter.hit_count + 1 ELSE 1 END,
+        expires_at = CASE
+            WHEN counter.expires_at > %(now)s THEN counter.expires_at ELSE excluded.expires_at
+        END
+    WHERE counter.expires_at <= %(now)s OR counter.hit_count < %(limit)s
+"""
 
 
 def consume_rate_limit(*, scope: str, subject: str, limit: int, window: timedelta) -> None:
@@ -18,15 +30,17 @@ def consume_rate_limit(*, scope: str, subject: str, limit: int, window: timedelt
     """
     now = timezone.now()
     key = f"{scope}:{salted_hmac(scope, subject, algorithm='sha256').hexdigest()}"
-    counters = RateLimitCounter.objects.filter(key=key)
+    window_end = now + window
+    with connection.cursor() as cursor:
+        cursor.execute(
+            COUNT_HIT, {"key": key, "now": now, "window_end": window_end, "limit": limit}
+        )
+        if cursor.rowcount:
+            return
 
-    new_counter = RateLimitCounter(key=key, hit_count=0, expires_at=now + window)
-    RateLimitCounter.objects.bulk_create([new_counter], ignore_conflicts=True)
-    counters.filter(expires_at__lte=now).update(hit_count=0, expires_at=now + window)
-    if counters.filter(hit_count__lt=limit).update(hit_count=F("hit_count") + 1):
-        return
-
-    retry_after_seconds = math.ceil((counters.get().expires_at - now).total_seconds())
+    counter = RateLimitCounter.objects.filter(key=key, expires_at__gt=now).first()
+    retry_time = counter.expires_at if counter else window_end
+    retry_after_seconds = math.ceil((retry_time - now).total_seconds())
     raise RateLimitedError(
         f"scope={scope} allows limit={limit} per window={window}",
         details={"retryAfterSeconds": retry_after_seconds},
@@ -34,5 +48,4 @@ def consume_rate_limit(*, scope: str, subject: str, limit: int, window: timedelt
 
 
 def delete_expired_counters() -> None:
-    # The delay keeps a counter from disappearing between the statements of consume_rate_limit().
-    RateLimitCounter.objects.filter(expires_at__lt=timezone.now() - timedelta(days=1)).delete()
+    RateLimitCounter.objects.filter(expires_at__lt=timezone.now()).delete()

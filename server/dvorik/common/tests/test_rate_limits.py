@@ -42,3 +42,19 @@ def test_concurrent_hits_do_not_exceed_the_limit():
     results = run_concurrently(*[lambda: consume_hit(limit=5)] * 20)
 
     assert results.count(None) == 5
+
+
+def test_hit_does_not_extend_the_window(clock):
+    consume_hit(limit=2)
+    clock.shift(timedelta(seconds=20))
+    consume_hit(limit=2)
+
+    with pytest.raises(RateLimitedError) as raised:
+        consume_hit(limit=2)
+
+    assert raised.value.details == {"retryAfterSeconds": 40}
+
+
+def test_limit_of_zero_refuses_the_first_hit():
+    with pytest.raises(RateLimitedError):
+        consume_hit(limit=0)
