@@ -126,9 +126,8 @@ def insert_bookings(
             booking.answer_deadline = calculate_answer_deadline(start=drafts[0].start, now=now)
         booking.series = series
         booking.idempotency_key = "" if bookings else idempotency_key
-        booking.save(force_insert=True)
         bookings.append(booking)
-    return bookings
+    return Booking.objects.bulk_create(bookings)
 
 
 def build_booking(*, driver: User, space: Space, draft: BookingDraft) -> Booking:
