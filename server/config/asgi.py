@@ -10,6 +10,7 @@ django_application = get_asgi_application()
 
 # These modules need the settings, so they load after get_asgi_application() has set Django up.
 from dvorik.common.body_size import BodySizeLimitMiddleware  # noqa: E402
+from dvorik.common.request_threads import ThreadReuseMiddleware  # noqa: E402
 from dvorik.notifications.event_listener import event_listener  # noqa: E402
 from dvorik.notifications.socket_server import socket_server  # noqa: E402
 
@@ -19,7 +20,7 @@ autodiscover_modules("sockets")
 application = BodySizeLimitMiddleware(
     socketio.ASGIApp(
         socket_server,
-        other_asgi_app=django_application,
+        other_asgi_app=ThreadReuseMiddleware(django_application),
         on_startup=event_listener.start,
         on_shutdown=event_listener.stop,
     ),
