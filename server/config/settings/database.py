@@ -3,6 +3,14 @@ from typing import Any
 from config.settings.environment import env
 
 CONNECTION_TIMEOUT_SECONDS = 10
+PLANNER_SETTINGS = {
+    # The default of 4 describes a spinning disk, and prefers table scans to the covering indexes.
+    "random_page_cost": "1.1",
+    # Starting workers or compiling a plan takes longer than running most of our queries.
+    "max_parallel_workers_per_gather": "0",
+    "jit": "off",
+}
+PLANNER_OPTIONS = " ".join(f"-c {name}={value}" for name, value in PLANNER_SETTINGS.items())
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
@@ -12,6 +20,7 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["CONN_HEALTH_CHECKS"] = True
     options = database.setdefault("OPTIONS", {})
     options.setdefault("connect_timeout", CONNECTION_TIMEOUT_SECONDS)
+    options.setdefault("options", PLANNER_OPTIONS)
     if pool_size := env.int("DATABASE_POOL_SIZE", default=10):
         options["pool"] = {"min_size": 1, "max_size": pool_size}
     return {"default": database}
