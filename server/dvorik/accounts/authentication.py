@@ -1,6 +1,9 @@
 from typing import Any, cast
+from uuid import UUID
 
 from django.conf import settings
+from django.db import DEFAULT_DB_ALIAS
+from django.db.models import QuerySet
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
@@ -14,6 +17,24 @@ from dvorik.accounts.errors import (
 )
 from dvorik.accounts.models import Session, User, UserStatus
 from dvorik.accounts.tokens import DeletionToken, SessionToken
+from dvorik.common.compiled_queries import CompiledQuery
+
+USER_COLUMNS = [field.attname for field in User._meta.concrete_fields]
+
+
+@CompiledQuery
+def select_session_user(*, session_id: UUID) -> QuerySet[Any, Any]:
+    return User.objects.filter(sessions__id=session_id).values_list(*USER_COLUMNS)
+
+
+def find_session(*, session_id: UUID) -> Session | None:
+    """Return the session with its user. The session's other fields are deferred."""
+    rows = select_session_user.fetch_rows(session_id=session_id)
+    if not rows:
+        return None
+    session = Session.from_db(DEFAULT_DB_ALIAS, ["id"], [session_id])
+    session.user = User.from_db(DEFAULT_DB_ALIAS, USER_COLUMNS, rows[0])
+    return session
 
 
 def require_active_user(*, user: User) -> None:
@@ -32,13 +53,12 @@ def authenticate_session_token(*, raw_token: str) -> Session:
     except TokenError as error:
         raise InvalidTokenError(str(error)) from error
 
-    try:
-        session = Session.objects.select_related("user").get(id=token["session_id"])
-    except Session.DoesNotExist:
+    session = find_session(session_id=UUID(token["session_id"]))
+    if session is None:
         # Suspension and deletion remove sessions; the user's status gives the client the reason.
         for user in User.objects.filter(id=token["user_id"]):
             require_active_user(user=user)
-        raise InvalidTokenError(f"session_id={token['session_id']} is revoked") from None
+        raise InvalidTokenError(f"session_id={token['session_id']} is revoked")
     require_active_user(user=session.user)
     return session
 

@@ -1,11 +1,13 @@
 """The one availability check. Search, quote, booking and acceptance all use it."""
 
 from collections.abc import Iterable
-from datetime import datetime
-from typing import Any
+from datetime import date, datetime
+from typing import Any, NamedTuple
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import BooleanField, Func, Q, QuerySet
+from psycopg.types.multirange import Int4Multirange
 from psycopg.types.range import Range
 
 from dvorik.bookings.errors import TimeUnavailableError
@@ -23,12 +25,44 @@ class IsAbsentFrom(Func):
     output_field = BooleanField()
 
 
-def build_open_condition(*, start: datetime, end: datetime, time_zone: str) -> Q:
+class LocalPeriod(NamedTuple):
+    """The minutes of the week and the dates that a period covers in one time zone."""
+
+    time_zone: str
+    minutes: Int4Multirange
+    dates: list[date]
+
+
+class AvailabilityCheck(NamedTuple):
+    start: datetime
+    end: datetime
+    now: datetime
+    local_periods: tuple[LocalPeriod, ...]
+
+
+def convert_to_local_period(*, start: datetime, end: datetime, time_zone: str) -> LocalPeriod:
     segments = list(split_into_local_segments(start=start, end=end, time_zone=time_zone))
-    required_minutes = [Range(minutes.start, minutes.stop) for _, minutes in segments]
-    required_dates = [segment.start.astimezone(ZoneInfo(time_zone)).date() for segment in segments]
-    is_within_hours = Q(time_zone=time_zone, open_minutes__contains=required_minutes)
-    return is_within_hours & ~Q(closed_dates__overlap=required_dates)
+    return LocalPeriod(
+        time_zone=time_zone,
+        minutes=Int4Multirange(Range(minutes.start, minutes.stop) for _, minutes in segments),
+        dates=[segment.start.astimezone(ZoneInfo(time_zone)).date() for segment in segments],
+    )
+
+
+def build_availability_check(
+    *, time_zones: Iterable[str], start: datetime, end: datetime, now: datetime
+) -> AvailabilityCheck:
+    """The period must have passed `validate_booking_period()`."""
+    local_periods = tuple(
+        convert_to_local_period(start=start, end=end, time_zone=time_zone)
+        for time_zone in time_zones
+    )
+    return AvailabilityCheck(start=start, end=end, now=now, local_periods=local_periods)
+
+
+def build_open_condition(period: LocalPeriod) -> Q:
+    is_within_hours = Q(time_zone=period.time_zone, open_minutes__contains=period.minutes)
+    return is_within_hours & ~Q(closed_dates__overlap=period.dates)
 
 
 @CompiledQuery
@@ -40,33 +74,29 @@ def select_reserved_space_ids(
 
 
 def filter_available_spaces(
-    *,
-    spaces: QuerySet[Space],
-    time_zones: Iterable[str],
-    start: datetime,
-    end: datetime,
-    now: datetime,
+    *, spaces: QuerySet[Space], check: AvailabilityCheck
 ) -> QuerySet[Space]:
-    """Keep the `spaces` that are open for the whole period and not reserved within it at `now`.
+    """Keep the `spaces` that are open for the whole period and not reserved within it.
 
-    The period must have passed `validate_booking_period()`. A space in a zone other than
-    `time_zones` is dropped.
+    A space in a time zone that `check` lacks is dropped.
     """
-    open_conditions = [
-        build_open_condition(start=start, end=end, time_zone=time_zone) for time_zone in time_zones
-    ]
-    if not open_conditions:
+    if not check.local_periods:
         return spaces.none()
 
-    reserved_ids = select_reserved_space_ids.bind(start=start, end=end, now=now)
-    return spaces.filter(Q(*open_conditions, _connector=Q.OR), IsAbsentFrom(reserved_ids, "id"))
+    is_open = Q(*map(build_open_condition, check.local_periods), _connector=Q.OR)
+    reserved_ids = select_reserved_space_ids.bind(start=check.start, end=check.end, now=check.now)
+    return spaces.filter(is_open, IsAbsentFrom(reserved_ids, "id"))
+
+
+@CompiledQuery
+def select_available_space(*, space_id: UUID, check: AvailabilityCheck) -> QuerySet[Any, Any]:
+    spaces = Space.objects.filter(id=space_id)
+    return filter_available_spaces(spaces=spaces, check=check).values("id")
 
 
 def is_space_available(*, space: Space, start: datetime, end: datetime, now: datetime) -> bool:
-    spaces = Space.objects.filter(id=space.id)
-    return filter_available_spaces(
-        spaces=spaces, time_zones=[space.time_zone], start=start, end=end, now=now
-    ).exists()
+    check = build_availability_check(time_zones=[space.time_zone], start=start, end=end, now=now)
+    return bool(select_available_space.fetch_rows(space_id=space.id, check=check))
 
 
 def require_available_space(*, space: Space, start: datetime, end: datetime, now: datetime) -> None:

@@ -30,8 +30,11 @@ class BoundingBox(NamedTuple):
         lon = self.west + self.width / 2
         return Point(lat=self.south + self.height / 2, lon=lon - 360 if lon > 180 else lon)
 
-    def build_condition(self) -> Q:
-        within_latitudes = Q(lat__range=(self.south, self.north))
+    def split_at_antimeridian(self) -> tuple["BoundingBox", ...]:
         if self.crosses_antimeridian:
-            return within_latitudes & (Q(lon__gte=self.west) | Q(lon__lte=self.east))
-        return within_latitudes & Q(lon__range=(self.west, self.east))
+            return self._replace(east=180.0), self._replace(west=-180.0)
+        return (self,)
+
+    def build_condition(self) -> Q:
+        """The box must not cross the antimeridian."""
+        return Q(lat__range=(self.south, self.north), lon__range=(self.west, self.east))

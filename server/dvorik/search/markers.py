@@ -5,13 +5,15 @@ They are built directly in their wire format: serializing 300 pins costs more th
 
 import math
 from typing import Any, TypedDict
+from uuid import UUID
 
 from django.contrib.postgres.aggregates import BoolOr
-from django.db.models import Avg, Count, F, Min, QuerySet, TextField
+from django.db.models import Avg, Count, F, FloatField, Min, QuerySet, TextField
 from django.db.models.functions import Cast, Collate, Floor
 
+from dvorik.common.compiled_queries import CompiledQuery
 from dvorik.search.bounding_box import BoundingBox
-from dvorik.spaces.models import Space
+from dvorik.search.selectors import SearchFilters, find_spaces
 
 MAX_PIN_COUNT = 300
 # Approximate; the proportions give square cells on a phone in portrait orientation.
@@ -43,15 +45,20 @@ class Markers(TypedDict):
     clusters: list[Cluster]
 
 
-def list_markers(*, spaces: QuerySet[Space], bbox: BoundingBox) -> Markers:
-    """Return a pin for each of `spaces`, or one marker per grid cell above `MAX_PIN_COUNT`."""
-    rows = spaces.values_list(TEXT_ID, "lat", "lon", "price_per_hour", "ev_charging")
-    first_rows = rows[: MAX_PIN_COUNT + 1]
+def list_markers(*, viewer_id: UUID, filters: SearchFilters, bbox: BoundingBox) -> Markers:
+    """Return a pin for each space found, or one marker per grid cell above `MAX_PIN_COUNT`."""
+    first_rows = select_first_pins.fetch_rows(viewer_id=viewer_id, filters=filters)
     if len(first_rows) <= MAX_PIN_COUNT:
         return {"pins": [build_pin(*row) for row in first_rows], "clusters": []}
 
+    cells = select_cells.fetch_rows(
+        viewer_id=viewer_id,
+        filters=filters,
+        cell_width=calculate_cell_size(bbox.width / GRID_COLUMN_COUNT),
+        cell_height=calculate_cell_size(bbox.height / GRID_ROW_COUNT),
+    )
     markers: Markers = {"pins": [], "clusters": []}
-    for space_count, space_id, lat, lon, *terms in group_into_cells(spaces=spaces, bbox=bbox):
+    for space_count, space_id, lat, lon, *terms in cells:
         if space_count == 1:
             markers["pins"].append(build_pin(space_id, lat, lon, *terms))
         else:
@@ -82,8 +89,19 @@ def calculate_cell_size(degrees: float) -> float:
     return math.pow(2, round(math.log2(max(degrees, MIN_CELL_DEGREES))))
 
 
-def group_into_cells(*, spaces: QuerySet[Space], bbox: BoundingBox) -> list[tuple[Any, ...]]:
-    """Return each non-empty cell's space count, followed by the arguments of `build_pin()`.
+@CompiledQuery
+def select_first_pins(*, viewer_id: UUID, filters: SearchFilters) -> QuerySet[Any, Any]:
+    """Select the arguments of `build_pin()`, for up to one space more than `MAX_PIN_COUNT`."""
+    spaces = find_spaces(viewer_id=viewer_id, filters=filters)
+    rows = spaces.values_list(TEXT_ID, "lat", "lon", "price_per_hour", "ev_charging")
+    return rows[: MAX_PIN_COUNT + 1]
+
+
+@CompiledQuery
+def select_cells(
+    *, viewer_id: UUID, filters: SearchFilters, cell_width: float, cell_height: float
+) -> QuerySet[Any, Any]:
+    """Select each non-empty cell's space count, followed by the arguments of `build_pin()`.
 
     The position is the mean. For a cell with one space, each aggregate is that space's own value.
     """
@@ -95,8 +113,8 @@ def group_into_cells(*, spaces: QuerySet[Space], bbox: BoundingBox) -> list[tupl
         "min_price": Min("price_per_hour"),
         "has_charger": BoolOr("ev_charging"),
     }
-    cells = spaces.values(
-        column=Floor(F("lon") / calculate_cell_size(bbox.width / GRID_COLUMN_COUNT)),
-        row=Floor(F("lat") / calculate_cell_size(bbox.height / GRID_ROW_COUNT)),
+    cells = find_spaces(viewer_id=viewer_id, filters=filters).values(
+        column=Floor(F("lon") / cell_width, output_field=FloatField()),
+        row=Floor(F("lat") / cell_height, output_field=FloatField()),
     )
-    return list(cells.annotate(**aggregates).values_list(*aggregates))
+    return cells.annotate(**aggregates).values_list(*aggregates)

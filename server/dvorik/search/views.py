@@ -16,7 +16,7 @@ from dvorik.common.serializers import parse_input
 from dvorik.places.geometry import Point
 from dvorik.search.cards import SortOrder, get_card, list_cards, order_by_distance, sort_cards
 from dvorik.search.markers import list_markers
-from dvorik.search.selectors import SearchFilters, find_spaces
+from dvorik.search.selectors import build_search_filters, find_spaces
 from dvorik.search.serializers import (
     CardQuerySerializer,
     MapMarkersSerializer,
@@ -46,10 +46,13 @@ class MapMarkersView(APIView):
     )
     def get(self, request: Request) -> Response:
         # DRF reads a boolean that is absent from a QueryDict as false, hence dict().
-        filters = SearchFilters(**parse_input(MapQuerySerializer, request.query_params.dict()))
-        spaces = find_spaces(viewer=get_request_user(request), filters=filters, now=timezone.now())
-        markers = list_markers(spaces=spaces, bbox=filters.bbox)
-        center = filters.bbox.center
+        parameters = parse_input(MapQuerySerializer, request.query_params.dict())
+        markers = list_markers(
+            viewer_id=get_request_user(request).id,
+            filters=build_search_filters(**parameters, now=timezone.now()),
+            bbox=parameters["bbox"],
+        )
+        center = parameters["bbox"].center
         return Response({**markers, "timeZone": get_tz(center.lon, center.lat) or "UTC"})
 
 
@@ -65,10 +68,10 @@ class SpaceSearchView(APIView):
         parameters = parse_input(SearchQuerySerializer, request.query_params.dict())
         order = SortOrder(parameters.pop("sort"))
         origin = pop_origin(parameters)
-        filters = SearchFilters(**parameters)
-        spaces = find_spaces(viewer=get_request_user(request), filters=filters, now=timezone.now())
+        filters = build_search_filters(**parameters, now=timezone.now())
+        spaces = find_spaces(viewer_id=get_request_user(request).id, filters=filters)
         cards = list_cards(
-            spaces=order_by_distance(spaces=spaces, origin=origin or filters.bbox.center),
+            spaces=order_by_distance(spaces=spaces, origin=origin or parameters["bbox"].center),
             origin=origin,
             duration=get_duration(parameters),
         )

@@ -18,10 +18,14 @@ def select_hidden_owner_ids(*, viewer_id: UUID) -> QuerySet[Any, Any]:
     return inactive_user_ids.union(blocked_user_ids, blocker_user_ids, all=True)
 
 
+def build_visibility_condition(*, viewer_id: UUID) -> Q:
+    """Match approved spaces of active owners, except those across a block with the viewer."""
+    hidden_owner_ids = select_hidden_owner_ids.bind(viewer_id=viewer_id)
+    return ~Q(owner_id__in=hidden_owner_ids) & Q(status=SpaceStatus.APPROVED)
+
+
 def get_visible_spaces(*, viewer: User) -> QuerySet[Space]:
-    """Return approved spaces of active owners, except those across a block with `viewer`."""
-    hidden_owner_ids = select_hidden_owner_ids.bind(viewer_id=viewer.id)
-    return Space.objects.filter(~Q(owner_id__in=hidden_owner_ids), status=SpaceStatus.APPROVED)
+    return Space.objects.filter(build_visibility_condition(viewer_id=viewer.id))
 
 
 def get_owned_spaces(*, owner: User) -> QuerySet[Space]:

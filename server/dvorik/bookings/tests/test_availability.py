@@ -7,7 +7,11 @@ from django.utils import timezone
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from dvorik.bookings.availability import filter_available_spaces, is_space_available
+from dvorik.bookings.availability import (
+    build_availability_check,
+    filter_available_spaces,
+    is_space_available,
+)
 from dvorik.bookings.models import BookingStatus
 from dvorik.bookings.periods import MINUTE, split_into_local_segments
 from dvorik.bookings.tests.factories import BookingFactory, build_moscow_time, build_period
@@ -79,12 +83,10 @@ def test_each_space_is_checked_in_its_own_time_zone():
     moscow_space = SpaceFactory(time_zone="Europe/Moscow", schedule=schedule)
     SpaceFactory(time_zone="Europe/Samara", schedule=schedule)
 
-    spaces = filter_available_spaces(
-        spaces=Space.objects.all(),
-        time_zones=["Europe/Moscow", "Europe/Samara"],
-        now=timezone.now(),
-        **build_period(10, 12),
+    check = build_availability_check(
+        time_zones=["Europe/Moscow", "Europe/Samara"], now=timezone.now(), **build_period(10, 12)
     )
+    spaces = filter_available_spaces(spaces=Space.objects.all(), check=check)
 
     assert list(spaces) == [moscow_space]
 
