@@ -45,6 +45,19 @@ test('a long press reports a message', async ({ page, browser }) => {
   await expect(page.getByText('Report sent')).toBeVisible();
 });
 
+test('the comment and its button stay in view when a keyboard shortens the sheet', async ({
+  page,
+}) => {
+  const { driver, threadPath } = await createConversation();
+  await openApp(page, driver, threadPath);
+  await page.getByRole('button', { name: 'Report chat' }).click();
+  await page.getByLabel('Comment (optional)').click();
+
+  await page.setViewportSize({ width: 390, height: 400 });
+
+  await expect(page.getByRole('button', { name: 'Send report' })).toBeInViewport({ ratio: 1 });
+});
+
 test('markup in a name and in a review is shown as text', async ({ page }) => {
   const authorName = '<b>Eve</b> & co';
   const text = '<img src=x onerror=alert(1)> {{name}} $t(common.back)';

@@ -8,10 +8,15 @@ export async function sendCode(request: Schemas['SendCodeRequest']): Promise<Sch
   return response.data;
 }
 
+/** A repeat with the same code and `idempotencyKey` returns the session of the first call. */
 export async function verifyCode(
-  request: Schemas['VerifyCodeRequest']
+  request: Schemas['VerifyCodeRequest'],
+  idempotencyKey?: string
 ): Promise<Schemas['Verification']> {
-  const response = await httpClient.post<Schemas['Verification']>('/auth/verify', request);
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  const response = await httpClient.post<Schemas['Verification']>('/auth/verify', request, {
+    headers,
+  });
   return response.data;
 }
 

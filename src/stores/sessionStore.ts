@@ -6,7 +6,7 @@ import { createPersistOptions } from './deviceStorage';
 export type Session = { token: string; userId: string };
 
 /** The server's error that ended the session. */
-type SignOutReason = { code: string; details: Record<string, unknown> };
+export type SignOutReason = { code: string; details: Record<string, unknown> };
 
 type SessionState = { session: Session | null; signOutReason: SignOutReason | null };
 

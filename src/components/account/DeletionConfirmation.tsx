@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, RefusalAlert, TextField } from '@/components/common';
 import { useSendCode } from '@/hooks/auth/useSendCode';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { formatPhone } from '@/utils/phones';
 
 /** Takes the confirmation word, then sends the SMS code to `phone`. */
 export function DeletionConfirmation({ phone }: { phone: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const sendCode = useSendCode('deleteAccount');
   const [text, setText] = useState('');
   const word = t('account.deletion.word');
@@ -32,15 +30,18 @@ export function DeletionConfirmation({ phone }: { phone: string }) {
         textVariant="subtitle"
         autoCapitalize="characters"
         autoCorrect={false}
+        enterKeyHint="done"
         maxLength={32}
         value={text}
         onChangeText={setText}
+        onSubmitEditing={isConfirmed ? requestCode : undefined}
       />
       <RefusalAlert error={sendCode.refusal} />
       <Button
-        label={t(isOnline ? 'auth.getCode' : 'account.deletion.connectToContinue')}
+        label={t('auth.getCode')}
+        offlineLabel={t('common.connectToContinue')}
         variant="danger"
-        isDisabled={!isOnline || !isConfirmed}
+        isDisabled={!isConfirmed}
         isBusy={sendCode.isPending}
         onPress={requestCode}
       />

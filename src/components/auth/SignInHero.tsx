@@ -19,7 +19,8 @@ export function SignInHero() {
   const window = useWindowDimensions();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const height = Math.max(MIN_ILLUSTRATION_HEIGHT, window.height - FORM_HEIGHT - SKY_STYLE.height);
+  const formHeight = FORM_HEIGHT * window.fontScale;
+  const height = Math.max(MIN_ILLUSTRATION_HEIGHT, window.height - formHeight - SKY_STYLE.height);
   const backgroundColor = scheme === 'light' ? colors.surface : colors.background;
 
   return (

@@ -1,18 +1,14 @@
 import { InlineAlert } from '@/components/common';
 import { KeptPassButtons } from '@/components/parking/KeptPassButtons';
-import { useSessionStore } from '@/stores/sessionStore';
+import type { SignOutReason } from '@/stores/sessionStore';
 import { ApiError, getErrorMessage } from '@/utils/apiError';
 
 /** Explains why the server ended the previous session. */
-export function SignOutNotice() {
-  const reason = useSessionStore((state) => state.signOutReason);
-  if (!reason) {
-    return null;
-  }
+export function SignOutNotice({ reason }: { reason: SignOutReason }) {
   const error = new ApiError({ ...reason, message: 'The server ended the session.' });
   return (
     <>
-      <InlineAlert tone="warning" message={getErrorMessage(error)} />
+      <InlineAlert isSelectable tone="warning" message={getErrorMessage(error)} />
       <KeptPassButtons />
     </>
   );

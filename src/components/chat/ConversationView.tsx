@@ -5,9 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ConversationSkeleton, MissedMessagesAlert } from './HistoryStatus';
 import { MessageInput } from './MessageInput';
 import { MessageList } from './MessageList';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 
-import { EmptyView, InlineAlert, QueryFallback } from '@/components/common';
-import { UnblockButton } from '@/components/safety/UnblockButton';
+import { EmptyView, QueryFallback } from '@/components/common';
 import type { Conversation } from '@/hooks/chat/useConversation';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import type { Thread } from '@/services/chatService';
@@ -29,7 +29,9 @@ function History({ thread, conversation }: ConversationViewProps) {
       <EmptyView
         illustration="noChats"
         title={t('chat.noMessages')}
-        message={thread.readOnlyReason ? '' : t(`chat.prompts.${getCounterpartRole(thread)}`)}
+        message={
+          thread.readOnlyReason ? undefined : t(`chat.prompts.${getCounterpartRole(thread)}`)
+        }
       />
     );
   }
@@ -38,7 +40,6 @@ function History({ thread, conversation }: ConversationViewProps) {
 
 /** The history above the composer, or above the reason why the thread is read-only. */
 export function ConversationView({ thread, conversation }: ConversationViewProps) {
-  const { t } = useTranslation();
   const paddingBottom = useBottomPadding(BAR_PADDING);
   const { query, hasGap, outbox } = conversation;
 
@@ -57,15 +58,7 @@ export function ConversationView({ thread, conversation }: ConversationViewProps
         className="border-t border-outlineVariant bg-surface px-3"
         style={{ paddingTop: BAR_PADDING, paddingBottom }}>
         {thread.readOnlyReason ? (
-          <InlineAlert
-            tone="neutral"
-            icon="lock-closed"
-            message={t(`chat.readOnly.${thread.readOnlyReason}`)}
-            action={
-              thread.readOnlyReason === 'blockedByMe' &&
-              thread.counterpart && <UnblockButton user={thread.counterpart} />
-            }
-          />
+          <ReadOnlyNotice reason={thread.readOnlyReason} counterpart={thread.counterpart} />
         ) : (
           <MessageInput threadId={thread.id} outbox={outbox} />
         )}

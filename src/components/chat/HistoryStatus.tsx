@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Button, InlineAlert, Skeleton } from '@/components/common';
+import { Button, RetryAlert, Skeleton } from '@/components/common';
 import type { MessageQuery } from '@/hooks/chat/useMessageHistory';
 
 export function ConversationSkeleton() {
@@ -21,7 +21,7 @@ export function OlderMessagesHeader({ query }: { query: MessageQuery }) {
   const { t } = useTranslation();
 
   return (
-    <View className="h-12 items-center justify-center">
+    <View className="min-h-12 items-center justify-center">
       {query.isFetchingNextPage ? (
         <ActivityIndicator size={20} aria-label={t('common.loading')} />
       ) : (
@@ -41,11 +41,7 @@ export function MissedMessagesAlert({ onRetry }: { onRetry: () => void }) {
 
   return (
     <View className="px-4 pb-2">
-      <InlineAlert
-        tone="warning"
-        message={t('chat.missedMessages')}
-        action={<Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />}
-      />
+      <RetryAlert tone="warning" message={t('chat.missedMessages')} onRetry={onRetry} />
     </View>
   );
 }

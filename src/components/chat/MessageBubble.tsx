@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Bubble, BUBBLE_PHOTO_FRAME } from './Bubble';
+import { Bubble, useBubblePhotoFrame } from './Bubble';
 
 import { Icon, Photo, Text, Touchable } from '@/components/common';
 import type { ViewerPhoto } from '@/components/photos/ZoomablePhoto';
@@ -19,6 +19,7 @@ type MessageBubbleProps = {
 export function MessageBubble({ message, onPhotoPress, onOpenMenu }: MessageBubbleProps) {
   const { t } = useTranslation();
   const isOwn = useSessionStore((state) => state.session?.userId === message.senderId);
+  const photoFrame = useBubblePhotoFrame();
   const { id, attachmentUrl } = message;
   const removalNotice = getRemovalNotice(message);
 
@@ -26,7 +27,7 @@ export function MessageBubble({ message, onPhotoPress, onOpenMenu }: MessageBubb
     return (
       <View
         className={`max-w-[80%] flex-row items-center gap-1.5 rounded-card bg-surfaceVariant px-3 py-2.5 ${isOwn ? 'self-end' : 'self-start'}`}>
-        <Icon name="eye-off-outline" size={16} color="onSurfaceVariant" />
+        <Icon name="eye-off-outline" size={16} color="onSurfaceVariant" scalesWithText />
         <Text variant="caption" className="shrink">
           {removalNotice}
         </Text>
@@ -41,11 +42,7 @@ export function MessageBubble({ message, onPhotoPress, onOpenMenu }: MessageBubb
       aria-label={t('chat.openPhoto')}
       onLongPress={openMenu}
       onPress={() => onPhotoPress({ url: attachmentUrl, cacheKey: id })}>
-      <Photo
-        url={message.attachmentThumbnailUrl}
-        cacheKey={`${id}-thumbnail`}
-        {...BUBBLE_PHOTO_FRAME}
-      />
+      <Photo url={message.attachmentThumbnailUrl} cacheKey={`${id}-thumbnail`} {...photoFrame} />
     </Touchable>
   );
   return (

@@ -6,9 +6,10 @@ import { AttachPhotoButton } from './AttachPhotoButton';
 import { FieldError, Icon, InlineAlert, ListGroup, Touchable } from '@/components/common';
 import { PickerAlerts, UploadRow } from '@/components/uploads';
 import type { Outbox } from '@/hooks/chat/useOutbox';
+import { useInputAppearance } from '@/hooks/common/useInputAppearance';
 import { useTemporaryUploads } from '@/hooks/uploads/useUploads';
 import { setDraft, useOutboxStore } from '@/stores/outboxStore';
-import { typography, useTheme } from '@/theme/theme';
+import { useTheme } from '@/theme/theme';
 import { MAX_MESSAGE_LENGTH } from '@/utils/chat';
 
 function SendButton({ isEnabled, onPress }: { isEnabled: boolean; onPress: () => void }) {
@@ -29,14 +30,13 @@ function SendButton({ isEnabled, onPress }: { isEnabled: boolean; onPress: () =>
 
 export function MessageInput({ threadId, outbox }: { threadId: string; outbox: Outbox }) {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const appearance = useInputAppearance();
   const draft = useOutboxStore((state) => state.draftsByThreadId[threadId] ?? '');
   const uploads = useTemporaryUploads({ purpose: 'attachment', limit: 1 });
   const [upload] = uploads.items;
   const text = draft.trim();
   const excessLength = [...text].length - MAX_MESSAGE_LENGTH;
   const isValid = (text !== '' || upload !== undefined) && excessLength <= 0;
-  const { fontFamily, fontSize } = typography.body;
 
   function sendDraft() {
     outbox.send({ text, photo: upload?.file ?? null });
@@ -64,12 +64,8 @@ export function MessageInput({ threadId, outbox }: { threadId: string; outbox: O
           placeholder={t('chat.message')}
           value={draft}
           onChangeText={(value) => setDraft(threadId, value)}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
+          {...appearance}
           className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] bg-surfaceVariant px-4 py-3"
-          style={{ fontFamily, fontSize, color: colors.onSurface }}
         />
         <SendButton
           isEnabled={isValid && uploads.isComplete && outbox.isConnected}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Bubble, BUBBLE_PHOTO_FRAME } from './Bubble';
+import { Bubble, useBubblePhotoFrame } from './Bubble';
 
 import { Button, Text } from '@/components/common';
 import { UploadPreview } from '@/components/uploads';
@@ -24,6 +24,7 @@ function SendError({ error }: { error: unknown }) {
 /** A message that the server has not confirmed: in flight, or failed with the choice to retry. */
 export function OutgoingBubble({ message, outbox }: { message: OutgoingMessage; outbox: Outbox }) {
   const { t } = useTranslation();
+  const photoFrame = useBubblePhotoFrame();
   const { isPending, error } = outbox.attemptsByClientId[message.clientId] ?? {};
 
   return (
@@ -32,11 +33,11 @@ export function OutgoingBubble({ message, outbox }: { message: OutgoingMessage; 
         isOwn
         text={message.text}
         footer={t(isPending ? 'chat.sending' : 'chat.notSent')}
-        photo={message.photo && <UploadPreview file={message.photo} {...BUBBLE_PHOTO_FRAME} />}
+        photo={message.photo && <UploadPreview file={message.photo} {...photoFrame} />}
       />
       {error ? <SendError error={error} /> : null}
       {!isPending && (
-        <View className="flex-row justify-end gap-1">
+        <View className="flex-row flex-wrap justify-end gap-1">
           <Button
             label={t('chat.discard')}
             variant="dangerText"

@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThreadAvatar } from './ThreadAvatar';
 
-import { IconActionButton, Text } from '@/components/common';
+import { IconActionButton, MAX_BAR_FONT_SCALE, Text } from '@/components/common';
 import { ReportButton } from '@/components/safety/ReportButton';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { Thread } from '@/services/chatService';
 import { getCounterpartRole, getThreadTitle } from '@/utils/chat';
 
@@ -15,10 +16,11 @@ export function ThreadHeader({ thread }: { thread: Thread | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View className="border-b border-outlineVariant bg-surface" style={{ paddingTop: insets.top }}>
-      <View className="min-h-14 flex-row items-center gap-1 px-3">
+      <View className="min-h-14 flex-row items-center gap-1 px-3 py-1">
         <IconActionButton
           icon="chevron-back"
           label={t('common.back')}
@@ -28,10 +30,14 @@ export function ThreadHeader({ thread }: { thread: Thread | undefined }) {
           <>
             <ThreadAvatar thread={thread} size={40} />
             <View className="ml-1 flex-1">
-              <Text role="heading" variant="subtitle" numberOfLines={1}>
+              <Text
+                role="heading"
+                variant="subtitle"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                numberOfLines={1}>
                 {getThreadTitle(thread)}
               </Text>
-              <Text variant="caption" numberOfLines={1}>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1}>
                 {t(`chat.roles.${getCounterpartRole(thread)}`)}
               </Text>
             </View>
@@ -39,7 +45,8 @@ export function ThreadHeader({ thread }: { thread: Thread | undefined }) {
         )}
         {thread?.counterpart && (
           <>
-            <ReportButton targetType="thread" targetId={thread.id} />
+            {/* The menu offers the report too. */}
+            {!isNarrow && <ReportButton targetType="thread" targetId={thread.id} />}
             <SafetyMenu
               targetType="thread"
               targetId={thread.id}

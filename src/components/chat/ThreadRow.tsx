@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { ThreadAvatar } from './ThreadAvatar';
 
 import { Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { ThreadSummary } from '@/services/chatService';
 import { useSessionStore } from '@/stores/sessionStore';
+import { formatBadgeCount } from '@/utils/badges';
 import {
   formatLastActivity,
   getCounterpartRole,
   getRemovalNotice,
   getThreadTitle,
 } from '@/utils/chat';
-
-const MAX_BADGE_COUNT = 99;
 
 function UnreadBadge({ count }: { count: number }) {
   const { t } = useTranslation();
@@ -23,8 +23,8 @@ function UnreadBadge({ count }: { count: number }) {
       role="img"
       aria-label={t('chat.unreadCount', { count })}
       className="min-h-5 min-w-5 items-center justify-center rounded-full bg-primary px-1.5">
-      <Text variant="micro" color="onPrimary">
-        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      <Text variant="micro" color="onPrimary" maxFontSizeMultiplier={1.4}>
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );
@@ -44,6 +44,7 @@ function usePreviewText({ lastMessage }: ThreadSummary): string {
 export function ThreadRow({ thread, onPress }: { thread: ThreadSummary; onPress: () => void }) {
   const { t } = useTranslation();
   const previewText = usePreviewText(thread);
+  const isLargeText = useIsLargeText();
   const role = t(`chat.roles.${getCounterpartRole(thread)}`);
   const isUnread = thread.unreadCount > 0;
 
@@ -51,7 +52,7 @@ export function ThreadRow({ thread, onPress }: { thread: ThreadSummary; onPress:
     <Touchable
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-card border border-outlineVariant bg-surface p-3">
-      <ThreadAvatar thread={thread} size={52} />
+      {!isLargeText && <ThreadAvatar thread={thread} size={52} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="subtitle" numberOfLines={1} className="flex-1">
@@ -70,7 +71,7 @@ export function ThreadRow({ thread, onPress }: { thread: ThreadSummary; onPress:
           <Text
             variant={isUnread ? 'bodyBold' : 'body'}
             color={isUnread ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             className="flex-1">
             {previewText}
           </Text>

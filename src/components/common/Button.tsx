@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { type ColorName, shadows, useTheme } from '@/theme/theme';
 
@@ -57,6 +58,7 @@ export function Button(props: ButtonProps) {
     ? getDisabledColors(variant)
     : VARIANT_COLORS[variant];
   const hasGradient = variant === 'gradient' && !isDisabled;
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
 
   return (
@@ -73,7 +75,7 @@ export function Button(props: ButtonProps) {
       }}>
       {hasGradient && <BrandGradient borderRadius={BORDER_RADIUS} />}
       <View className="max-w-full flex-row items-center gap-2" style={{ opacity: isBusy ? 0 : 1 }}>
-        {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={content} />}
+        {icon && !isLargeText && <Icon name={icon} size={isSmall ? 18 : 20} color={content} />}
         <Text
           variant={isSmall ? 'bodyBold' : 'subtitle'}
           color={content}

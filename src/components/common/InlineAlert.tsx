@@ -11,9 +11,16 @@ import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { type Tone, tones, useTheme } from '@/theme/theme';
 import { getErrorMessage } from '@/utils/apiError';
 
-type InlineAlertProps = { message: string; tone: Tone; icon?: IconName; action?: ReactNode };
+type InlineAlertProps = {
+  message: string;
+  tone: Tone;
+  icon?: IconName;
+  action?: ReactNode;
+  /** For a message with something to copy, such as an address. */
+  isSelectable?: boolean;
+};
 
-export function InlineAlert({ message, tone, icon, action }: InlineAlertProps) {
+export function InlineAlert({ message, tone, icon, action, isSelectable }: InlineAlertProps) {
   const { colors } = useTheme();
   const { content, container } = tones[tone];
   const isError = tone === 'error';
@@ -25,7 +32,7 @@ export function InlineAlert({ message, tone, icon, action }: InlineAlertProps) {
       className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 rounded-field px-3 py-2.5"
       style={{ backgroundColor: colors[container] }}>
       {/* The action moves to a line of its own when it would leave the message less than this. */}
-      <View className={`shrink grow flex-row gap-2 ${isLargeText ? 'basis-full' : 'basis-36'}`}>
+      <View className={`shrink grow flex-row gap-2 ${isLargeText ? 'basis-full' : 'basis-40'}`}>
         <Icon
           name={icon ?? (isError ? 'alert-circle' : 'information-circle')}
           size={18}
@@ -37,7 +44,8 @@ export function InlineAlert({ message, tone, icon, action }: InlineAlertProps) {
           aria-live="polite"
           variant="label"
           color={content}
-          className="flex-1">
+          selectable={isSelectable}
+          className="min-w-0 flex-1">
           {message}
         </Text>
       </View>

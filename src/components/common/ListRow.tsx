@@ -45,31 +45,45 @@ function RowIndicator({ trailing, isChecked, color, onPress }: ListRowProps) {
   return null;
 }
 
+function RowTexts({ title, subtitle, color }: ListRowProps) {
+  return (
+    <>
+      {typeof title === 'string' ? (
+        <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
+          {title}
+        </Text>
+      ) : (
+        title
+      )}
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+    </>
+  );
+}
+
+// `wrapped` moves a value under its title only when the two do not fit on one line.
+const LAYOUT_CLASSES = {
+  inline: { body: '', texts: 'flex-1', value: 'max-w-[60%] text-right' },
+  wrapped: { body: 'flex-wrap', texts: 'shrink grow', value: 'shrink' },
+  stacked: { body: 'flex-wrap', texts: 'shrink grow basis-3/4', value: 'shrink' },
+};
+
 /** With large text, the row drops its icon and wraps whatever does not fit beside the title. */
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, value, icon, leading, trailing, color, isChecked, onPress } = props;
+  const { subtitle, value, icon, leading, trailing, color, isChecked, onPress } = props;
   const isLargeText = useIsLargeText();
+  const regularLayout = value && !subtitle && !leading && !trailing ? 'wrapped' : 'inline';
+  const classes = LAYOUT_CLASSES[isLargeText ? 'stacked' : regularLayout];
   const content = (
     <View
-      className={`min-h-[52px] flex-row items-center px-4 py-2 ${isLargeText ? 'gap-1' : 'gap-3'}`}>
+      className={`min-h-[52px] flex-row items-center px-4 py-2.5 ${isLargeText ? 'gap-1' : 'gap-3'}`}>
       {icon && !isLargeText && <Icon name={icon} color={color ?? 'onSurfaceVariant'} />}
-      <View
-        className={`flex-1 flex-row items-center gap-x-3 gap-y-1 ${isLargeText ? 'flex-wrap' : ''}`}>
+      <View className={`flex-1 flex-row items-center gap-x-3 gap-y-0.5 ${classes.body}`}>
         {leading}
-        <View className={isLargeText ? 'shrink grow basis-3/4' : 'flex-1'}>
-          {typeof title === 'string' ? (
-            <Text variant={color === 'primary' || subtitle ? 'bodyBold' : 'body'} color={color}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        <View className={classes.texts}>
+          <RowTexts {...props} />
         </View>
         {value ? (
-          <Text
-            color="onSurfaceVariant"
-            className={isLargeText ? 'shrink' : 'max-w-[60%] text-right'}>
+          <Text color="onSurfaceVariant" className={classes.value}>
             {value}
           </Text>
         ) : null}

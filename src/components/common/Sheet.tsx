@@ -1,19 +1,20 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, use, useCallback, useEffect, useEffectEvent } from 'react';
+import { type PropsWithChildren, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconActionButton } from './IconActionButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
+import { useBackPress } from '@/hooks/common/useBackPress';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
 
@@ -57,19 +58,7 @@ export function Sheet(props: SheetProps) {
 
 function SheetOverlay(props: SheetProps) {
   const isFocused = useIsFocused();
-
-  // The latest subscription takes the press, so only a change of focus may renew it.
-  const handleBackPress = useEffectEvent(props.onClose);
-  useEffect(() => {
-    if (!isFocused) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useBackPress(true, props.onClose);
 
   return (
     <View
@@ -118,10 +107,10 @@ function SheetPanel({ title, isPinned, onClose, children }: SheetProps) {
       backdropComponent={renderBackdrop}
       {...appearance}
       onClose={onClose}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View className="gap-3 px-5" style={{ paddingBottom }}>
-          <View className="-mr-2 flex-row items-center gap-2">
-            <Text role="heading" variant="title" className="flex-1">
+          <View className="-mr-2 flex-row items-start gap-2">
+            <Text role="heading" variant="title" className="flex-1 self-center py-2">
               {title}
             </Text>
             <IconActionButton
@@ -133,7 +122,7 @@ function SheetPanel({ title, isPinned, onClose, children }: SheetProps) {
           </View>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheet>
   );
 }

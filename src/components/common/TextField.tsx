@@ -1,7 +1,8 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from './FieldError';
+import { FocusedFieldContext } from './SheetScrollView';
 import { Text } from './Text';
 
 import { useInputAppearance } from '@/hooks/common/useInputAppearance';
@@ -31,11 +32,13 @@ export function TextField(props: TextFieldProps) {
   const { colors } = useTheme();
   const appearance = useInputAppearance(textVariant);
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useRef<View>(null);
+  const setFocusedField = use(FocusedFieldContext);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const borderColor = error ? colors.error : validBorderColor;
 
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={containerRef} className={`gap-1.5 ${className}`}>
       <Text variant="label">{label}</Text>
       <View
         className="flex-row items-center gap-2.5 rounded-field border bg-surface px-3.5"
@@ -53,10 +56,12 @@ export function TextField(props: TextFieldProps) {
           className={`min-w-0 flex-1 py-3.5 ${props.multiline ? 'min-h-24' : 'min-h-[54px]'}`}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(containerRef.current);
             props.onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             props.onBlur?.(event);
           }}
         />

@@ -6,6 +6,8 @@ import { Text, Touchable } from '@/components/common';
 import { typography, useTheme } from '@/theme/theme';
 import { formatBadgeCount } from '@/utils/badges';
 
+const BADGE_SIZE = 18;
+
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
 
@@ -41,7 +43,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
               {tabBarBadge ? (
                 <Badge
-                  size={18}
+                  size={BADGE_SIZE}
                   maxFontSizeMultiplier={1}
                   style={{
                     position: 'absolute',
@@ -49,6 +51,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                     left: 34,
                     fontFamily: typography.title.fontFamily,
                     fontSize: 11,
+                    // Paper divides its own value by the font scale, although the text is not scaled.
+                    lineHeight: BADGE_SIZE,
                     color: colors.onPrimary,
                   }}>
                   {formatBadgeCount(Number(tabBarBadge))}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ProfileCard } from './ProfileCard';
 
-import { Button, InlineAlert, LoadingView, Skeleton } from '@/components/common';
+import { InlineAlert, LoadingView, RetryAlert, Skeleton } from '@/components/common';
 import { VehicleList } from '@/components/vehicles/VehicleList';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
@@ -21,10 +21,7 @@ function SectionFallback({ query, errorMessage }: SectionFallbackProps) {
     return <InlineAlert tone="neutral" icon="cloud-offline" message={t('common.offlineMessage')} />;
   }
   if (query.isError && !query.isFetching) {
-    const retryButton = (
-      <Button label={t('common.retry')} variant="text" size="small" onPress={query.refetch} />
-    );
-    return <InlineAlert tone="error" message={errorMessage} action={retryButton} />;
+    return <RetryAlert message={errorMessage} onRetry={query.refetch} />;
   }
   return (
     <View className="h-24">

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button, DiscardSheet, FormTextField, RefusalAlert } from '@/components/common';
 
@@ -43,7 +43,12 @@ export function NameForm({ initialName = '', ...props }: NameFormProps) {
         onSubmitEditing={props.isBusy ? undefined : () => submitForm()}
       />
       <RefusalAlert error={props.refusal} />
-      <Button label={props.submitLabel} isBusy={props.isBusy} onPress={submitForm} />
+      <Button
+        label={props.submitLabel}
+        offlineLabel={t('common.connectToContinue')}
+        isBusy={props.isBusy}
+        onPress={submitForm}
+      />
       {props.confirmsDiscard && (
         <DiscardSheet
           hasChanges={formState.isDirty}

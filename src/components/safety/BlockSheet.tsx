@@ -23,6 +23,7 @@ export function BlockSheet({ user, onClose }: BlockSheetProps) {
       title={t('safety.block.title', { name: user.name })}
       message={t('safety.block.message')}
       confirmLabel={t('safety.block.confirm')}
+      offlineLabel={t('common.connectToContinue')}
       isBusy={block.isPending}
       refusal={block.refusal}
       onConfirm={() => block.mutate(user.id, { onSuccess: confirmBlock })}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, ListRow, RefusalAlert, Text, TextField } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useCreateReport } from '@/hooks/safety/useCreateReport';
 import type { NewReport, ReportTarget } from '@/services/safetyService';
 
@@ -20,7 +19,6 @@ type ReportFormProps = {
 
 export function ReportForm({ target, initialDraft, onDraftChange, onSent }: ReportFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const creation = useCreateReport();
   const [draft, setDraft] = useState<ReportDraft>(initialDraft ?? {});
   const { reason, comment = '' } = draft;
@@ -52,8 +50,9 @@ export function ReportForm({ target, initialDraft, onDraftChange, onSent }: Repo
       />
       <RefusalAlert error={creation.refusal} />
       <Button
-        label={t(isOnline ? 'safety.report.send' : 'safety.connectToSend')}
-        isDisabled={!isOnline || !reason}
+        label={t('safety.report.send')}
+        offlineLabel={t('safety.connectToSend')}
+        isDisabled={!reason}
         isBusy={creation.isPending}
         onPress={() =>
           reason && creation.mutate({ ...target, reason, comment }, { onSuccess: onSent })

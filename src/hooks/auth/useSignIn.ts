@@ -1,4 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useLanguage } from '@/hooks/app/useLanguage';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
@@ -12,9 +14,11 @@ type Credentials = { phone: string; code: string; name?: string };
 function useOpenSession() {
   const queryClient = useQueryClient();
   const language = useLanguage();
+  // A code works once, so a retry after a lost response has to name the first attempt.
+  const [idempotencyKey] = useState(() => randomUUID());
 
   return async (credentials: Credentials): Promise<void> => {
-    const { token, user } = await verifyCode({ ...credentials, language });
+    const { token, user } = await verifyCode({ ...credentials, language }, idempotencyKey);
     queryClient.setQueryData(PROFILE_KEY, user);
     startSession({ token, userId: user.id });
   };

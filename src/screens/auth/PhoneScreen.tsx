@@ -9,6 +9,7 @@ import { Button, Icon, Screen, ScreenScrollView, Text, TextField } from '@/compo
 import { useSendCode } from '@/hooks/auth/useSendCode';
 import { usePrefetchConfig } from '@/hooks/common/useConfig';
 import type { ScreenProps } from '@/navigation/types';
+import { useSessionStore } from '@/stores/sessionStore';
 import { getErrorMessage, hasErrorCode } from '@/utils/apiError';
 import {
   DEFAULT_CALLING_CODE,
@@ -29,6 +30,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [hasSubmittedInvalidPhone, setHasSubmittedInvalidPhone] = useState(false);
+  const signOutReason = useSessionStore((state) => state.signOutReason);
   const sendCode = useSendCode('signIn');
   const phone = parsePhoneInput(text);
   // The map, which opens after sign-in, needs the default city before it can request pins.
@@ -64,8 +66,11 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
         <Text role="heading" variant="headline">
           {t('auth.headline')}
         </Text>
-        <Text color="onSurfaceVariant">{t('auth.tagline')}</Text>
-        <SignOutNotice />
+        {signOutReason ? (
+          <SignOutNotice reason={signOutReason} />
+        ) : (
+          <Text color="onSurfaceVariant">{t('auth.tagline')}</Text>
+        )}
         <TextField
           className="mb-5 mt-4"
           label={t('auth.phone')}
@@ -82,7 +87,12 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
           onChangeText={changeText}
           onSubmitEditing={submitPhone}
         />
-        <Button label={t('auth.getCode')} isBusy={sendCode.isPending} onPress={submitPhone} />
+        <Button
+          label={t('auth.getCode')}
+          offlineLabel={t('common.connectToContinue')}
+          isBusy={sendCode.isPending}
+          onPress={submitPhone}
+        />
         <AcceptanceSentence />
       </ScreenScrollView>
     </Screen>

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { endSession } from '@/stores/sessionStore';
 import { buildProfile } from '@/testing/builders/profile';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
-import { advanceTime, renderSignedOut } from '@/testing/render';
+import { advanceTime, renderSignedOut, setOnline } from '@/testing/render';
 
 const PHONE = '+79005550142';
 const SESSION_RESPONSE = { token: 'session-token', user: buildProfile() };
@@ -62,6 +62,14 @@ describe('phone screen', () => {
     expect(fakeServer.history.post).toEqual([]);
   });
 
+  test('says that a code needs a connection while offline', async () => {
+    await renderSignedOut();
+
+    setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Connect to continue' })).toBeDisabled();
+  });
+
   test('offers a retry when the server is unreachable', async () => {
     fakeServer.onPost('/auth/code').networkError();
 
@@ -108,6 +116,20 @@ describe('code screen', () => {
     await user.type(getCodeInput(), '481907', { skipBlur: true });
 
     expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+  });
+
+  test('repeats the idempotency key when retrying after a lost response', async () => {
+    fakeServer.onPost('/auth/verify').networkError();
+    const user = await openCodeScreen();
+    await user.paste(getCodeInput(), '481907');
+
+    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+    await advanceTime(0);
+
+    const keys = fakeServer.history.post
+      .filter(({ url }) => url === '/auth/verify')
+      .map(({ headers }) => headers['Idempotency-Key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
   test('takes the code from a pasted SMS', async () => {

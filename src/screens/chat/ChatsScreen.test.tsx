@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMessage, buildThread } from '@/testing/builders/chat';
 import { buildPage, fakeServer } from '@/testing/fakeServer';
@@ -50,4 +50,24 @@ test('updates the row and the tab badge when a message arrives', async () => {
 
   expect(await screen.findByLabelText('1 unread message')).toBeOnTheScreen();
   expect(await screen.findByRole('tab', { name: 'Chats, 1' })).toBeOnTheScreen();
+});
+
+test('shortens an unread count above 99 on the row and on the tab', async () => {
+  stubThreads([buildThread({ unreadCount: 100 })]);
+
+  await renderRoute('Chats');
+  await screen.findByRole('tab', { name: 'Chats, 100' });
+
+  await waitFor(() => expect(screen.getAllByText('99+')).toHaveLength(2));
+});
+
+test('opens the support chat from the header', async () => {
+  stubThreads([]);
+  const supportThread = buildThread({ kind: 'support', counterpart: null, space: null });
+  fakeServer.onPost('/support/thread').reply(200, supportThread);
+  const user = await renderRoute('Chats');
+
+  await user.press(screen.getByRole('button', { name: 'Get help' }));
+
+  expect(await screen.findByRole('heading', { name: 'Support' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SupportChatButton } from '@/components/chat/SupportChatButton';
 import { ThreadRow } from '@/components/chat/ThreadRow';
 import { EmptyView, PagedList, PageHeader, Screen } from '@/components/common';
 import { useThreads } from '@/hooks/chat/useThreads';
@@ -11,7 +12,7 @@ export function ChatsScreen({ navigation }: TabScreenProps<'Chats'>) {
 
   return (
     <Screen>
-      <PageHeader title={t('common.tabs.Chats')} />
+      <PageHeader title={t('common.tabs.Chats')} trailing={<SupportChatButton />} />
       <PagedList
         query={threadsQuery}
         errorTitle={t('chat.loadFailed')}

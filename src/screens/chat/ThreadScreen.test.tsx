@@ -189,6 +189,20 @@ test('replaces the composer with the reason when the thread becomes read-only', 
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
+test('offers the support chat in the thread of a closed dispute', async () => {
+  const thread = buildThread({ kind: 'dispute', counterpart: null, readOnlyReason: 'closed' });
+
+  await renderThread({ thread });
+
+  expect(screen.getByRole('button', { name: 'Get help' })).toBeOnTheScreen();
+});
+
+test('tells a screen reader which messages are the user’s own', async () => {
+  await renderThread({ messages: [buildMessage(1, { senderId: CURRENT_USER_ID })] });
+
+  expect(screen.getByText('Text 1')).toHaveAccessibleName('You: Text 1');
+});
+
 test('sends a photo after its failed upload is retried', async () => {
   fakeServer.onPost('/media').networkErrorOnce().onPost('/media').reply(201, { id: 'upload-1' });
   const user = await renderThread();

@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { queryClient } from '@/services/queryClient';
 import { buildProfile, buildVehicle } from '@/testing/builders/profile';
@@ -57,6 +58,15 @@ describe('account', () => {
     await pressButton(user, 'Retry');
 
     expect(await screen.findByText('Anna')).toBeOnTheScreen();
+  });
+
+  test('shows the current name after a pull to refresh', async () => {
+    await renderProfile();
+    fakeServer.onGet('/me').reply(200, buildProfile({ name: 'Maria' }));
+
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByText('Maria')).toBeOnTheScreen();
   });
 
   test('keeps the settings usable while offline', async () => {

@@ -7,15 +7,17 @@ import { AccountSection } from '@/components/profile/AccountSection';
 import { AppearanceRow, LanguageRow } from '@/components/profile/PreferenceRows';
 import { SignOutRow } from '@/components/profile/SignOutRow';
 import { BlockedUsersRow } from '@/components/safety/BlockedUsersRow';
+import { useProfileRefresh } from '@/hooks/profile/useProfileRefresh';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
+  const refresh = useProfileRefresh();
 
   return (
     <Screen>
       <PageHeader title={t('common.tabs.Profile')} />
-      <ScreenScrollView>
+      <ScreenScrollView refresh={refresh}>
         <AccountSection onEdit={() => navigation.navigate('EditProfile')} />
         <ListGroup>
           <LanguageRow />

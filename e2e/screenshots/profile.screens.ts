@@ -1,0 +1,106 @@
+import { test } from '@playwright/test';
+
+import { API_URL, callApi, createAccount } from '../support/api';
+import { openApp } from '../support/app';
+import { arrangeBooking, payBooking } from '../support/bookings';
+import { getCodeInput } from '../support/signIn';
+import { captureScreen } from './support/captureScreen';
+
+const LONG_NAME = 'Александра Константиновна Преображенская';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function captureSheet(page, buttonName, name) {
+  await pressButton(page, buttonName);
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, name);
+  await pressButton(page, 'Close');
+}
+
+test('the profile and its sheets', async ({ page }) => {
+  const account = await createAccount({ name: 'Anna' });
+  await callApi('POST', '/me/vehicles', {
+    account,
+    body: { plate: 'А482КМ797', label: 'Kia Rio' },
+  });
+  await openApp(page, account, '/profile');
+  await page.getByText('Kia Rio').waitFor();
+  await captureScreen(page, 'profile', { isScrollable: true });
+
+  await captureSheet(page, 'Language', 'language');
+  await captureSheet(page, 'Appearance', 'appearance');
+  await captureSheet(page, 'Terms and privacy', 'terms');
+  await captureSheet(page, 'Sign out', 'sign-out');
+});
+
+test('editing the profile', async ({ page }) => {
+  await openApp(page, await createAccount({ name: LONG_NAME }), '/profile');
+  await page.getByText(LONG_NAME).waitFor();
+  await captureScreen(page, 'long-name');
+
+  await pressButton(page, 'Edit profile');
+  await captureScreen(page, 'edit', { isScrollable: true });
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Gallery');
+  await (await fileChooser).setFiles('assets/icon.png');
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await captureScreen(page, 'edit-with-photo');
+
+  await page.getByLabel('Name', { exact: true }).fill('Sasha');
+  await captureSheet(page, 'Back', 'discard');
+});
+
+test('blocked users', async ({ page }) => {
+  const account = await createAccount();
+  for (const name of [LONG_NAME, 'Denis']) {
+    const { user } = await createAccount({ name });
+    await callApi('POST', '/me/blocks', { account, body: { userId: user.id } });
+  }
+  await openApp(page, account, '/profile');
+  await pressButton(page, 'Blocked users');
+  await page.getByText('Denis').waitFor();
+  await captureScreen(page, 'blocked-users');
+
+  await pressButton(page, 'Unblock Denis');
+  await page.getByText('Denis').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Unblock');
+  await page.getByText('No blocked users').waitFor();
+  await captureScreen(page, 'blocked-users-empty');
+});
+
+test('deleting the account', async ({ page }) => {
+  await openApp(page, await createAccount(), '/profile');
+  await pressButton(page, 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').waitFor();
+  await captureScreen(page, 'deletion', { isScrollable: true });
+
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await pressButton(page, 'Get code');
+  await getCodeInput(page).waitFor();
+  await captureScreen(page, 'deletion-code');
+});
+
+test('a deletion that a paid booking blocks', async ({ page }) => {
+  const { driver, owner, booking } = await arrangeBooking();
+  await payBooking(driver, booking);
+  await openApp(page, owner, '/profile');
+  await pressButton(page, 'Delete account');
+  await page.getByRole('button', { name: 'View booking' }).waitFor();
+  await captureScreen(page, 'deletion-blocked', { isScrollable: true });
+});
+
+test('the profile without the server', async ({ page, context }) => {
+  const isProfileUrl = ({ href }) => [`${API_URL}/me`, `${API_URL}/me/vehicles`].includes(href);
+  await page.route(isProfileUrl, (route) => route.abort());
+  await openApp(page, await createAccount(), '/profile');
+  await page.getByText('Couldn’t load your profile.').waitFor();
+  await captureScreen(page, 'load-error');
+
+  await context.setOffline(true);
+  await page.getByText('You’re offline.').waitFor();
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'offline');
+});
