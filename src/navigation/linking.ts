@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from './types';
 
@@ -7,6 +8,8 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['dvorik://', 'app://'],
+  // The default gives up after 150 ms, which loses the link during a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   getStateFromPath(path, config) {
     if (useSessionStore.getState().session) {
       return getStateFromPath(path, config);
