@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 
 import { subscribeToSignOut } from '@/stores/sessionStore';
 import { isTransientError } from '@/utils/apiError';
@@ -22,6 +22,21 @@ export const queryClient = new QueryClient({
     // The default mode queues a write while offline and sends it later without the user's consent.
     mutations: { networkMode: 'always' },
   },
+});
+
+/** A refetch requests every cached page in turn, so only the first outlasts the list's screen. */
+function dropLaterPages(query: Query): void {
+  const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (pages && pageParams && pages.length > 1) {
+    // setQueryData() would also mark the page as fresh.
+    query.setState({ data: { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } });
+  }
+}
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && query.getObserversCount() === 0) {
+    dropLaterPages(query);
+  }
 });
 
 subscribeToSignOut(() => queryClient.clear());

@@ -1,4 +1,4 @@
-import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { chatKeys } from './chatKeys';
@@ -16,19 +16,6 @@ const PHOTO_URL_RENEWAL_MS = 45 * MINUTE_MS;
 export type MessageQuery = ReturnType<typeof useMessageQuery>;
 
 function useMessageQuery(threadId: string) {
-  const queryClient = useQueryClient();
-
-  // A refetch requests every cached page, so only the newest page outlasts the screen.
-  useEffect(
-    () => () => {
-      queryClient.setQueryData<InfiniteData<unknown>>(
-        chatKeys.messages(threadId),
-        (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-      );
-    },
-    [queryClient, threadId]
-  );
-
   return useInfiniteQuery({
     queryKey: chatKeys.messages(threadId),
     queryFn: ({ pageParam, signal }) => fetchMessages(threadId, pageParam, signal),
