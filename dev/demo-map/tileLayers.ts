@@ -35,7 +35,7 @@ function getRoadClass(tags: OsmTags) {
   return tags.railway === 'rail' ? 'rail' : ROAD_CLASSES[tags.highway?.replace('_link', '') ?? ''];
 }
 
-function toClassProperty(value: string | undefined) {
+function buildClassProperty(value: string | undefined) {
   return value && { class: value };
 }
 
@@ -44,7 +44,7 @@ export const TILE_LAYERS: Record<string, TileLayer> = {
     minZoom: 0,
     geometry: 'area',
     getProperties: (tags) =>
-      toClassProperty(LANDCOVER_CLASSES[tags.leisure ?? tags.landuse ?? tags.natural ?? '']),
+      buildClassProperty(LANDCOVER_CLASSES[tags.leisure ?? tags.landuse ?? tags.natural ?? '']),
   },
   water: {
     minZoom: 0,
@@ -55,13 +55,13 @@ export const TILE_LAYERS: Record<string, TileLayer> = {
   waterway: {
     minZoom: 0,
     geometry: 'line',
-    getProperties: (tags) => toClassProperty(tags.waterway),
+    getProperties: (tags) => buildClassProperty(tags.waterway),
   },
   building: { minZoom: 13, geometry: 'area', getProperties: (tags) => tags.building && {} },
   transportation: {
     minZoom: 0,
     geometry: 'line',
-    getProperties: (tags) => toClassProperty(getRoadClass(tags)),
+    getProperties: (tags) => buildClassProperty(getRoadClass(tags)),
   },
   transportation_name: {
     minZoom: 13,
