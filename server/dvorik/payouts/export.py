@@ -2,7 +2,7 @@
 
 import codecs
 import csv
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator, Iterable, Iterator
 from datetime import datetime, timedelta
 from decimal import Decimal
 from io import StringIO
@@ -12,7 +12,7 @@ from zoneinfo import ZoneInfo
 from django.core import signing
 from django.urls import reverse
 from django.utils import translation
-from django.utils.formats import number_format
+from django.utils.formats import get_format
 from django.utils.translation import gettext_lazy as _
 
 from dvorik.accounts.models import Session, User
@@ -61,18 +61,26 @@ def escape_text(text: str) -> str:
     return text if text[:1].isalpha() else f"'{text}"
 
 
-def build_row(earning: dict[str, Any]) -> list[str]:
-    zone = ZoneInfo(earning["time_zone"])
-    amounts = (earning["payment__amount"], earning["refunded_amount"], earning["earned_amount"])
-    return [
-        str(earning["id"]),
-        escape_text(earning["space__title"]),
-        escape_text(earning["address"]),
-        *(f"{earning[name].astimezone(zone):%Y-%m-%d %H:%M}" for name in ("start", "end")),
-        # A whole amount has no decimal separator, so it is a number in every region.
-        *(number_format(Decimal(amount) / 100) for amount in amounts),
-        str(STATE_LABELS[earning["earning_state"]]),
-    ]
+def format_amount(kopecks: int, *, decimal_separator: str) -> str:
+    """A whole amount has no decimal separator, so it is a number in every region."""
+    return str(Decimal(kopecks) / 100).replace(".", decimal_separator)
+
+
+def build_rows(earnings: Iterable[dict[str, Any]]) -> Iterator[list[str]]:
+    # Looking the active language up for each cell would take most of the export's time.
+    separator = get_format("DECIMAL_SEPARATOR")
+    state_labels = {state: str(label) for state, label in STATE_LABELS.items()}
+    for earning in earnings:
+        zone = ZoneInfo(earning["time_zone"])
+        amounts = (earning["payment__amount"], earning["refunded_amount"], earning["earned_amount"])
+        yield [
+            str(earning["id"]),
+            escape_text(earning["space__title"]),
+            escape_text(earning["address"]),
+            *(f"{earning[name].astimezone(zone):%Y-%m-%d %H:%M}" for name in ("start", "end")),
+            *(format_amount(amount, decimal_separator=separator) for amount in amounts),
+            state_labels[earning["earning_state"]],
+        ]
 
 
 def render_rows(*, rows: Iterable[Iterable[object]], language: str) -> bytes:
@@ -93,6 +101,6 @@ async def stream_export(*, owner: User, now: datetime) -> AsyncIterator[bytes]:
     async for earning in earnings.aiterator(chunk_size=BATCH_SIZE):
         batch.append(earning)
         if len(batch) == BATCH_SIZE:
-            yield render_rows(rows=map(build_row, batch), language=owner.language)
+            yield render_rows(rows=build_rows(batch), language=owner.language)
             batch = []
-    yield render_rows(rows=map(build_row, batch), language=owner.language)
+    yield render_rows(rows=build_rows(batch), language=owner.language)
