@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from functools import lru_cache
 
 from django.db import connection, transaction
 from django.db.backends.utils import CursorWrapper
@@ -43,12 +44,18 @@ class EmptyImportError(Exception):
     pass
 
 
+@lru_cache(maxsize=8192)
+def build_house_columns(house_number: str | None) -> tuple[int, str] | tuple[None, None]:
+    """Return `base_number` and `house_key`. Most streets repeat the same few house numbers."""
+    house = parse_house(split_tokens(house_number)) if house_number else None
+    return (house.base_number, house.key) if house else (None, None)
+
+
 def stage_records(cursor: CursorWrapper, records: Iterable[PlaceRecord]) -> None:
     cursor.execute(CREATE_STAGING_TABLE)
     with cursor.copy("COPY staged_place FROM STDIN") as copy:
         for kind, name, house_number, point in records:
-            house = parse_house(split_tokens(house_number)) if house_number else None
-            house_columns = (house.base_number, house.key) if house else (None, None)
+            house_columns = build_house_columns(house_number)
             copy.write_row((kind.value, name, *point, house_number, *house_columns))
 
 
