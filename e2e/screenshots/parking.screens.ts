@@ -64,7 +64,7 @@ test('a driver who cannot park', async ({ page, context }) => {
   await captureScreen(page, 'dispute-open');
 
   await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
-  await page.reload();
+  await page.goto(`/bookings/${booking.id}`);
   await waitForText(page, 'pass saved on your phone');
   await context.setOffline(true);
   await captureScreen(page, 'pass-offline', { isScrollable: true });

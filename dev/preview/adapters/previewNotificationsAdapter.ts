@@ -14,6 +14,7 @@ async function getPushToken(): Promise<string> {
 export const previewNotificationsAdapter: NotificationsAdapter = {
   saveChannels: async () => {},
   requestPermission: async () => {},
+  isPermissionBlocked: async () => false,
   getPushToken,
   subscribeToPushToken: () => () => {},
   subscribeToOpenedLinks: () => () => {},

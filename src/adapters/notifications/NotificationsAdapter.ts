@@ -9,6 +9,8 @@ export type NotificationsAdapter = {
   saveChannels: (names: ChannelNames) => Promise<void>;
   /** Show the system's permission prompt, unless the user has already settled it. */
   requestPermission: () => Promise<void>;
+  /** Whether only the system's settings can still turn notifications on. */
+  isPermissionBlocked: () => Promise<boolean>;
   /** Resolve to the APNs or FCM token, or to `null` when the device cannot get one. */
   getPushToken: () => Promise<string | null>;
   /** Call `listener` with the new token when APNs or FCM replaces it. It may repeat a token. */

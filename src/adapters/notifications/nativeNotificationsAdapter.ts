@@ -35,6 +35,11 @@ async function requestPermission(): Promise<void> {
   }
 }
 
+async function isPermissionBlocked(): Promise<boolean> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return !granted && !canAskAgain;
+}
+
 async function getPushToken(): Promise<string | null> {
   try {
     const { data } = await Notifications.getDevicePushTokenAsync();
@@ -90,6 +95,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 export const nativeNotificationsAdapter: NotificationsAdapter = {
   saveChannels,
   requestPermission,
+  isPermissionBlocked,
   getPushToken,
   subscribeToPushToken,
   subscribeToOpenedLinks,

@@ -75,7 +75,12 @@ export function BookingForm(source: BookingFormSource) {
           />
         )}
       </ScreenScrollView>
-      <SubmitBar booking={booking} isInstant={space.instantBooking} onSubmit={submitForm} />
+      <SubmitBar
+        booking={booking}
+        isInstant={space.instantBooking}
+        lostDate={form.series.lostDate}
+        onSubmit={submitForm}
+      />
       {isChoosingVehicle && (
         <VehicleChoiceSheet
           vehicles={vehicles}

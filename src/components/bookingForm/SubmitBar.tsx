@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, RefusalAlert, Text } from '@/components/common';
+import { ActionBar, Button, InlineAlert, RefusalAlert, Text } from '@/components/common';
 import type { QuotedBooking } from '@/hooks/bookingForm/useQuotedBooking';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
+import { formatCalendarDate } from '@/utils/calendarDates';
 import { formatMoney } from '@/utils/numbers';
 
 type SubmitBarProps = {
   booking: QuotedBooking | QuotedSeries;
   isInstant: boolean;
+  /** A day of a series that was taken between the quote and the submission. */
+  lostDate?: string;
   onSubmit: (total: number) => void;
 };
 
-export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
+export function SubmitBar({ booking, isInstant, lostDate, onSubmit }: SubmitBarProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { quote, quoteQuery, problem, creation } = booking;
@@ -24,6 +27,12 @@ export function SubmitBar({ booking, isInstant, onSubmit }: SubmitBarProps) {
     <ActionBar>
       {/* A problem with the period is explained beside the period. */}
       {!problem && <RefusalAlert error={creation.refusal} />}
+      {lostDate && (
+        <InlineAlert
+          tone="error"
+          message={t('series.repeat.dayLost', { day: formatCalendarDate(lostDate) })}
+        />
+      )}
       {!isInstant && !isLargeText && (
         <Text variant="caption" className="text-center">
           {t('bookingForm.requestHint')}

@@ -6,6 +6,7 @@ import { BookingTermsCard } from './BookingTermsCard';
 import { DriverActionBar } from './DriverActionBar';
 import { DriverCancellation } from './DriverCancellation';
 import { DriverStatusCard } from './DriverStatusCard';
+import { NotificationsOffAlert } from './NotificationsOffAlert';
 import { PaymentHistory } from './PaymentHistory';
 import { PlateChangeRow } from './PlateChangeRow';
 import { ReplacementSpaces } from './ReplacementSpaces';
@@ -42,6 +43,7 @@ function PassSection({ booking }: BookingProps) {
         <ExtendButton booking={booking} />
       </View>
       <CannotParkRow booking={booking} />
+      <NotificationsOffAlert subject="reminders" />
     </>
   );
 }
@@ -53,6 +55,7 @@ function StatusSection(props: BookingProps & { isCheckingPayment: boolean }) {
   return (
     <>
       <DriverStatusCard {...props} />
+      {booking.status === 'requested' && <NotificationsOffAlert subject="answer" />}
       <TextCard title={t('bookings.reason')} text={booking.declineReason || booking.cancelReason} />
       {booking.status === 'completed' && (
         <BookingReviewCard bookingId={booking.id} spaceTitle={booking.space.title} />

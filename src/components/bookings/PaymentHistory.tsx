@@ -16,7 +16,7 @@ export function PaymentHistory({ booking }: { booking: Booking }) {
       {booking.paymentId && (
         <ListRow
           icon="receipt-outline"
-          title={t('bookings.history.payment')}
+          title={t(`bookings.history.${booking.seriesDays.length > 0 ? 'dayPayment' : 'payment'}`)}
           trailing={<Text variant="bodyBold">{formatMoney(booking.total)}</Text>}
         />
       )}

@@ -21,7 +21,7 @@ export function CannotParkForm({ bookingId }: { bookingId: string }) {
       <Text color="onSurfaceVariant">{t('disputes.cannotPark.message')}</Text>
       <DisputePhotoPicker label={t('disputes.cannotPark.photo')} uploads={uploads} />
       <TextField
-        multiline
+        returnKeyType="done"
         label={t('disputes.cannotPark.text')}
         placeholder={t('disputes.cannotPark.textPlaceholder')}
         maxLength={MAX_DISPUTE_TEXT_LENGTH}

@@ -6,6 +6,7 @@ import { QuotedDays } from './QuotedDays';
 
 import { useAdapters } from '@/adapters/Adapters';
 import { Chip, ListGroup, ListRow, Switch } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { clampNumber } from '@/utils/bookingPeriods';
 import { countDaysBetween } from '@/utils/calendarDates';
@@ -22,6 +23,8 @@ type RepeatProps = { repeat: Repeat; onChange: (repeat: Repeat) => void };
 type StartProps = { start: number; timeZone: string };
 
 function WeekdayChips({ repeat, onChange }: RepeatProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="flex-row flex-wrap gap-x-1 gap-y-2">
       {WEEKDAYS.map((weekday) => (
@@ -30,7 +33,7 @@ function WeekdayChips({ repeat, onChange }: RepeatProps) {
           label={formatWeekday(weekday)}
           isSelected={repeat.weekdays.includes(weekday)}
           onPress={() => onChange({ ...repeat, weekdays: toggleItem(repeat.weekdays, weekday) })}
-          className="min-w-8 grow !px-0"
+          className={isLargeText ? 'grow' : 'flex-1 !px-0'}
         />
       ))}
     </View>

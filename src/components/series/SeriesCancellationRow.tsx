@@ -14,14 +14,16 @@ type SeriesCancellationProps = {
 
 function CancellationSheet(props: SeriesCancellationProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const { dayCount, refund } = props.terms;
+  const { dayCount, refundedDayCount, refund } = props.terms;
   const cancellation = useCancelSeries(props.bookingId);
 
   return (
     <ConfirmationSheet
       isOpen
       title={t('series.cancellation.title', { count: dayCount })}
-      message={t('series.cancellation.message')}
+      message={t(
+        `series.cancellation.${refundedDayCount < dayCount ? 'partlyRefunded' : 'allRefunded'}`
+      )}
       confirmLabel={t('bookings.cancellation.confirm')}
       offlineLabel={t('bookings.cancellation.offline')}
       cancelLabel={t('bookings.cancellation.keep')}

@@ -29,9 +29,12 @@ export function SeriesCard({ booking }: { booking: Booking }) {
     <ListGroup>
       <View className="gap-3 p-4">
         <View>
-          <Text role="heading" variant="bodyBold">
-            {`${t('series.title')} · ${range}`}
-          </Text>
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text role="heading" variant="bodyBold">
+              {t('series.title')}
+            </Text>
+            <Text>{range}</Text>
+          </View>
           <Text variant="caption">{t('series.openDayHint')}</Text>
         </View>
         <SeriesDays booking={booking} />

@@ -55,6 +55,8 @@ export function useCreateBooking(draft: BookingDraft) {
       mutation.mutate({ ...draft, expectedTotal }, { onSuccess }),
     isPending: mutation.isPending,
     refusal: isDraftSent ? mutation.refusal : null,
+    /** Unlike `refusal`, it outlasts a change of the draft. */
+    lastRefusal: mutation.refusal,
     /** The draft was sent and not refused, so the driver's own booking may now take its period. */
     mayBeCreated: isDraftSent && !mutation.refusal,
   };

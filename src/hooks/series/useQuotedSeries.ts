@@ -4,6 +4,7 @@ import { useCreateBooking } from '@/hooks/bookingForm/useCreateBooking';
 import type { BookingChoice } from '@/hooks/bookingForm/useQuotedBooking';
 import { getSpaceKey } from '@/hooks/space/useSpace';
 import { fetchSeriesQuote } from '@/services/seriesService';
+import { hasErrorCode } from '@/utils/apiError';
 import { findPeriodProblem, serializePeriod } from '@/utils/bookingPeriods';
 import { getLocalDate } from '@/utils/calendarDates';
 import { addLocalDays, MIN_SERIES_DAY_COUNT, type Repeat } from '@/utils/series';
@@ -43,6 +44,14 @@ export function useQuotedSeries(choice: BookingChoice, repeat: Repeat | null) {
   const creation = useCreateBooking({ ...details, ...serializePeriod(period), repeatDates });
   const quote =
     repeatDates.length >= MIN_SERIES_DAY_COUNT ? { total, dayCount: bookedDays.length } : undefined;
+  const { lastRefusal } = creation;
+  // The refusal reloads the quote, which then skips the day that another driver took.
+  const lostDay = hasErrorCode(lastRefusal, 'time_unavailable')
+    ? days?.find(
+        ({ start, state }) =>
+          state !== 'free' && Date.parse(start) === Date.parse(String(lastRefusal.details.start))
+      )
+    : undefined;
 
-  return { problem, days, quote, quoteQuery, creation };
+  return { problem, days, lostDate: lostDay?.date, quote, quoteQuery, creation };
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getSubmitButton, renderForm, TAKEN_AFTERNOON } from '@/testing/bookingFormScreen';
 import { buildSeriesBooking, buildSeriesQuote } from '@/testing/builders/series';
-import { fakeServer, getRequestBodies } from '@/testing/fakeServer';
+import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 
 const SERIES_QUOTE_PATH = '/spaces/space-1/series-quote';
 
@@ -75,4 +75,15 @@ test('a second tap restores the day', async () => {
   await user.press(screen.getByRole('button', { name: 'Mon 17 May, Left out' }));
 
   expect(screen.getByText('Total for 3 days')).toBeOnTheScreen();
+});
+
+test('names a day that was taken while the form was open', async () => {
+  const refusal = buildErrorBody('time_unavailable', { start: '2027-05-17T07:00:00+00:00' });
+  fakeServer.onPost('/bookings').reply(409, refusal);
+  const user = await enableRepeat(['free', 'free', 'free']);
+  fakeServer.onGet(SERIES_QUOTE_PATH).reply(200, buildSeriesQuote(['free', 'taken', 'free']));
+
+  await user.press(getSubmitButton());
+
+  expect(await screen.findByText(/^Mon 17 May is no longer free/)).toBeOnTheScreen();
 });

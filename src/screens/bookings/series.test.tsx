@@ -53,7 +53,7 @@ describe('cancelling the remaining days', () => {
   const PATH = '/bookings/booking-1/cancel-series';
 
   function buildCancellableSeries(refund) {
-    return buildSeriesBooking({ seriesCancellation: { dayCount: 3, refund } });
+    return buildSeriesBooking({ seriesCancellation: { dayCount: 3, refundedDayCount: 2, refund } });
   }
 
   async function openConfirmation() {
@@ -72,6 +72,12 @@ describe('cancelling the remaining days', () => {
 
     expect(screen.getByText('Cancel 3 remaining days?')).toBeOnTheScreen();
     expect(screen.getByText('900 ₽')).toBeOnTheScreen();
+  });
+
+  test('warns that the next day is not refunded', async () => {
+    await openConfirmation();
+
+    expect(screen.getByText(/next one starts within 24 hours/)).toBeOnTheScreen();
   });
 
   test('sends the refund that the driver confirmed', async () => {
