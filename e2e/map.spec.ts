@@ -88,6 +88,32 @@ test('the list shows the spaces in view', async ({ page }) => {
   await expect(page.getByRole('button', { name: space.title })).toBeVisible();
 });
 
+test('the zoom buttons change the area that the list covers', async ({ page }) => {
+  const space = await createSpace();
+  const distantSpace = await createSpace({
+    title: 'Bay out of view',
+    lat: space.lat + 0.001,
+    lon: space.lon,
+  });
+  await openApp(page, await createAccount());
+  await moveMapTo(page, space);
+
+  await page.getByRole('button', { name: 'Zoom out' }).click();
+  await page.getByRole('button', { name: /^List/ }).click();
+
+  await expect(page.getByRole('button', { name: distantSpace.title })).toBeVisible();
+});
+
+test('the arrow of the photo viewer shows the next photo', async ({ page }) => {
+  const space = await createSpace();
+  await openApp(page, await createAccount(), `/spaces/${space.id}`);
+  await page.getByRole('button', { name: /^Photo 1 of/ }).click();
+
+  await page.getByRole('button', { name: 'Next photo' }).click();
+
+  await expect(page.getByRole('img', { name: /^Photo 2 of/ })).toBeInViewport({ ratio: 0.9 });
+});
+
 test('offline, the pins turn grey and booking is disabled', async ({ page, context }) => {
   const space = await createSpace();
   await openApp(page, await createAccount());

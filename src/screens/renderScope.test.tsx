@@ -26,18 +26,15 @@ async function startRecordingAfter(text) {
   onTextRender.mockClear();
 }
 
-test.each(['Where do you want to park?', 'Any time'])(
-  'a pan does not re-render "%s"',
-  async (text) => {
-    await renderMap();
-    await startRecordingAfter(text);
+test.each(['Where to park?', 'Any time'])('a pan does not re-render "%s"', async (text) => {
+  await renderMap();
+  await startRecordingAfter(text);
 
-    panMap({ lat: 55.8, lon: 37.5 });
-    await advanceTime(1000);
+  panMap({ lat: 55.8, lon: 37.5 });
+  await advanceTime(1000);
 
-    expect(getRenderedTexts()).not.toContain(text);
-  }
-);
+  expect(getRenderedTexts()).not.toContain(text);
+});
 
 test.each(['awaitingPayment', 'active'])(
   'the countdown of an %s booking does not re-render the space',

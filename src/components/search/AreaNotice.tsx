@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { LoadErrorNotice } from './LoadErrorNotice';
 import { MapNotice } from './MapNotice';
 
 import { Button } from '@/components/common';
 import { useEmptyAreaContent } from '@/hooks/search/useEmptyAreaContent';
 import type { MapController } from '@/hooks/search/useMapCamera';
 import type { MapMarkers } from '@/services/searchService';
-import { getErrorMessage } from '@/utils/apiError';
 
 type AreaNoticeProps = { query: UseQueryResult<MapMarkers>; map: MapController };
 
@@ -18,20 +18,7 @@ export function AreaNotice({ query, map }: AreaNoticeProps) {
 
   if (query.error && !query.isFetching && !query.isPaused) {
     return (
-      <MapNotice
-        icon="alert-circle"
-        title={t('search.loadFailed')}
-        message={getErrorMessage(query.error)}
-        actions={
-          <Button
-            label={t('common.retry')}
-            variant="tonal"
-            size="small"
-            className="grow"
-            onPress={query.refetch}
-          />
-        }
-      />
+      <LoadErrorNotice title={t('search.loadFailed')} error={query.error} onRetry={query.refetch} />
     );
   }
   if (query.data?.pins.length !== 0 || query.data.clusters.length > 0) {

@@ -5,7 +5,7 @@ import { LimitFilter } from './LimitFilter';
 import { PeriodFilter } from './PeriodFilter';
 import { SwitchRow } from './SwitchRow';
 
-import { Button, SegmentedControl, Sheet } from '@/components/common';
+import { Button, SegmentedControl, Sheet, Text } from '@/components/common';
 import { useMapMarkers } from '@/hooks/search/useMapMarkers';
 import { clearFilters, updateFilters, useSearchStore } from '@/stores/searchStore';
 import { formatNumber } from '@/utils/numbers';
@@ -27,11 +27,14 @@ function FeatureFilters() {
 
   return (
     <>
-      <SegmentedControl
-        segments={COVER_OPTIONS.map((value) => ({ value, label: t(`search.filters.${value}`) }))}
-        value={COVER_OPTIONS.find((option) => COVERED_VALUES[option] === covered) ?? 'any'}
-        onChange={(option) => updateFilters({ covered: COVERED_VALUES[option] })}
-      />
+      <View className="gap-1.5">
+        <Text variant="label">{t('search.filters.typeTitle')}</Text>
+        <SegmentedControl
+          segments={COVER_OPTIONS.map((value) => ({ value, label: t(`search.filters.${value}`) }))}
+          value={COVER_OPTIONS.find((option) => COVERED_VALUES[option] === covered) ?? 'any'}
+          onChange={(option) => updateFilters({ covered: COVERED_VALUES[option] })}
+        />
+      </View>
       <SwitchRow
         icon="flash-outline"
         label={t('search.evCharging')}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FloatingCard } from './FloatingCard';
+
 import { Button, Icon, Photo, Text, Touchable } from '@/components/common';
 import type { Pin } from '@/services/searchService';
 import type { Space } from '@/services/spaceService';
@@ -10,7 +12,7 @@ import { getNow } from '@/utils/clock';
 import { formatMoney } from '@/utils/numbers';
 import { formatDate, formatTime, getZonedTime } from '@/utils/time';
 
-/** The mini card's content while offline. It opens `space` when the phone has saved it. */
+/** The mini card while offline. It opens `space` when the phone has saved it. */
 export function OfflineSpacePreview({ pin, space }: { pin: Pin; space: Space | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,7 +22,7 @@ export function OfflineSpacePreview({ pin, space }: { pin: Pin; space: Space | u
     : t('search.savedOn', { date: formatDate(savedAt) });
 
   return (
-    <>
+    <FloatingCard>
       <Touchable
         disabled={!space}
         onPress={() => navigation.navigate('Space', { spaceId: pin.id })}
@@ -37,11 +39,11 @@ export function OfflineSpacePreview({ pin, space }: { pin: Pin; space: Space | u
         {space && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}
       </Touchable>
       <Button
-        label={t('search.connectToBook')}
+        label={t('space.connectToBook')}
         icon="cloud-offline-outline"
         isDisabled
         onPress={() => undefined}
       />
-    </>
+    </FloatingCard>
   );
 }

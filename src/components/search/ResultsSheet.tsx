@@ -1,18 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ResultList, type ResultListProps } from './ResultList';
 
-import { Button } from '@/components/common';
 import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
 
 // A strip of the map stays visible above the sheet.
 const SNAP_POINTS = ['93%'];
 
 /** The results, in the free part of the map. Unlike `Sheet` it leaves the filters usable. */
-export function ResultsSheet({ onClose, ...listProps }: ResultListProps & { onClose: () => void }) {
-  const { t } = useTranslation();
+export function ResultsSheet(props: ResultListProps) {
   const appearance = useSheetAppearance();
 
   return (
@@ -25,17 +22,9 @@ export function ResultsSheet({ onClose, ...listProps }: ResultListProps & { onCl
         enableContentPanningGesture={false}
         enableOverDrag={false}
         {...appearance}
-        onClose={onClose}>
-        <View onAccessibilityEscape={onClose} className="flex-1">
-          <ResultList {...listProps} />
-          <Button
-            label={t('search.showMap')}
-            icon="map"
-            variant="solid"
-            size="small"
-            onPress={onClose}
-            className="absolute bottom-4 self-center"
-          />
+        onClose={props.onClose}>
+        <View onAccessibilityEscape={props.onClose} className="flex-1">
+          <ResultList {...props} />
         </View>
       </BottomSheet>
     </View>

@@ -26,6 +26,7 @@ export function SearchBar() {
           variant={place ? 'subtitle' : 'body'}
           color={place ? 'onSurface' : 'onSurfaceVariant'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           className="flex-1">
           {place?.label ?? t('search.placeholder')}
         </Text>

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FloatingCard } from './FloatingCard';
+import { LoadErrorNotice } from './LoadErrorNotice';
 import { OfflineSpacePreview } from './OfflineSpacePreview';
 import { SpaceCaption } from './SpaceCaption';
 import { SpaceCardSkeleton } from './SpaceCardSkeleton';
 import { SpaceHighlight } from './SpaceHighlight';
 
-import { Icon, Photo, Rating, RetryAlert, Text, Touchable } from '@/components/common';
+import { Icon, Photo, Rating, Text, Touchable } from '@/components/common';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useOpenSpace } from '@/hooks/search/useOpenSpace';
 import type { SearchOrigin } from '@/hooks/search/useSearchParameters';
@@ -15,7 +16,6 @@ import { useSpaceCard } from '@/hooks/search/useSpaceCard';
 import { useSpace } from '@/hooks/space/useSpace';
 import type { Pin, SpaceCard } from '@/services/searchService';
 import { useSearchStore } from '@/stores/searchStore';
-import { getErrorMessage } from '@/utils/apiError';
 import { getDuration } from '@/utils/bookingPeriods';
 import { formatMoney } from '@/utils/numbers';
 import { formatDuration } from '@/utils/time';
@@ -41,36 +41,43 @@ function PriceLine({ card }: { card: SpaceCard }) {
   );
 }
 
+function CardContent({ card, onPress }: { card: SpaceCard; onPress: () => void }) {
+  return (
+    <Touchable onPress={onPress} className="flex-row items-start gap-3">
+      <Photo url={card.thumbnailUrl} width={92} height={92} />
+      <View className="flex-1 gap-1.5">
+        <SpaceCaption space={card} />
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Rating average={card.ratingAvg} count={card.ratingCount} />
+          <SpaceHighlight space={card} />
+        </View>
+        <View className="flex-row items-center justify-between gap-1">
+          <PriceLine card={card} />
+          <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
 function OnlinePreview({ spaceId, origin }: { spaceId: string; origin: SearchOrigin }) {
   const { t } = useTranslation();
   const { data: card, error, refetch } = useSpaceCard(spaceId, origin?.coordinates);
   const openSpace = useOpenSpace(origin);
 
-  if (card) {
-    return (
-      <Touchable onPress={() => openSpace(card)} className="flex-row items-start gap-3">
-        <Photo url={card.thumbnailUrl} width={92} height={92} />
-        <View className="flex-1 gap-1.5">
-          <SpaceCaption space={card} />
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Rating average={card.ratingAvg} count={card.ratingCount} />
-            <SpaceHighlight space={card} />
-          </View>
-          <View className="flex-row items-center justify-between gap-1">
-            <PriceLine card={card} />
-            <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
-          </View>
-        </View>
-      </Touchable>
-    );
-  }
-  if (error) {
-    return <RetryAlert message={getErrorMessage(error)} onRetry={refetch} />;
+  if (!card && error) {
+    return <LoadErrorNotice title={t('space.loadFailed')} error={error} onRetry={refetch} />;
   }
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <SpaceCardSkeleton />
-    </View>
+    <FloatingCard>
+      {card ? (
+        <CardContent card={card} onPress={() => openSpace(card)} />
+      ) : (
+        <View accessible role="progressbar" aria-label={t('common.loading')}>
+          <SpaceCardSkeleton />
+        </View>
+      )}
+    </FloatingCard>
   );
 }
 
@@ -80,13 +87,9 @@ export function SpacePreviewCard({ pin, origin }: { pin: Pin; origin: SearchOrig
   // Loading the space now lets its screen open at once, and keeps it for offline use.
   const { data: space } = useSpace(pin.id);
 
-  return (
-    <FloatingCard>
-      {isOnline ? (
-        <OnlinePreview key={pin.id} spaceId={pin.id} origin={origin} />
-      ) : (
-        <OfflineSpacePreview pin={pin} space={space} />
-      )}
-    </FloatingCard>
+  return isOnline ? (
+    <OnlinePreview key={pin.id} spaceId={pin.id} origin={origin} />
+  ) : (
+    <OfflineSpacePreview pin={pin} space={space} />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar, Button, StatusChip, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { SpaceCard } from '@/services/searchService';
 import type { Space } from '@/services/spaceService';
 import type { IsoPeriod } from '@/utils/bookingPeriods';
@@ -19,12 +20,15 @@ type SpaceActionBarProps = PropsWithChildren<{
 export function SpaceActionBar({ space, period, isOwnSpace, children }: SpaceActionBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <ActionBar>
       {children}
       <View className="min-h-[52px] flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        <View accessible className="grow">
+        <View
+          accessible
+          className={`grow ${isLargeText ? 'basis-full flex-row flex-wrap items-baseline justify-between gap-x-3' : ''}`}>
           <Text variant="title">
             {formatMoney(space.pricePerHour)}
             <Text color="onSurfaceVariant">{t('common.pricePerHour', { price: '' })}</Text>

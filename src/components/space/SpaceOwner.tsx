@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { ChatWithOwnerButton } from '@/components/chat/ChatWithOwnerButton';
 import { Avatar, Rating, Text } from '@/components/common';
-import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { Space } from '@/services/spaceService';
 
 export function SpaceOwner({ space }: { space: Space }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const { owner } = space;
   const chatButton = <ChatWithOwnerButton spaceId={space.id} ownerId={owner.id} />;
 
@@ -16,13 +16,13 @@ export function SpaceOwner({ space }: { space: Space }) {
     <View className="gap-3 border-y border-outlineVariant py-3">
       <View className="flex-row items-center gap-3">
         <Avatar name={owner.name} url={owner.avatarUrl} />
-        <View className="flex-1 items-start">
+        <View className="flex-1">
           <Text variant="bodyBold">{t('space.owner', { name: owner.name })}</Text>
-          <Rating average={owner.ratingAvg} count={owner.ratingCount} />
+          {owner.ratingCount > 0 && <Rating average={owner.ratingAvg} count={owner.ratingCount} />}
         </View>
-        {!isLargeText && chatButton}
+        {!isNarrowWindow && chatButton}
       </View>
-      {isLargeText && chatButton}
+      {isNarrowWindow && chatButton}
     </View>
   );
 }

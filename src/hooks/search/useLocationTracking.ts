@@ -7,7 +7,7 @@ import { useUserLocation } from './useUserLocation';
 import { useConfig } from '@/hooks/common/useConfig';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { UserLocation } from '@/services/locationService';
-import { clearPlace, subscribeToPlaceSelection, useSearchStore } from '@/stores/searchStore';
+import { clearPlace, useSearchStore } from '@/stores/searchStore';
 import type { Coordinates } from '@/utils/geography';
 
 /** Centres `map` on the user at launch, on request and after Settings, or reports why not. */
@@ -18,7 +18,16 @@ export function useLocationTracking(map: MapController) {
   const { location, isLocating, locateUser } = useUserLocation(moveToInitialLocation);
   const hasOpenedSettings = useRef(false);
 
-  useEffect(() => subscribeToPlaceSelection(() => setIsProblemDismissed(true)), []);
+  // A user who has begun to search no longer needs the advice.
+  useEffect(
+    () =>
+      useSearchStore.subscribe(({ place, filters }, previousState) => {
+        if (place !== previousState.place || filters !== previousState.filters) {
+          setIsProblemDismissed(true);
+        }
+      }),
+    []
+  );
 
   function centerOnUser(coordinates: Coordinates) {
     hasOpenedSettings.current = false;

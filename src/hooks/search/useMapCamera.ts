@@ -1,24 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/adapters/map/MapAdapter';
 import { setViewport, subscribeToPlaceSelection, useSearchStore } from '@/stores/searchStore';
 import { clampNumber } from '@/utils/bookingPeriods';
 import type { Coordinates, MapCamera, Viewport } from '@/utils/geography';
+import { findRevealingCamera } from '@/utils/search/revealingCamera';
 
 export const CITY_ZOOM = 14;
 const STREET_ZOOM = 15;
 const ZOOM_STEP = 1;
 const LARGE_ZOOM_STEP = 2;
-// The mini card and the buttons above it cover about this part of the map's height.
-const COVERED_HEIGHT_FRACTION = 0.32;
-
-function isCoveredByCard({ lat }: Coordinates, { bounds: [, south, , north] }: Viewport): boolean {
-  return lat < south + (north - south) * COVERED_HEIGHT_FRACTION;
-}
 
 /** Where the map looks. It moves to each place that the user selects. */
 export function useMapCamera(initialCamera: MapCamera) {
   const [camera, setCamera] = useState(initialCamera);
+  const windowSize = useWindowDimensions();
   const hasMoved = useRef(false);
 
   function moveCamera(newCamera: MapCamera) {
@@ -44,8 +41,9 @@ export function useMapCamera(initialCamera: MapCamera) {
 
   function revealAboveCard(point: Coordinates) {
     const { viewport } = useSearchStore.getState();
-    if (viewport && isCoveredByCard(point, viewport)) {
-      moveCamera({ center: { ...viewport.center, lat: point.lat }, zoom: viewport.zoom });
+    const revealingCamera = viewport && findRevealingCamera(point, viewport, windowSize);
+    if (revealingCamera) {
+      moveCamera(revealingCamera);
     }
   }
 

@@ -44,9 +44,17 @@ test('opens the settings when denied', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const user = await renderMap();
 
-  await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await user.press(screen.getByRole('button', { name: 'Settings' }));
 
   expect(openSettings).toHaveBeenCalled();
+});
+
+test('stops offering the search once the user changes a filter', async () => {
+  const user = await renderMap();
+
+  await user.press(screen.getByRole('button', { name: 'Covered' }));
+
+  expect(screen.queryByText('Search an address')).not.toBeOnTheScreen();
 });
 
 test('says that the position is unavailable', async () => {
@@ -69,7 +77,7 @@ test('returns to the user on the locate button', async () => {
 test('centres on the user who returns from the settings with the permission', async () => {
   jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const user = await renderMap();
-  await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await user.press(screen.getByRole('button', { name: 'Settings' }));
   act(() => focusManager.setFocused(false));
   setLocation({ permission: 'granted', position: USER_POSITION });
 

@@ -53,6 +53,18 @@ test('disables booking offline', async () => {
   expect(screen.getByRole('button', { name: 'Connect to book' })).toBeDisabled();
 });
 
+test('loads the card again after a failure', async () => {
+  fakeServer.onGet('/spaces/space-1/card').reply(404);
+  const user = await renderMap();
+  await user.press(await findPin());
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  fakeServer.onGet('/spaces/space-1/card').reply(200, buildSpaceCard());
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Courtyard by Chistye Prudy')).toBeOnTheScreen();
+});
+
 test('opens a saved space offline', async () => {
   const user = await renderMap();
   await user.press(await findPin());

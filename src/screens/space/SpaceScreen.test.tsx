@@ -146,6 +146,19 @@ test('names the author of a review by a deleted account', async () => {
   expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
 });
 
+test('the stars of the average name its fraction', async () => {
+  const ratings = [
+    { rating: 5, reviewCount: 1 },
+    { rating: 4, reviewCount: 1 },
+  ];
+  fakeServer.onGet('/spaces/space-1/reviews').reply(200, buildPage([buildReview()]));
+  fakeServer.onGet('/spaces/space-1/rating-distribution').reply(200, { ratings });
+
+  await renderRoute('SpaceReviews', { spaceId: 'space-1' });
+
+  expect(await screen.findByRole('img', { name: 'Rated 4.5 out of 5' })).toBeOnTheScreen();
+});
+
 test('"See all" opens the reviews with their distribution', async () => {
   const ratings = [
     { rating: 5, reviewCount: 47 },
