@@ -16,7 +16,7 @@ export async function buildPhotoFile(name, { width = 800, height = 600 } = {}) {
 }
 
 /** The bytes differ by `name`, so that no other account has uploaded the same document. */
-function buildPdfFile(name) {
+export function buildPdfFile(name) {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(`${LEASE_PDF}\n%${name}\n`) };
 }
 

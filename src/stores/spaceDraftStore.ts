@@ -47,6 +47,10 @@ export function discardSpaceEdit(spaceId: string): void {
   useSpaceDraftStore.setState({ edits });
 }
 
+export function useHasSpaceEdit(spaceId: string | undefined): boolean {
+  return useSpaceDraftStore(({ edits }) => spaceId !== undefined && spaceId in edits);
+}
+
 /** Return the keys of the files that the draft and the edits refer to. */
 export function getDraftFileKeys(): string[] {
   const { draft, edits } = useSpaceDraftStore.getState();

@@ -1,18 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon, InlineAlert, ListGroup, ListRow, Text } from '@/components/common';
+import { AmountRow } from './AmountRow';
+
+import { InlineAlert, ListGroup, ListRow } from '@/components/common';
 import type { Earnings } from '@/services/earningsService';
 import { formatMoney } from '@/utils/numbers';
-
-function Amount({ amount }: { amount: number }) {
-  return (
-    <Text variant="subtitle" color={amount < 0 ? 'error' : 'onSurface'}>
-      {formatMoney(amount)}
-    </Text>
-  );
-}
 
 /** What is due, upcoming and paid out, and the account that receives it. */
 export function BalanceSection({ balance, payoutAccount }: Omit<Earnings, 'months'>) {
@@ -29,32 +22,27 @@ export function BalanceSection({ balance, payoutAccount }: Omit<Earnings, 'month
         />
       )}
       <ListGroup>
-        <ListRow
+        <AmountRow
           icon="wallet-outline"
           title={t('earnings.balance.due')}
-          subtitle={t(due < 0 ? 'earnings.balance.negativeHint' : 'earnings.balance.dueHint')}
-          trailing={<Amount amount={due} />}
+          caption={t(due < 0 ? 'earnings.balance.negativeHint' : 'earnings.balance.dueHint')}
+          amount={due}
         />
-        <ListRow
+        <AmountRow
           icon="time-outline"
           title={t('earnings.balance.upcoming')}
-          subtitle={
+          caption={
             disputed > 0
               ? t('earnings.balance.disputedHint', { amount: formatMoney(disputed) })
               : t('earnings.balance.upcomingHint')
           }
-          trailing={<Amount amount={upcoming} />}
+          amount={upcoming}
         />
-        <ListRow
+        <AmountRow
           icon="checkmark-done-outline"
           title={t('earnings.balance.paidOut')}
-          subtitle={t('earnings.payouts.title')}
-          trailing={
-            <View className="flex-row items-center gap-1">
-              <Amount amount={paidOut} />
-              <Icon name="chevron-forward" size={18} color="outline" />
-            </View>
-          }
+          caption={t('earnings.payouts.title')}
+          amount={paidOut}
           onPress={() => navigation.navigate('Payouts')}
         />
         {payoutAccount ? (

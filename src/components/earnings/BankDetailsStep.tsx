@@ -9,14 +9,12 @@ import {
   ScreenScrollView,
   Text,
 } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useEarnings } from '@/hooks/earnings/useEarnings';
 import type { PayoutAccountForm } from '@/hooks/earnings/usePayoutAccountForm';
 import { hasErrorCode } from '@/utils/apiError';
 
 export function BankDetailsStep({ form }: { form: PayoutAccountForm }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const currentAccount = useEarnings().data?.payoutAccount;
   const { control, sendCode, setFocus } = form;
 
@@ -67,8 +65,8 @@ export function BankDetailsStep({ form }: { form: PayoutAccountForm }) {
           <RefusalAlert error={sendCode.refusal} />
         )}
         <Button
-          label={t(isOnline ? 'earnings.account.confirm' : 'earnings.account.connectToConfirm')}
-          isDisabled={!isOnline}
+          label={t('earnings.account.confirm')}
+          offlineLabel={t('common.connectToContinue')}
           isBusy={sendCode.isPending}
           onPress={form.submitDetails}
         />

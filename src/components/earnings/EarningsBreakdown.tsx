@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListGroup, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { formatMoney } from '@/utils/numbers';
 
 type BreakdownRow = { id: string; title: string; amount: number; bookingCount: number };
@@ -9,6 +10,7 @@ type BreakdownRow = { id: string; title: string; amount: number; bookingCount: n
 /** Totals with bars that compare them. It shows nothing when `rows` is empty. */
 export function EarningsBreakdown({ title, rows }: { title: string; rows: BreakdownRow[] }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const largestAmount = Math.max(...rows.map((row) => row.amount));
 
   if (rows.length === 0) {
@@ -22,7 +24,7 @@ export function EarningsBreakdown({ title, rows }: { title: string; rows: Breakd
       <ListGroup>
         {rows.map((row) => (
           <View key={row.id} accessible className="gap-1 px-4 py-3">
-            <View className="flex-row flex-wrap justify-between gap-x-3">
+            <View className={isLargeText ? '' : 'flex-row justify-between gap-3'}>
               <Text variant="bodyBold" numberOfLines={2} className="shrink">
                 {row.title}
               </Text>

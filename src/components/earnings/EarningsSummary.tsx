@@ -6,7 +6,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { DailyChart } from './DailyChart';
 
 import { Icon, ListRow, Skeleton, Text } from '@/components/common';
-import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useNow } from '@/hooks/common/useNow';
 import { useMonthReport } from '@/hooks/earnings/useEarnings';
 import { getMonth, getToday } from '@/utils/calendarDates';
@@ -19,7 +19,7 @@ const CHART_DAY_COUNT = 12;
 export function EarningsSummary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const today = getZonedTime(useNow(HOUR_MS));
   const { data: report, isFetching } = useMonthReport(getMonth(getToday()));
   const monthNames = t('earnings.summary.monthNames', { returnObjects: true });
@@ -52,11 +52,11 @@ export function EarningsSummary() {
             <Skeleton className="mt-2 h-11 w-32" />
           )}
         </View>
-        {report && !isLargeText && (
+        {report && !isNarrow && (
           <DailyChart
             amounts={report.dailyAmounts.slice(lastChartDay - CHART_DAY_COUNT, lastChartDay)}
             height={52}
-            className="min-w-20 shrink basis-[120px]"
+            className="w-[120px]"
           />
         )}
         <Icon name="chevron-forward" size={18} color="outline" />

@@ -14,6 +14,8 @@ import { formatDate } from '@/utils/time';
 
 const LABELLED_DAYS = [1, 8, 15, 22, 29];
 const LABEL_WIDTH = 32;
+// The most characters of the `display` variant that fit the card on a small phone.
+const MAX_DISPLAY_LENGTH = 9;
 
 function DayAxis({ dayCount }: { dayCount: number }) {
   return (
@@ -40,13 +42,17 @@ function DayAxis({ dayCount }: { dayCount: number }) {
 function MonthFigures({ report }: { report: MonthReport }) {
   const { t } = useTranslation();
   const { month, dailyAmounts } = report;
+  const total = formatMoney(report.amount);
   const largestAmount = Math.max(...dailyAmounts);
   const bestDay = addDays(`${month}-01`, dailyAmounts.indexOf(largestAmount));
 
   return (
     <>
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-        {formatMoney(report.amount)}
+      <Text
+        variant={total.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
+        {total}
       </Text>
       <Text variant="caption">
         {report.bookingCount === 0

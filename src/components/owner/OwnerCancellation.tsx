@@ -5,7 +5,6 @@ import { ReasonSheet } from './ReasonSheet';
 
 import { Button, InlineAlert } from '@/components/common';
 import { useCancelBooking } from '@/hooks/bookings/useCancelBooking';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Booking } from '@/services/bookingService';
 import { formatMoney } from '@/utils/numbers';
 
@@ -14,17 +13,16 @@ const QUICK_REASONS = ['needed', 'noAccess', 'repairs'] as const;
 /** The cancel button and its confirmation. Render it while `cancel` is allowed. */
 export function OwnerCancellation({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const cancellation = useCancelBooking(booking.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <Button
-        label={t(`bookings.cancellation.${isOnline ? 'cancelBooking' : 'offline'}`)}
+        label={t('bookings.cancellation.cancelBooking')}
+        offlineLabel={t('bookings.cancellation.offline')}
         variant="dangerText"
         size="small"
-        isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
       <ReasonSheet
@@ -35,6 +33,7 @@ export function OwnerCancellation({ booking }: { booking: Booking }) {
           amount: formatMoney(booking.cancellationRefund ?? 0),
         })}
         confirmLabel={t('bookings.cancellation.confirm')}
+        offlineLabel={t('bookings.cancellation.offline')}
         cancelLabel={t('bookings.cancellation.keep')}
         quickReasons={QUICK_REASONS.map((name) => t(`owner.reasons.${name}`))}
         isBusy={cancellation.isPending}

@@ -132,6 +132,7 @@ export function OwnerSchedule({ spaceId, onSpaceChange }: OwnerScheduleProps) {
       getItemType={(row) => row.type}
       renderItem={({ item }) => <View className="gap-3 pb-3">{renderRow(item)}</View>}
       ListHeaderComponent={<SpaceFilter spaceId={spaceId} onChange={onSpaceChange} />}
+      ListHeaderComponentStyle={{ paddingBottom: 8 }}
       // FlashList's default would keep a newly arrived first request out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}

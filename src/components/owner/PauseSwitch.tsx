@@ -12,11 +12,20 @@ import type { OwnedSpaceSummary } from '@/services/ownedSpaceService';
 import { showToast } from '@/stores/toastStore';
 import { getErrorMessage, isTransientError } from '@/utils/apiError';
 
+// More rows would push the confirmation out of the sheet.
+const MAX_BOOKING_ROW_COUNT = 2;
+
 type PauseConflictsProps = { spaceId: string; onBookingPress: (bookingId: string) => void };
 
 function PauseConflicts({ spaceId, onBookingPress }: PauseConflictsProps) {
   const query = useBookingConflicts(spaceId);
-  return <RemainingBookings query={query} onBookingPress={onBookingPress} />;
+  return (
+    <RemainingBookings
+      query={query}
+      maxRowCount={MAX_BOOKING_ROW_COUNT}
+      onBookingPress={onBookingPress}
+    />
+  );
 }
 
 function showRefusal(error: Error): void {
@@ -60,6 +69,7 @@ export function PauseSwitch({ space }: { space: OwnedSpaceSummary }) {
         <PauseConflicts spaceId={space.id} onBookingPress={openBooking} />
         <Button
           label={t('owner.pause.confirm')}
+          offlineLabel={t('common.connectToContinue')}
           icon="pause"
           variant="solid"
           onPress={() => setPaused(true)}

@@ -9,11 +9,12 @@ import type { Schemas } from '@/services/apiTypes';
 type RemainingBookingsProps = {
   /** Its `bookings` are only the earliest of `bookingCount`. */
   query: UseQueryResult<Schemas['BookingConflicts']>;
+  maxRowCount?: number;
   onBookingPress: (bookingId: string) => void;
 };
 
 /** The bookings that stay in place although the owner is about to stop offering their time. */
-export function RemainingBookings({ query, onBookingPress }: RemainingBookingsProps) {
+export function RemainingBookings({ query, maxRowCount, onBookingPress }: RemainingBookingsProps) {
   const { t } = useTranslation();
   const { bookings, bookingCount } = query.data ?? {};
 
@@ -39,7 +40,7 @@ export function RemainingBookings({ query, onBookingPress }: RemainingBookingsPr
         message={t('owner.remaining.count', { count: bookingCount })}
       />
       <ListGroup>
-        {bookings.map((booking) => (
+        {bookings.slice(0, maxRowCount).map((booking) => (
           <OwnerBookingRow
             key={booking.id}
             booking={booking}

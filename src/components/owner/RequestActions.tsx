@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ReasonSheet } from './ReasonSheet';
 
 import { Button, type ButtonProps, InlineAlert, RefusalAlert } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useAnswerRequest } from '@/hooks/owner/useAnswerRequest';
 import type { BookingSummary } from '@/services/bookingService';
@@ -32,6 +33,7 @@ type RequestActionsProps = { booking: BookingSummary; size?: ButtonProps['size']
 export function RequestActions({ booking, size }: RequestActionsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { accept, decline } = useAnswerRequest(booking.id);
   const [isDeclining, setIsDeclining] = useState(false);
   // The answered request stays on the screen until its list has reloaded.
@@ -43,14 +45,14 @@ export function RequestActions({ booking, size }: RequestActionsProps) {
       {!isOnline && (
         <InlineAlert tone="neutral" icon="cloud-offline" message={t('owner.requests.offline')} />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className={isLargeText ? 'gap-2' : 'flex-row gap-2'}>
         <Button
           label={t('owner.requests.decline')}
           variant="neutral"
           size={size}
           isDisabled={!isOnline || isAccepting}
           onPress={() => setIsDeclining(true)}
-          className="min-w-[45%] grow"
+          className={isLargeText ? '' : 'flex-1'}
         />
         <Button
           label={t('owner.requests.accept')}
@@ -58,7 +60,7 @@ export function RequestActions({ booking, size }: RequestActionsProps) {
           isDisabled={!isOnline}
           isBusy={isAccepting}
           onPress={accept.mutate}
-          className="min-w-[45%] grow"
+          className={isLargeText ? '' : 'flex-1'}
         />
       </View>
       <ReasonSheet
@@ -66,6 +68,7 @@ export function RequestActions({ booking, size }: RequestActionsProps) {
         title={t('owner.decline.title')}
         message={t('owner.decline.message', { name: booking.driver.name })}
         confirmLabel={t('owner.decline.confirm')}
+        offlineLabel={t('owner.requests.offline')}
         quickReasons={QUICK_REASONS.map((name) => t(`owner.reasons.${name}`))}
         isBusy={decline.isPending}
         refusal={decline.refusal}

@@ -6,6 +6,8 @@ import { RequestActions } from './RequestActions';
 
 import { Avatar, Card, Icon, LicensePlate, StatusChip, Text, Touchable } from '@/components/common';
 import { BookingKindLabel } from '@/components/series/BookingKindLabel';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useNow } from '@/hooks/common/useNow';
 import type { IncomingBooking } from '@/services/ownerBookingService';
 import { formatMoney } from '@/utils/numbers';
@@ -36,6 +38,7 @@ function DeadlineChip({ request, isCompact }: RequestProps & { isCompact?: boole
 export function RequestCard({ request }: RequestProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { driver, space, driverCompletedBookingCount: count } = request;
   const dayDuration = formatDuration(Date.parse(request.end) - Date.parse(request.start));
   const duration = request.series ? `${request.series.dayCount} × ${dayDuration}` : dayDuration;
@@ -46,7 +49,7 @@ export function RequestCard({ request }: RequestProps) {
         onPress={() => navigation.navigate('BookingDetail', { bookingId: request.id })}
         className="gap-3">
         <View className="flex-row items-center gap-3">
-          <Avatar name={driver.name} url={driver.avatarUrl} />
+          {!isLargeText && <Avatar name={driver.name} url={driver.avatarUrl} />}
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="bodyBold" numberOfLines={2} className="shrink">
@@ -89,12 +92,13 @@ export function RequestCard({ request }: RequestProps) {
 type CollapsedRequestCardProps = RequestProps & { onExpand: (requestId: string) => void };
 
 export function CollapsedRequestCard({ request, onExpand }: CollapsedRequestCardProps) {
+  const isNarrow = useIsNarrowWindow();
   const { driver, space } = request;
 
   return (
     <Touchable aria-expanded={false} onPress={() => onExpand(request.id)}>
       <Card padding="compact" className="flex-row items-center gap-3 px-4">
-        <Avatar name={driver.name} url={driver.avatarUrl} size={36} />
+        {!isNarrow && <Avatar name={driver.name} url={driver.avatarUrl} size={36} />}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <View className="shrink flex-row">
@@ -106,6 +110,9 @@ export function CollapsedRequestCard({ request, onExpand }: CollapsedRequestCard
             <DeadlineChip request={request} isCompact />
           </View>
           <Text variant="caption">{formatPeriod(request, space.timeZone)}</Text>
+          <Text variant="caption" numberOfLines={1}>
+            {space.title}
+          </Text>
           <BookingKindLabel booking={request} />
         </View>
         <Icon name="chevron-down" size={18} color="outline" />

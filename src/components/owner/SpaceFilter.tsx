@@ -24,7 +24,7 @@ export function SpaceFilter({ spaceId, onChange }: SpaceFilterProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-mx-5 mb-2 grow-0"
+      className="-mx-5 grow-0"
       contentContainerClassName="gap-2 px-5 py-1">
       <Chip
         label={t('owner.filter.allSpaces')}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { InlineAlert, Text, Touchable } from '@/components/common';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { OwnedSpaceSummary } from '@/services/ownedSpaceService';
-import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
+import { useHasSpaceEdit } from '@/stores/spaceDraftStore';
 import { tones, useTheme } from '@/theme/theme';
 
 type EditorNoticeProps = {
@@ -47,7 +47,7 @@ function EditorNotice({ spaceId, tone, message, actionLabel }: EditorNoticeProps
 export function SpaceNotices({ space }: { space: OwnedSpaceSummary }) {
   const { t } = useTranslation();
   const { id, revision, contentChange } = space;
-  const hasUnsavedEdit = useSpaceDraftStore((state) => id in state.edits);
+  const hasUnsavedEdit = useHasSpaceEdit(id);
   const rejections = [
     space.status === 'rejected' && space.rejectReason,
     revision?.status === 'rejected' &&

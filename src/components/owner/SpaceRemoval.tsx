@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmationSheet, Sheet, Text } from '@/components/common';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useRemoveSpace } from '@/hooks/spaceEditor/useOwnedSpaces';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { showToast } from '@/stores/toastStore';
@@ -34,7 +33,6 @@ function RemovalBlockedSheet({ spaceId, onClose }: { spaceId: string; onClose: (
 export function SpaceRemoval({ space }: { space: OwnedSpace }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const removal = useRemoveSpace(space.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isBlocked = space.confirmedBookingCount > 0;
@@ -53,11 +51,11 @@ export function SpaceRemoval({ space }: { space: OwnedSpace }) {
   return (
     <>
       <Button
-        label={t(isOnline ? 'owner.removal.action' : 'owner.removal.offline')}
+        label={t('owner.removal.action')}
+        offlineLabel={t('owner.removal.offline')}
         icon="trash-outline"
         variant="dangerText"
         size="small"
-        isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && isBlocked && <RemovalBlockedSheet spaceId={space.id} onClose={closeSheet} />}
@@ -66,6 +64,7 @@ export function SpaceRemoval({ space }: { space: OwnedSpace }) {
         title={t('owner.removal.title')}
         message={t('owner.removal.message')}
         confirmLabel={t('owner.removal.confirm')}
+        offlineLabel={t('owner.removal.offline')}
         isBusy={removal.isPending}
         refusal={removal.refusal}
         onConfirm={() => removal.mutate(undefined, { onSuccess: handleRemoved })}

@@ -68,7 +68,13 @@ function AddressFields(props: AddressStepProps & { initialCamera: MapCamera }) {
         label={t('spaceEditor.fields.address')}
         placeholder={t('spaceEditor.placeholders.address')}
         hint={field.isAddressUnknown ? t('spaceEditor.address.unknown') : undefined}
-        leading={<Icon name="search" size={20} color="onSurfaceVariant" />}
+        leading={
+          <Icon
+            name={isLocked ? 'lock-closed-outline' : 'search'}
+            size={20}
+            color="onSurfaceVariant"
+          />
+        }
         maxLength={LIMITS.address}
         editable={!isLocked}
         autoCorrect={false}
@@ -77,7 +83,7 @@ function AddressFields(props: AddressStepProps & { initialCamera: MapCamera }) {
         onChangeText={field.typeAddress}
         onSubmitEditing={field.endSearch}
       />
-      <FormError form={form} name="position" />
+      {field.address !== '' && <FormError form={form} name="position" />}
       {field.isSearching && (
         <Card padding="none" className="overflow-hidden">
           <PlaceSuggestionList query={suggestions} onSelect={selectPlace} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { HoursButton, TimeField } from './TimeField';
 
 import { IconActionButton, Switch, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { DAYTIME, type Hours, isAllDay, isOvernight } from '@/utils/spaceEditor/availability';
 import { formatWeekday } from '@/utils/time';
 
@@ -49,16 +50,17 @@ export function AvailabilityRow(props: AvailabilityRowProps) {
   const { t } = useTranslation();
   const day = formatWeekday(props.weekday);
   const isOpen = intervals.length > 0;
+  const isLargeText = useIsLargeText();
 
   return (
-    <View className="flex-row items-start py-1 pl-4">
-      <View className="min-h-11 min-w-[108px] flex-row items-center gap-3 pr-2">
+    <View className={`py-1 pl-3 ${isLargeText ? '' : 'flex-row items-start'}`}>
+      <View className="min-h-11 min-w-[94px] flex-row items-center gap-2 pr-1">
         <Switch label={day} value={isOpen} onChange={() => onChange(isOpen ? [] : [DAYTIME])} />
         <Text variant="bodyBold" color={isOpen ? 'onSurface' : 'onSurfaceVariant'}>
           {day}
         </Text>
       </View>
-      <View className="min-h-11 flex-1 justify-center">
+      <View className={`min-h-11 justify-center ${isLargeText ? '' : 'flex-1'}`}>
         {!isOpen && (
           <Text color="onSurfaceVariant" className="mr-11 text-center">
             {t('spaceEditor.availability.closed')}
@@ -67,7 +69,7 @@ export function AvailabilityRow(props: AvailabilityRowProps) {
         {intervals.map((interval, index) => (
           <View key={index}>
             <View className="flex-row items-center">
-              <View className="flex-1 flex-row items-center gap-1.5">
+              <View className="flex-1 flex-row items-center gap-1">
                 <IntervalFields {...props} index={index} />
               </View>
               {index === 0 ? (

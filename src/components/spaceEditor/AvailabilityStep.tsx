@@ -71,7 +71,7 @@ export function AvailabilityStep({ form, spaceId }: AvailabilityStepProps) {
           variant="text"
           size="small"
           onPress={() => onChange(copyMondayToWorkdays(rules))}
-          className="-mx-4"
+          className="-ml-4"
         />
         <Text variant="caption">{formatWeeklyHours(rules)}</Text>
       </View>

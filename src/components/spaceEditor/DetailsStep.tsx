@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { FormSwitchRow } from './FormSwitchRow';
 
 import { FormTextField, Icon, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import { useTheme } from '@/theme/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -22,6 +23,7 @@ const DIMENSIONS = ['length', 'width', 'maxHeight'] as const;
 function SpaceTypeField({ form }: { form: SpaceForm }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const basisClass = useIsLargeText() ? 'basis-full' : 'basis-2/5';
   const { value, onChange } = useController({ control: form.control, name: 'type' }).field;
 
   function selectType(type: typeof value) {
@@ -43,7 +45,7 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
             role="radio"
             aria-checked={isChecked}
             onPress={() => selectType(type)}
-            className="min-h-[52px] min-w-[45%] grow flex-row items-center gap-2 rounded-field border px-3.5"
+            className={`min-h-[52px] grow flex-row items-center gap-2 rounded-field border px-3 ${basisClass}`}
             style={{
               backgroundColor: isChecked ? colors.primaryContainer : colors.surface,
               borderColor: isChecked ? colors.primary : colors.outlineVariant,
@@ -61,6 +63,7 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
 
 export function DetailsStep({ form }: { form: SpaceForm }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { control } = form;
 
   return (
@@ -87,7 +90,7 @@ export function DetailsStep({ form }: { form: SpaceForm }) {
       />
       <FormSwitchRow form={form} name="evCharging" icon="flash-outline" />
       <View className="gap-1.5">
-        <View className="flex-row gap-2">
+        <View className={isLargeText ? 'gap-2' : 'flex-row gap-2'}>
           {DIMENSIONS.map((name) => (
             <FormTextField
               key={name}
@@ -96,7 +99,7 @@ export function DetailsStep({ form }: { form: SpaceForm }) {
               label={t(`spaceEditor.fields.${name}`)}
               inputMode="decimal"
               maxLength={6}
-              className="flex-1"
+              className={isLargeText ? '' : 'flex-1'}
             />
           ))}
         </View>

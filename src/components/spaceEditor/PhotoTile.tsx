@@ -13,12 +13,16 @@ export function PhotoTile({ item, index, onPress }: PhotoTileProps) {
 
   return (
     <View className="w-1/2 p-1.5">
-      <Touchable aria-label={name} disabled={!onPress} onPress={onPress}>
+      <Touchable
+        aria-label={name}
+        accessibilityHint={onPress && t('spaceEditor.photos.reorderHint')}
+        disabled={!onPress}
+        onPress={onPress}>
         <UploadPreview file={item.file} width="100%" height={122} />
         {index === 0 && (
-          <View className="absolute left-2 top-2 flex-row items-center gap-1 rounded-full bg-surface px-2 py-[3px]">
+          <View className="absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full bg-surface px-2 py-[3px]">
             <Icon name="star" size={14} color="primary" />
-            <Text variant="label" color="primary">
+            <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
               {t('spaceEditor.photos.cover')}
             </Text>
           </View>

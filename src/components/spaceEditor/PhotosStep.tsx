@@ -7,10 +7,33 @@ import { OptionsSheet } from './OptionsSheet';
 import { PhotoTile } from './PhotoTile';
 import { UploadList } from './UploadList';
 
-import { Text } from '@/components/common';
+import { ListGroup, ListRow, Text } from '@/components/common';
 import { FileSourceTiles, PickerAlerts } from '@/components/uploads';
 import { AS_USER_INPUT, type SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import type { Uploads } from '@/hooks/uploads/useUploads';
+
+const SUGGESTED_PHOTOS = [
+  { name: 'bay', icon: 'car-outline' },
+  { name: 'entrance', icon: 'enter-outline' },
+  { name: 'street', icon: 'business-outline' },
+] as const;
+
+function PhotoSuggestions() {
+  const { t } = useTranslation();
+
+  return (
+    <ListGroup>
+      {SUGGESTED_PHOTOS.map(({ name, icon }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`spaceEditor.photos.suggestions.${name}.title`)}
+          subtitle={t(`spaceEditor.photos.suggestions.${name}.hint`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
 
 type PhotoOrderSheetProps = { form: SpaceForm; index: number; onClose: () => void };
 
@@ -75,6 +98,7 @@ export function PhotosStep({ form, uploads }: { form: SpaceForm; uploads: Upload
       )}
       <FormError form={form} name="photos" />
       <PickerAlerts uploads={uploads} />
+      {items.length === 0 && <PhotoSuggestions />}
       {uploadIds.length < items.length && (
         <Text variant="label" color="onSurfaceVariant">
           {t('spaceEditor.photos.uploadedCount', { done: uploadIds.length, total: items.length })}

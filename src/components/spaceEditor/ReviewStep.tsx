@@ -17,7 +17,7 @@ import {
 import { UploadPreview } from '@/components/uploads';
 import type { Wizard } from '@/hooks/spaceEditor/useWizard';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
-import { useSpaceDraftStore } from '@/stores/spaceDraftStore';
+import { useHasSpaceEdit } from '@/stores/spaceDraftStore';
 import { parseHundredths } from '@/utils/decimalInput';
 import { isPublished } from '@/utils/listingStatus';
 import { formatMoney } from '@/utils/numbers';
@@ -58,7 +58,7 @@ function buildSummaries(values: SpaceFormValues, t: TFunction) {
 function ChangeSummary({ wizard, space }: { wizard: Wizard; space: OwnedSpace }) {
   const { t } = useTranslation();
   const { form, values } = wizard;
-  const hasEdit = useSpaceDraftStore((state) => space.id in state.edits);
+  const hasEdit = useHasSpaceEdit(space.id);
   const stepNames = findModeratedChanges(space, values).map((step) =>
     t(`spaceEditor.steps.${step}.name`).toLowerCase()
   );

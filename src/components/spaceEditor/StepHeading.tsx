@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { InlineAlert, Text } from '@/components/common';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
+import { useHasSpaceEdit } from '@/stores/spaceDraftStore';
 import { isPublished } from '@/utils/listingStatus';
 import { MODERATED_STEPS } from '@/utils/spaceEditor/moderation';
 import type { StepName } from '@/utils/spaceEditor/steps';
@@ -12,14 +14,16 @@ import type { StepName } from '@/utils/spaceEditor/steps';
 export function StepHeading({ step, space }: { step: StepName; space: OwnedSpace | undefined }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasEdit = useHasSpaceEdit(space?.id);
   const reason =
     space?.rejectReason || space?.revision?.rejectReason || space?.contentChange?.rejectReason;
   const moderatedStep = MODERATED_STEPS.find((name) => name === step);
   const isAddressLocked = step === 'address' && Boolean(space?.confirmedBookingCount);
   const title =
-    space && step === 'review'
+    space && !hasEdit && step === 'review'
       ? t('spaceEditor.editQuestion')
       : t(`spaceEditor.steps.${step}.title`);
+  useAnnouncement(title);
 
   // The address suggestions need the room between the field and the keyboard.
   if (step === 'address' && isKeyboardVisible) {
@@ -28,10 +32,12 @@ export function StepHeading({ step, space }: { step: StepName; space: OwnedSpace
   return (
     <>
       <View className="gap-1 pt-1">
-        <Text role="heading" variant="title">
+        <Text role="heading" aria-live="polite" variant="title">
           {title}
         </Text>
-        <Text color="onSurfaceVariant">{t(`spaceEditor.steps.${step}.description`)}</Text>
+        {!isAddressLocked && (
+          <Text color="onSurfaceVariant">{t(`spaceEditor.steps.${step}.description`)}</Text>
+        )}
       </View>
       {reason ? <InlineAlert tone="error" message={t('spaceEditor.rejected', { reason })} /> : null}
       {isAddressLocked && (

@@ -16,9 +16,7 @@ export function HoursButton({ label, text, onPress }: HoursButtonProps) {
       hitSlop={4}
       onPress={onPress}
       className="min-h-9 flex-1 items-center justify-center rounded-small border border-outline">
-      <Text variant="bodyBold" maxFontSizeMultiplier={1.4}>
-        {text}
-      </Text>
+      <Text variant="bodyBold">{text}</Text>
     </Touchable>
   );
 }

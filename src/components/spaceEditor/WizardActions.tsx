@@ -9,7 +9,7 @@ import {
   RefusalAlert,
   Text,
 } from '@/components/common';
-import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { useSubmitListing } from '@/hooks/spaceEditor/useSubmitListing';
 import type { Wizard } from '@/hooks/spaceEditor/useWizard';
@@ -25,9 +25,9 @@ type WizardActionsProps = {
   submission: ReturnType<typeof useSubmitListing>;
 };
 
-/** With large text, the label would leave the primary button no room. */
+/** In a narrow window, the label would leave the primary button no room. */
 function BackButton(action: Action) {
-  return useIsLargeText() ? (
+  return useIsNarrowWindow() ? (
     <IconActionButton {...action} icon="arrow-back" variant="filled" size={52} />
   ) : (
     <Button {...action} variant="neutral" />

@@ -5,23 +5,33 @@ import { useAutosave } from './useSpaceForm';
 import { useSubmitListing } from './useSubmitListing';
 import { useWizard } from './useWizard';
 
-import { submitSpace } from '@/services/ownedSpaceService';
+import { type OwnedSpace, submitSpace } from '@/services/ownedSpaceService';
 import {
   discardSpaceDraft,
   saveSpaceDraft,
   type SpaceDraft,
   useSpaceDraftStore,
 } from '@/stores/spaceDraftStore';
-import { EMPTY_FORM_VALUES, type SpaceFormValues } from '@/utils/spaceEditor/formValues';
+import {
+  buildFormValues,
+  EMPTY_FORM_VALUES,
+  type SpaceFormValues,
+} from '@/utils/spaceEditor/formValues';
 
-function loadDraft(): SpaceDraft {
-  const { draft } = useSpaceDraftStore.getState();
-  return draft ?? { idempotencyKey: randomUUID(), step: 'address', values: EMPTY_FORM_VALUES };
+function buildDraft(values: SpaceFormValues): SpaceDraft {
+  return { idempotencyKey: randomUUID(), step: 'address', values };
+}
+
+/** Start a draft from `space`, without the fields that tell two spaces apart. */
+export function saveSimilarDraft(space: OwnedSpace): void {
+  saveSpaceDraft(buildDraft({ ...buildFormValues(space), title: '', photos: [], documents: [] }));
 }
 
 /** The wizard of a new space. Every change is saved as the draft. */
 export function useDraftWizard() {
-  const [initialDraft] = useState(loadDraft);
+  const [initialDraft] = useState(
+    () => useSpaceDraftStore.getState().draft ?? buildDraft(EMPTY_FORM_VALUES)
+  );
   const wizard = useWizard(initialDraft.values, initialDraft.step);
   const { idempotencyKey } = initialDraft;
   const { form, step } = wizard;

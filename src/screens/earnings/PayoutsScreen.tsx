@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppBar,
-  EmptyView,
-  ListGroup,
-  ListRow,
-  PagedList,
-  Screen,
-  Text,
-} from '@/components/common';
-import { usePayouts } from '@/hooks/earnings/useEarnings';
-import { formatMoney } from '@/utils/numbers';
+import { AppBar, EmptyView, ListGroup, PagedList, Screen } from '@/components/common';
+import { AmountRow } from '@/components/earnings/AmountRow';
+import { useEarnings, usePayouts } from '@/hooks/earnings/useEarnings';
+import type { ScreenProps } from '@/navigation/types';
 import { formatDate } from '@/utils/time';
 
-export function PayoutsScreen() {
+export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
   const { t } = useTranslation();
   const query = usePayouts();
+  const needsAccount = useEarnings().data?.payoutAccount === null;
+  const addAccountAction = {
+    label: t('earnings.account.add'),
+    onPress: () => navigation.navigate('PayoutAccount'),
+  };
 
   return (
     <Screen>
@@ -24,11 +22,11 @@ export function PayoutsScreen() {
         query={query}
         renderItem={({ item: payout }) => (
           <ListGroup>
-            <ListRow
+            <AmountRow
               icon="checkmark-done-outline"
               title={formatDate(payout.createdAt)}
-              subtitle={t('earnings.payouts.transfer', { reference: payout.transferReference })}
-              trailing={<Text variant="subtitle">{formatMoney(payout.amount)}</Text>}
+              caption={t('earnings.payouts.transfer', { reference: payout.transferReference })}
+              amount={payout.amount}
             />
           </ListGroup>
         )}
@@ -37,6 +35,7 @@ export function PayoutsScreen() {
             illustration="noRequests"
             title={t('earnings.payouts.emptyTitle')}
             message={t('earnings.payouts.emptyMessage')}
+            action={needsAccount ? addAccountAction : undefined}
           />
         }
       />

@@ -100,6 +100,15 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('an empty payout history leads to the missing payout account', async () => {
+  fakeServer.onGet('/owner/payouts').reply(200, buildPage([]));
+  const user = await renderRoute('Payouts');
+
+  await user.press(await screen.findByRole('button', { name: 'Add a payout account' }));
+
+  expect(await screen.findByLabelText('Account number')).toBeOnTheScreen();
+});
+
 test('export opens the signed link', async () => {
   const url = 'https://api.test/owner/earnings/export/token';
   fakeServer.onPost('/owner/earnings/export').reply(200, { url });

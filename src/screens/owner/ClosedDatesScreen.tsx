@@ -66,6 +66,7 @@ export function ClosedDatesScreen({ navigation, route }: ScreenProps<'ClosedDate
               query={conflictsQuery}
               onBookingPress={(bookingId) => navigation.navigate('BookingDetail', { bookingId })}
             />
+            <Text variant="caption">{t('owner.closedDates.consequence')}</Text>
           </ScreenScrollView>
           <ClosureActions closure={closure} spaces={spaces} />
         </>

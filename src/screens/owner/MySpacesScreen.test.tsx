@@ -6,7 +6,7 @@ import { buildOwnerBooking } from '@/testing/builders/owner';
 import { buildErrorBody, buildPage, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { emitServerEvent } from '@/testing/fakeSocket';
 import { renderRoute, setOnline } from '@/testing/render';
-import { saveDraft } from '@/testing/spaceEditor';
+import { getDraftValues, saveDraft } from '@/testing/spaceEditor';
 
 const SWITCH = { name: 'Show Courtyard bay to drivers' };
 const PENDING_REVISION = {
@@ -224,6 +224,27 @@ describe('an opened space', () => {
     expect(await screen.findByText('No trailers.')).toBeOnTheScreen();
   });
 
+  test('starts a similar draft without its title and files', async () => {
+    const user = await openSpace();
+
+    await user.press(screen.getByRole('button', { name: 'Add a similar space' }));
+
+    expect(getDraftValues()).toMatchObject({
+      pricePerHour: '100',
+      title: '',
+      photos: [],
+      documents: [],
+    });
+  });
+
+  test('offers no similar space while a draft exists', async () => {
+    saveDraft('prices', { title: 'Yard by the park' });
+
+    await openSpace();
+
+    expect(screen.queryByText('Add a similar space')).not.toBeOnTheScreen();
+  });
+
   test('leaves the list when it is removed', async () => {
     fakeServer.onDelete('/me/spaces/space-1').reply(204);
     const user = await openSpace();
@@ -251,7 +272,7 @@ describe('an opened space', () => {
 
     await user.press(screen.getByRole('button', { name: 'Remove space' }));
 
-    expect(await screen.findByText('This space has bookings')).toBeOnTheScreen();
+    expect(await screen.findByText('It can’t be removed yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Remove' })).not.toBeOnTheScreen();
   });
 

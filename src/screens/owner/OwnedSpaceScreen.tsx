@@ -9,9 +9,7 @@ import {
   Button,
   Card,
   InlineAlert,
-  ListGroup,
   ListingStatusChip,
-  ListRow,
   Photo,
   QueryFallback,
   Rating,
@@ -20,7 +18,7 @@ import {
   Skeleton,
   Text,
 } from '@/components/common';
-import { PauseSwitch } from '@/components/owner/PauseSwitch';
+import { SpaceActions } from '@/components/owner/SpaceActions';
 import { SpaceNotices } from '@/components/owner/SpaceNotices';
 import { SpaceRemoval } from '@/components/owner/SpaceRemoval';
 import { SpaceTerms } from '@/components/owner/SpaceTerms';
@@ -64,42 +62,6 @@ function SpaceHeading({ space }: { space: OwnedSpace }) {
       )}
       <SpaceNotices space={space} />
     </>
-  );
-}
-
-function SpaceActions({ space }: { space: OwnedSpace }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <ListGroup>
-      {isPublished(space) && (
-        <ListRow
-          icon="map-outline"
-          title={t('owner.space.listed')}
-          trailing={<PauseSwitch space={space} />}
-        />
-      )}
-      {isPublished(space) && (
-        <ListRow
-          icon="calendar-outline"
-          title={t('owner.requests.open')}
-          onPress={() => navigation.navigate('OwnerRequests', { spaceId: space.id })}
-        />
-      )}
-      {isPublished(space) && (
-        <ListRow
-          icon="lock-closed-outline"
-          title={t('owner.closedDates.title')}
-          onPress={() => navigation.navigate('ClosedDates', { spaceId: space.id })}
-        />
-      )}
-      <ListRow
-        icon="eye-outline"
-        title={t('owner.space.preview')}
-        onPress={() => navigation.navigate('Space', { spaceId: space.id })}
-      />
-    </ListGroup>
   );
 }
 
