@@ -1,4 +1,4 @@
-"""Responses. Money is kopecks.
+"""Responses about bookings. Money is kopecks.
 
 Booking serializers need `request` in their context, and `BookingSerializer` also `now`.
 """
@@ -22,55 +22,14 @@ from dvorik.bookings.models import (
     BookingStatus,
 )
 from dvorik.bookings.pricing import calculate_price
+from dvorik.bookings.quote_serializers import PriceSerializer
 from dvorik.bookings.renewals import find_renewal
 from dvorik.bookings.series import list_remaining_days, list_series_days, summarize_series
-from dvorik.bookings.timeline import IntervalState
 from dvorik.common.serializers import CamelCaseSerializer
 from dvorik.payments.models import PaymentStatus, RefundReason, RefundStatus
 from dvorik.uploads.serializers import PublicFileUrlField
 
 MAX_LISTED_CONFLICT_COUNT = 20
-
-
-class PriceSerializer(CamelCaseSerializer):
-    day_count = serializers.IntegerField()
-    price_per_day = serializers.IntegerField(allow_null=True)
-    hour_count = serializers.IntegerField()
-    price_per_hour = serializers.IntegerField()
-    total = serializers.IntegerField()
-
-
-class FullDayOfferSerializer(CamelCaseSerializer):
-    end = serializers.DateTimeField()
-    total = serializers.IntegerField()
-
-
-class QuoteSerializer(CamelCaseSerializer):
-    total = serializers.IntegerField(source="price.total")
-    price = PriceSerializer()
-    is_available = serializers.BooleanField()
-    free_cancellation_deadline = serializers.DateTimeField(allow_null=True)
-    full_day_offer = FullDayOfferSerializer(allow_null=True)
-
-
-class IntervalSerializer(CamelCaseSerializer):
-    start = serializers.DateTimeField()
-    end = serializers.DateTimeField()
-    state = serializers.ChoiceField([state.value for state in IntervalState])
-
-
-class TimelineSerializer(CamelCaseSerializer):
-    intervals = IntervalSerializer(many=True)
-
-
-class QuotedDaySerializer(IntervalSerializer):
-    date = serializers.DateField(help_text="The local date of `start`.")
-    total = serializers.IntegerField(help_text="The price of the day, whatever its state.")
-
-
-class SeriesQuoteSerializer(CamelCaseSerializer):
-    days = QuotedDaySerializer(many=True)
-    total = serializers.IntegerField(help_text="The price of the free days.")
 
 
 class SeriesSummarySerializer(CamelCaseSerializer):

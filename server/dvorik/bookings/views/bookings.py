@@ -28,11 +28,7 @@ from dvorik.bookings.services.checkout import attempt_checkout
 from dvorik.bookings.services.confirmation import reconcile_booking_payment
 from dvorik.bookings.services.creation import BookingDraft, create_booking
 from dvorik.bookings.services.plates import change_plate
-from dvorik.bookings.views.responses import (
-    render_booking,
-    render_booking_page,
-    render_created_booking,
-)
+from dvorik.bookings.views.responses import render_booking, render_booking_page
 from dvorik.common.pagination import CursorPagination
 from dvorik.common.serializers import parse_input
 
@@ -85,7 +81,13 @@ class BookingListView(APIView):
             idempotency_key=parse_input(IdempotencyKeySerializer, header)["idempotency_key"],
         )
         checkout_url = attempt_checkout(booking_id=booking.id) if starts_checkout else None
-        return render_created_booking(request, booking_id=booking.id, checkout_url=checkout_url)
+        return render_booking(
+            request,
+            booking_id=booking.id,
+            serializer_class=CreatedBookingSerializer,
+            status=201,
+            checkout_url=checkout_url,
+        )
 
 
 class BookingCountsView(APIView):

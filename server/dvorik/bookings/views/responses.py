@@ -10,25 +10,22 @@ from dvorik.bookings.selectors import get_booking_detail
 from dvorik.bookings.serializers import (
     BookingSerializer,
     BookingSummarySerializer,
-    CreatedBookingSerializer,
 )
 from dvorik.common.pagination import CursorPagination
 
 
-def render_booking(request: Request, *, booking_id: UUID) -> Response:
-    now = timezone.now()
-    booking = get_booking_detail(party=get_request_user(request), booking_id=booking_id, now=now)
-    context = {"request": request, "now": now}
-    return Response(BookingSerializer(booking, context=context).data)
-
-
-def render_created_booking(
-    request: Request, *, booking_id: UUID, checkout_url: str | None
+def render_booking(
+    request: Request,
+    *,
+    booking_id: UUID,
+    serializer_class: type[BookingSerializer] = BookingSerializer,
+    status: int = 200,
+    **context: object,
 ) -> Response:
     now = timezone.now()
     booking = get_booking_detail(party=get_request_user(request), booking_id=booking_id, now=now)
-    context = {"request": request, "now": now, "checkout_url": checkout_url}
-    return Response(CreatedBookingSerializer(booking, context=context).data, status=201)
+    serializer = serializer_class(booking, context={"request": request, "now": now, **context})
+    return Response(serializer.data, status=status)
 
 
 def render_booking_page(

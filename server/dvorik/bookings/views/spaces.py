@@ -12,8 +12,12 @@ from dvorik.bookings.input_serializers import (
     SeriesPatternSerializer,
     WindowSerializer,
 )
+from dvorik.bookings.quote_serializers import (
+    QuoteSerializer,
+    SeriesQuoteSerializer,
+    TimelineSerializer,
+)
 from dvorik.bookings.quotes import build_quote
-from dvorik.bookings.serializers import QuoteSerializer, SeriesQuoteSerializer, TimelineSerializer
 from dvorik.bookings.series_quotes import build_series_quote
 from dvorik.bookings.timeline import build_timeline
 from dvorik.common.serializers import parse_input

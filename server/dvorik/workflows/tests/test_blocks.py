@@ -35,6 +35,15 @@ def test_block_cancels_only_unpaid_bookings(status, expected_status):
     assert booking.status == expected_status
 
 
+def test_block_by_the_driver_also_cancels_unpaid_bookings():
+    booking = BookingFactory(status=BookingStatus.REQUESTED)
+
+    post_block(booking.driver, booking.owner)
+
+    booking.refresh_from_db()
+    assert booking.status == BookingStatus.CANCELLED
+
+
 def test_block_leaves_the_bookings_of_other_users():
     booking = BookingFactory(status=BookingStatus.REQUESTED)
 

@@ -7,7 +7,7 @@ from django.utils import timezone
 from rest_framework.test import APIClient
 
 from dvorik.accounts.errors import AccountSuspendedError
-from dvorik.accounts.models import UserStatus
+from dvorik.accounts.models import Block, UserStatus
 from dvorik.accounts.services.sessions import register_user
 from dvorik.accounts.tests.code_requests import post_verification, request_code
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
@@ -23,7 +23,7 @@ from dvorik.chat.tests.factories import (
     create_staff_message,
     create_support_thread,
 )
-from dvorik.disputes.services import resolve_dispute
+from dvorik.disputes.services import reject_dispute, resolve_dispute
 from dvorik.disputes.tests.factories import create_dispute
 from dvorik.payments.models import Payment, PaymentStatus
 from dvorik.reports.tests.factories import report_target
@@ -96,6 +96,34 @@ def test_deletion_leaves_the_value_in_no_table(personal_value):
     request_deletion(user)
 
     assert find_tables_containing(personal_value) == []
+
+
+@pytest.mark.parametrize("role", ["driver", "owner"])
+@pytest.mark.parametrize("field_name", ["decline_reason", "cancel_reason"])
+def test_deletion_erases_the_reasons_of_closed_bookings(role, field_name):
+    booking = BookingFactory(status=BookingStatus.CANCELLED, **{field_name: PERSONAL_TEXT})
+
+    request_deletion(getattr(booking, role))
+
+    assert find_tables_containing(PERSONAL_TEXT) == []
+
+
+def test_deletion_erases_the_resolution_of_a_dispute():
+    dispute = create_dispute(booking=create_finished_booking())
+    reject_dispute(moderator=UserFactory(), dispute_id=dispute.id, resolution=PERSONAL_TEXT)
+
+    request_deletion(dispute.booking.owner)
+
+    assert find_tables_containing(PERSONAL_TEXT) == []
+
+
+@pytest.mark.parametrize("role", ["blocker", "blocked"])
+def test_deletion_erases_blocks(role):
+    block = Block.objects.create(blocker=UserFactory(), blocked=UserFactory())
+
+    request_deletion(getattr(block, role))
+
+    assert not Block.objects.exists()
 
 
 def test_deletion_leaves_no_file_in_either_storage(tmp_path, django_capture_on_commit_callbacks):
