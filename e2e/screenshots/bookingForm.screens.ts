@@ -9,6 +9,7 @@ import {
   openBookingForm,
 } from '../support/bookingForm';
 import { createOwnedSpace, payBooking } from '../support/bookings';
+
 import {
   bookHours,
   createLongSpace,

@@ -9,6 +9,7 @@ import {
   createOwnedSpace,
   payBooking,
 } from '../support/bookings';
+
 import {
   bookHours,
   createLongSpace,

@@ -5,6 +5,7 @@ import { openApp } from '../support/app';
 import { buildLocalTime, createDriver } from '../support/bookingForm';
 import { arrangeBooking, chooseCheckoutOutcome, payBooking } from '../support/bookings';
 import { buildPhotoFile, chooseFiles } from '../support/listing';
+
 import {
   bookHours,
   createLongSpace,

@@ -8,6 +8,7 @@ import {
   openBookingForm,
 } from '../support/bookingForm';
 import { chooseCheckoutOutcome, createOwnedSpace, payBooking } from '../support/bookings';
+
 import { bookHours, getButton, goBack, waitForText } from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
 

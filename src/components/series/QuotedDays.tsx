@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { SeriesCalendar } from './SeriesCalendar';
 
-import { INTERVAL_STYLES } from '@/components/bookingForm/intervalStyles';
 import { QuoteFallback } from '@/components/bookingForm/QuoteFallback';
+import { INTERVAL_STYLES } from '@/components/bookingForm/intervalStyles';
 import { InlineAlert, StatusChip, Text } from '@/components/common';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { playSelectionHaptic } from '@/utils/haptics';
