@@ -1,3 +1,5 @@
+from typing import Any
+
 from django import forms
 from django.utils.translation import gettext_lazy as _
 
@@ -11,7 +13,7 @@ class CredentialsForm(ConsoleForm):
     phone = forms.CharField(
         label=_("Phone number"),
         max_length=40,
-        widget=forms.TelInput({"autocomplete": "username", "autofocus": True}),
+        widget=forms.TelInput({"autocomplete": "username"}),
     )
     password = forms.CharField(
         label=_("Password"),
@@ -19,6 +21,11 @@ class CredentialsForm(ConsoleForm):
         strip=False,
         widget=forms.PasswordInput({"autocomplete": "current-password"}),
     )
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        is_password_refused = self.is_bound and "phone" not in self.errors
+        self.fields["password" if is_password_refused else "phone"].widget.attrs["autofocus"] = True
 
     def clean_phone(self) -> str:
         try:

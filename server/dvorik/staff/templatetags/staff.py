@@ -1,9 +1,10 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import phonenumbers
 from django import template
 from django.urls import NoReverseMatch, reverse
+from django.utils import timezone
 from django.utils.dates import WEEKDAYS_ABBR
 from django.utils.html import format_html
 from django.utils.timesince import timesince
@@ -26,6 +27,8 @@ register.filter(get_label)
 
 @register.filter
 def format_age(instant: datetime) -> str:
+    if timezone.now() - instant < timedelta(minutes=1):
+        return _("under a minute")
     return timesince(instant, depth=1)
 
 

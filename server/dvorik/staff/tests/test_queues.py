@@ -37,6 +37,12 @@ def test_dashboard_shows_the_oldest_item_and_its_age(clock, console):
     assert "Oldest · 5\xa0hours" in response.text
 
 
+def test_new_item_has_waited_under_a_minute(clock, console):
+    create_pending_space()
+
+    assert "Oldest · under a minute" in console.get("/staff/").text
+
+
 def test_size_above_the_counting_limit_is_shown_as_a_lower_bound(console):
     insert_pending_spaces(MAX_COUNTED_SIZE + 2)
 

@@ -71,6 +71,12 @@ def test_wrong_password_sends_no_code(client):
     assert not SentSms.objects.exists()
 
 
+def test_wrong_password_gives_the_focus_to_its_field(client):
+    form = post_credentials(client, password="wrong").context["form"]
+
+    assert [field.name for field in form if "autofocus" in str(field)] == ["password"]
+
+
 @pytest.mark.parametrize("fields", [{"role": UserRole.USER}, {"status": UserStatus.SUSPENDED}])
 def test_account_that_is_no_active_moderator_gets_the_wrong_password_message(client, fields):
     User.objects.update(**fields)

@@ -185,6 +185,10 @@ input::placeholder {
   outline-offset: 1px;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 button,
 .button {
   display: grid;
@@ -282,8 +286,16 @@ button:disabled {
   margin: 0 auto 8px;
 }
 
-.outcome h1 {
+.outcome :is(h1, h2) {
   margin: 0;
+  font-size: clamp(1.25rem, 6.5vw, 1.75rem);
+  line-height: 1.2;
+}
+
+/* An outcome has its own heading, so the page's stays for screen readers only. */
+main > h1:has(~ .outcome:not([hidden])) {
+  position: absolute;
+  opacity: 0;
 }
 
 .chips {

@@ -25,9 +25,10 @@
     <button id="change-phone" class="plain" type="button">{% translate "Change phone number" %}</button>
   </form>
 
-  <section id="blocked-step" class="step" hidden>
+  <section id="blocked-step" class="step outcome" hidden>
+    <img src="{% static 'public_pages/parking.svg' %}" alt="" width="280" height="200">
     <h2 tabindex="-1">{% translate "You can’t delete your account yet" %}</h2>
-    <p id="blocking-booking" class="notice warning"
+    <p id="blocking-booking" class="muted"
        data-message="{% translate 'You have a paid or active booking, as a driver or as an owner, until {end}. Come back once it has ended or is cancelled.' %}"></p>
     <a class="button primary" href="dvorik://bookings">{% translate "Open in Dvorik" %}</a>
   </section>

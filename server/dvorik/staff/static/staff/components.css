@@ -5,8 +5,28 @@
   background: var(--surface);
 }
 
-details.card[open] summary {
-  margin-bottom: 16px;
+summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  margin-block: -10px;
+  padding-block: 10px;
+
+  &::after {
+    flex: 0 0 20px;
+    height: 20px;
+    background: var(--chevron);
+    content: '';
+  }
+
+  [open] > & {
+    margin-bottom: 6px;
+  }
+
+  [open] > &::after {
+    rotate: 180deg;
+  }
 }
 
 .link {
@@ -150,7 +170,7 @@ kbd {
   }
 
   > .grow {
-    flex-basis: 200px;
+    flex-basis: 160px;
   }
 }
 
@@ -163,6 +183,7 @@ kbd {
 .amount {
   flex: none;
   min-width: 80px;
+  margin-left: auto;
   text-align: right;
 }
 

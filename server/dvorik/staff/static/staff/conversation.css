@@ -1,3 +1,8 @@
+/* Aligns two conversations whose headings differ in height. */
+.conversation {
+  margin-top: auto;
+}
+
 /* The reversed direction keeps the scroll position at the newest message. */
 .message-scroller {
   display: flex;
@@ -51,6 +56,13 @@
   display: flex;
   align-items: end;
   gap: 8px;
+}
+
+.send-button,
+.send-button:hover:not(:disabled) {
+  border: 0;
+  background: var(--primary);
+  color: var(--on-primary);
 }
 
 .quote {

@@ -13,8 +13,15 @@
   border-bottom: 1px solid var(--outline-variant);
 
   .field {
-    flex: 0 1 260px;
+    flex: 1 1 200px;
     min-width: 0;
+    max-width: 340px;
+  }
+
+  .chip {
+    max-width: 100%;
+    margin-bottom: 10px;
+    white-space: normal;
   }
 }
 
@@ -36,7 +43,18 @@
     background: var(--surface);
   }
 
+  > :is(input, textarea, select):focus-visible {
+    outline-offset: -1px;
+  }
+
+  > select {
+    padding-right: 40px;
+    background: var(--chevron) right 10px center / 20px no-repeat var(--surface);
+    appearance: none;
+  }
+
   > [aria-invalid='true']:not(fieldset) {
+    outline-color: var(--error);
     border-color: var(--error);
   }
 

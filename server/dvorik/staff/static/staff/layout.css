@@ -29,6 +29,13 @@
   margin-bottom: 20px;
 }
 
+.page-title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px 12px;
+}
+
 .page-pretitle {
   margin-bottom: 4px;
   color: var(--on-surface-variant);
@@ -131,6 +138,10 @@ a.queue-oldest {
 @media (width < 800px) {
   .console {
     display: block;
+  }
+
+  .queue-description {
+    display: none;
   }
 
   .top-bar,

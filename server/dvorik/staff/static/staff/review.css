@@ -40,7 +40,6 @@
 
   thead td:first-child {
     width: 22%;
-    min-width: 0;
   }
 
   tbody :is(th, td) {
@@ -80,7 +79,7 @@
 
 .map {
   position: relative;
-  height: 340px;
+  height: 280px;
   overflow: hidden;
   border-radius: 14px;
   background: var(--map-land);
@@ -194,9 +193,10 @@
   position: absolute;
   right: 0;
   bottom: 0;
-  padding: 0 10px;
+  padding: 0 6px;
+  line-height: 1.5;
   border-top-left-radius: 8px;
   background: var(--surface);
   color: var(--on-surface-variant);
-  font-size: 0.6875rem;
+  font-size: 0.625rem;
 }

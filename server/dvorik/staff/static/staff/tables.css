@@ -12,12 +12,10 @@
     padding: 12px 20px;
   }
 
-  td {
+  /* These two columns hold users' texts. */
+  td:nth-child(-n + 2) {
+    min-width: 160px;
     overflow-wrap: anywhere;
-  }
-
-  td:first-child {
-    width: 50%;
   }
 
   th {
@@ -102,19 +100,19 @@
       padding: 12px 16px;
     }
 
-    :is(th, td) {
+    :is(th, td:nth-child(n)) {
+      min-width: 0;
       padding: 0;
     }
 
     td:first-child {
       width: 100%;
-      min-width: 0;
     }
 
     &:not(.comparison) {
       thead,
       td:empty,
-      .whitespace-nowrap .row-note {
+      .waiting-time {
         display: none;
       }
 

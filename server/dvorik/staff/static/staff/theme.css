@@ -20,6 +20,7 @@
   --tertiary-container: #eeeafe;
   --gradient: linear-gradient(90deg, #10a0f7, #01e8ad);
   --on-gradient: #06263a;
+  --chevron: url('chevron.svg');
   --map-land: #eef1f4;
   --map-building: #d8dee6;
   --map-road: #ffffff;

@@ -31,7 +31,7 @@
         {% block navigation %}{% endblock %}
         <div class="page-heading">
           {% if pretitle %}<p class="page-pretitle">{{ pretitle }}</p>{% endif %}
-          <div class="flex flex-wrap gap-x-3 gap-y-1 items-center">
+          <div class="page-title">
             <h1>{{ content_title }}</h1>
             {% block status %}{% endblock %}
           </div>

@@ -9,9 +9,9 @@
     <form class="filters">
       {% include "staff/partials/fields.html" %}
       {{ form.affected_user_id }}
-      {% component "unfold/components/button.html" with submit=1 size="md" variant="default" %}{% translate "Apply" %}{% endcomponent %}
-      {% if filtered_user %}<span class="chip primary mb-2">{% translate "User" %}: {{ filtered_user|get_display_name }}</span>{% endif %}
-      {% if form.has_changed %}<a class="link py-2" href="{% url 'staff:audit_log' %}">{% translate "Reset filters" %}</a>{% endif %}
+      {% component "unfold/components/button.html" with submit=1 size="md" variant="default" class="neutral-button" %}{% translate "Apply" %}{% endcomponent %}
+      {% if filtered_user %}<span class="chip primary">{% translate "User" %}: {{ filtered_user|get_display_name }}</span>{% endif %}
+      {% if form.has_changed %}<a class="link py-3" href="{% url 'staff:audit_log' %}">{% translate "Reset filters" %}</a>{% endif %}
     </form>
     {% if page.items %}
       <table class="data-table">
@@ -30,7 +30,7 @@
                 {% endwith %}
               </td>
               <td>{% if affected_user %}{{ affected_user|render_user_link }}{% endif %}</td>
-              <td>{{ entry.moderator|get_display_name }}<p class="row-note">{{ entry.created_at|format_time }}</p></td>
+              <td>{{ entry.moderator|get_display_name }}<p class="row-note whitespace-nowrap">{{ entry.created_at|format_time }}</p></td>
             </tr>
           {% endfor %}
         </tbody>

@@ -14,7 +14,7 @@
             <h2 id="{{ queue.slug }}-title" class="grow"><a class="row-link" href="{{ queue.get_url }}">{{ queue.title }}</a></h2>
             <p class="queue-size">{{ size|format_queue_size }}</p>
           </div>
-          <p class="grow text-subtle">{{ queue.description }}</p>
+          <p class="queue-description grow text-subtle">{{ queue.description }}</p>
           {% if row %}
             <a class="queue-oldest" href="{{ row.url }}">
               <span class="grow min-w-0">

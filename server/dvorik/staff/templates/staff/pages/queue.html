@@ -34,7 +34,7 @@
                 <td>{{ row.user|get_display_name }}</td>
                 <td class="whitespace-nowrap">
                   {{ row.waiting_since|format_age }}
-                  <p class="row-note">{{ row.waiting_since|format_time }}</p>
+                  <p class="row-note waiting-time">{{ row.waiting_since|format_time }}</p>
                 </td>
               </tr>
             {% endfor %}

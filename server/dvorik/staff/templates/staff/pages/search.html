@@ -2,7 +2,7 @@
 {% load i18n %}
 
 {% block content_title %}{% translate "Search" %}{% endblock %}
-{% block content_subtitle %}{{ query }}{% endblock %}
+{% block content_subtitle %}{% if results.users or results.spaces or results.bookings %}{% translate "The 25 newest matches of each kind, at most." %}{% endif %}{% endblock %}
 
 {% block content %}
   <div class="stack">

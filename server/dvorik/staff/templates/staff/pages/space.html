@@ -18,16 +18,18 @@
     <p class="notice primary">{% render_icon "photo_library" %} <a class="link" href="{% url 'staff:contentchange' space.current_content_change_id %}">{% translate "Changed text and photos are waiting for review" %}</a></p>
   {% endif %}
 
-  {% if photos %}
+  <div class="side-by-side">
+    {% if photos %}
+      <section class="card stack">
+        <h2>{% translate "Photos" %}</h2>
+        {% include "staff/partials/photos.html" %}
+      </section>
+    {% endif %}
     <section class="card stack">
-      <h2>{% translate "Photos" %}</h2>
-      {% include "staff/partials/photos.html" %}
+      <h2>{% translate "Location" %}</h2>
+      {% include "staff/partials/map.html" with location=space %}
     </section>
-  {% endif %}
-  <section class="card stack">
-    <h2>{% translate "Location" %}</h2>
-    {% include "staff/partials/map.html" with location=space %}
-  </section>
+  </div>
   <section class="card stack">
     <h2>{% translate "Terms" %}</h2>
     {% include "staff/partials/space_facts.html" %}

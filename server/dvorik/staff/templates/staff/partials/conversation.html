@@ -1,7 +1,7 @@
-{% load i18n staff unfold %}
+{% load i18n staff %}
 
 {% with thread=conversation.thread rows=conversation.messages name=conversation.thread.user|get_display_name %}
-  <div id="thread-{{ thread.id }}" class="stack">
+  <div id="thread-{{ thread.id }}" class="stack conversation">
     <div class="message-scroller" tabindex="0" role="log"
          aria-label="{% blocktranslate %}Conversation with {{ name }}{% endblocktranslate %}">
       <div class="message-list">
@@ -25,9 +25,9 @@
           {{ forms.send_message.text.errors }}
           <textarea id="reply-{{ thread.id }}" name="text" rows="2" required
                     aria-label="{% blocktranslate %}Reply to {{ name }}{% endblocktranslate %}"
-                    placeholder="{% translate 'Reply as Support. Ctrl+Enter sends.' %}">{{ forms.send_message.text.value|default:"" }}</textarea>
+                    placeholder="{% translate 'Reply as Support' %}">{{ forms.send_message.text.value|default:"" }}</textarea>
         </div>
-        {% component "unfold/components/button.html" with submit=1 size="md" %}{% translate "Send" %}{% endcomponent %}
+        <button class="icon-button send-button" title="{% translate 'Send' %} (Ctrl+Enter)">{% render_icon "send" %}</button>
       </form>
     {% endif %}
   </div>
