@@ -1,30 +1,30 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { API_URL } from './support/api';
+import { API_URL, createAccount } from './support/api';
+import { arrangeCheckoutUrl, arrangePublicUrls } from './support/publicPages';
+import { findAccessibilityViolations, measureHorizontalOverflow } from './support/serverPages';
 
-const PAGE_URLS = ['terms', 'privacy', 'delete-account'].flatMap((path) =>
-  ['en', 'ru'].map((language) => `${API_URL}/${path}?lang=${language}`)
-);
+test('no page has an accessibility violation', async ({ page }) => {
+  const urls = {
+    ...(await arrangePublicUrls()),
+    // These two have a template for each language.
+    'terms-ru': `${API_URL}/terms?lang=ru`,
+    'privacy-ru': `${API_URL}/privacy?lang=ru`,
+    checkout: await arrangeCheckoutUrl(await createAccount()),
+  };
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`pages have no accessibility violations in the ${colorScheme} scheme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
+  for (const [name, url] of Object.entries(urls)) {
+    await page.goto(url);
+    expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
+  }
+});
 
-    for (const url of PAGE_URLS) {
-      await page.goto(url);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations, url).toEqual([]);
-    }
-  });
-}
-
-test('pages do not scroll sideways on a small phone', async ({ page }) => {
+test('no page scrolls sideways on a small phone in Russian', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
 
-  for (const url of PAGE_URLS) {
-    await page.goto(url);
-    expect(await page.evaluate(() => document.documentElement.scrollWidth), url).toBe(320);
+  for (const [name, url] of Object.entries(await arrangePublicUrls())) {
+    await page.goto(`${url}?lang=ru`);
+    expect.soft(await measureHorizontalOverflow(page), name).toBe(0);
   }
 });
 

@@ -1,17 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { io } from 'socket.io-client';
 
 import { API_URL, callApi, createAccount } from './support/api';
 import { arrangeBooking, createOwnedSpace, payBooking } from './support/bookings';
-import { CONSOLE_URL, openConsole } from './support/staff';
+import { CONSOLE_URL, consoleTest } from './support/staff';
 
-const test = baseTest.extend({
-  consolePage: async ({ browser }, provide) => {
-    const consolePage = await openConsole(browser);
-    await provide(consolePage);
-    await consolePage.context().close();
-  },
+const test = consoleTest.extend({
   // A new user whose Socket.IO client has joined the support thread that the console shows.
   chat: async ({ consolePage }, provide) => {
     const account = await createAccount();
@@ -109,20 +103,3 @@ test('a listing shows its map without a request to another host', async ({ conso
   await expect(consolePage.locator('.zoom-15 .map-building').first()).toBeVisible();
   expect(urls.filter((url) => url.startsWith('http') && !url.startsWith(API_URL))).toEqual([]);
 });
-
-for (const theme of ['Light', 'Dark']) {
-  test(`pages have no accessibility violations in the ${theme} theme`, async ({ consolePage }) => {
-    const { booking } = await openDispute(consolePage);
-    await consolePage.getByRole('button', { name: `${theme} theme` }).click();
-    const paths = ['/', '/queues/disputes', `/spaces/${booking.space.id}`, '/audit-log'];
-
-    for (const url of [consolePage.url(), ...paths.map((path) => CONSOLE_URL + path)]) {
-      await consolePage.goto(url);
-      // The frames hold the browser's own PDF viewer.
-      const { violations } = await new AxeBuilder({ page: consolePage })
-        .exclude('iframe')
-        .analyze();
-      expect(violations, url).toEqual([]);
-    }
-  });
-}

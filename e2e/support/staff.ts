@@ -1,23 +1,42 @@
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { API_URL, callApi, getLatestCode } from './api';
+import { createOwnedSpace } from './bookings';
 
 export const CONSOLE_URL = `${API_URL}/staff`;
 
+/** The fields are found by their names, which are the same in either language. */
+export async function submitCredentials(page, { phone, password }) {
+  await page.goto(`${CONSOLE_URL}/sign-in`);
+  await page.locator('[name="phone"]').fill(phone);
+  await page.locator('[name="password"]').fill(password);
+  await page.locator('main [type="submit"]').click();
+}
+
 /** Return a page in its own browser context, signed in to the console as a new moderator. */
 export async function openConsole(browser) {
-  const { phone, password } = await callApi('POST', '/dev/moderators');
+  const credentials = await callApi('POST', '/dev/moderators');
   const context = await browser.newContext({ viewport: { width: 1440, height: 900 } });
   const page = await context.newPage();
-  await page.goto(`${CONSOLE_URL}/`);
-  await page.getByLabel('Phone number').fill(phone);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Get code' }).click();
+  await submitCredentials(page, credentials);
   await expect(page.getByRole('heading', { name: 'Enter the code' })).toBeVisible();
-  await page.getByLabel('Code from the SMS').fill(await getLatestCode(phone));
+  await page.getByLabel('Code from the SMS').fill(await getLatestCode(credentials.phone));
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
   return page;
+}
+
+export const consoleTest = test.extend({
+  consolePage: async ({ browser }, provide) => {
+    const consolePage = await openConsole(browser);
+    await provide(consolePage);
+    await consolePage.context().close();
+  },
+});
+
+export async function openPendingListing(consolePage) {
+  const { space } = await createOwnedSpace({ status: 'pending' });
+  await consolePage.goto(`${CONSOLE_URL}/spaces/${space.id}`);
 }
 
 export async function approveListing(consolePage, spaceId) {

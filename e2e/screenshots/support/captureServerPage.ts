@@ -1,5 +1,6 @@
 import { filterByViewport, saveContactSheet, saveScreenshot } from './output';
 import { combineVariants, PHONE, SMALL_PHONE } from './variants';
+import { applyLanguage, applyTheme, waitForServerPage } from '../../support/serverPages';
 
 /**
  * Capture a page that the server renders, in every variant.
@@ -7,16 +8,24 @@ import { combineVariants, PHONE, SMALL_PHONE } from './variants';
  * `openPage` receives the language and brings `page` to the state, because a change of language
  * takes a new request.
  */
-export async function captureServerPage(page, name, openPage, viewports = [PHONE, SMALL_PHONE]) {
+export async function captureServerPage(
+  page,
+  name,
+  openPage,
+  { viewports = [PHONE, SMALL_PHONE], fullPage = true } = {}
+) {
   const screenshots = [];
-  for (const language of ['ru', 'en']) {
-    await page.setExtraHTTPHeaders({ 'Accept-Language': language });
+  for (const language of ['en', 'ru']) {
+    await applyLanguage(page, language);
     await openPage(language);
+    await waitForServerPage(page);
     const variants = combineVariants(viewports).filter((variant) => variant.language === language);
     for (const variant of variants) {
-      await page.emulateMedia({ colorScheme: variant.theme });
+      await applyTheme(page, variant.theme);
       await page.setViewportSize(variant.viewport);
-      screenshots.push(await saveScreenshot(page, name, variant, { animations: 'disabled' }));
+      screenshots.push(
+        await saveScreenshot(page, name, variant, { animations: 'disabled', fullPage })
+      );
     }
   }
   await saveContactSheet(
