@@ -19,6 +19,10 @@ function setBrowserLanguage(language) {
   dispatchEvent(new Event('languagechange'));
 }
 
+function waitForFrames() {
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
 function areVisibleMapsDrawn() {
   const containers = [...document.querySelectorAll('[data-testid=map]')];
   return containers.every(({ clientWidth, map }) => clientWidth === 0 || map.loaded());
@@ -34,6 +38,10 @@ function measureOverflow() {
 
 async function applyVariant(page, { language, theme, viewport, textScale }) {
   await page.emulateMedia({ colorScheme: theme });
+  // react-native-web misses a change of theme in a frame in which the app also re-renders.
+  await page.evaluate(waitForFrames);
+  // Chromium drops the media query's change event when a render reads the query before a frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize(viewport);
   await page.evaluate(setBrowserLanguage, language);
   await page.evaluate(setFontScale, textScale);
@@ -66,6 +74,8 @@ async function captureFullLength(page, name, variant) {
  * `isScrollable` adds the sheet `<name>-full.png`, with viewports as tall as the content.
  */
 export async function captureScreen(page, name, { isScrollable = false } = {}) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   const screenshots = [];
   for (const variant of VARIANTS) {
     screenshots.push(await captureVariant(page, name, variant));
