@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 
 import { API_URL, createAccount } from '../support/api';
 import { openApp } from '../support/app';
+
 import { captureScreen } from './support/captureScreen';
 
 test('a crash', async ({ page }) => {

@@ -4,6 +4,7 @@ import { API_URL, callApi, createAccount } from '../support/api';
 import { openApp } from '../support/app';
 import { bookSpace } from '../support/bookings';
 import { createConversation, getMessageField, interceptSocket, sendMessage } from '../support/chat';
+
 import { captureScreen } from './support/captureScreen';
 
 const HOUR_MS = 60 * 60 * 1000;

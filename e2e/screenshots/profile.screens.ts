@@ -4,6 +4,7 @@ import { API_URL, callApi, createAccount } from '../support/api';
 import { openApp } from '../support/app';
 import { arrangeBooking, payBooking } from '../support/bookings';
 import { getCodeInput } from '../support/signIn';
+
 import { captureScreen } from './support/captureScreen';
 
 const LONG_NAME = 'Александра Константиновна Преображенская';

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { API_URL, createAccount, getLatestCode } from '../support/api';
 import { openApp } from '../support/app';
 import { generatePhone, getCodeInput, requestCode } from '../support/signIn';
+
 import { captureScreen } from './support/captureScreen';
 
 const ATTEMPT_COUNT = 5;

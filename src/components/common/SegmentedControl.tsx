@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,7 +12,7 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** Scrolls sideways when its labels do not fit, so that none is truncated. */
+/** Wraps onto more lines when its labels do not fit, so that none is truncated. */
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
 
@@ -22,31 +22,24 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   }
 
   return (
-    <View role="tablist" className="overflow-hidden rounded-full bg-outlineVariant">
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow p-[3px]">
-        {props.segments.map(({ value, label }) => {
-          const isSelected = value === props.value;
-          return (
-            <Touchable
-              key={value}
-              role="tab"
-              aria-selected={isSelected}
-              hitSlop={3}
-              onPress={() => selectSegment(value)}
-              className="min-h-[38px] grow items-center justify-center rounded-full px-2"
-              style={isSelected && { backgroundColor: colors.surface, boxShadow: shadows.raised }}>
-              <Text variant="bodyBold" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+    <View role="tablist" className="flex-row flex-wrap rounded-[26px] bg-outlineVariant p-[3px]">
+      {props.segments.map(({ value, label }) => {
+        const isSelected = value === props.value;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={3}
+            onPress={() => selectSegment(value)}
+            className="min-h-[38px] max-w-full grow items-center justify-center rounded-[23px] px-2 py-0.5"
+            style={isSelected && { backgroundColor: colors.surface, boxShadow: shadows.raised }}>
+            <Text variant="bodyBold" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

@@ -1,4 +1,8 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, useCallback, useRef } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
@@ -10,6 +14,8 @@ export const FocusedFieldContext = createContext<((field: View | null) => void) 
 
 /** A sheet's scrolling body. It keeps the focused field in view as the keyboard shortens it. */
 export function SheetScrollView({ children }: PropsWithChildren) {
+  const { expand } = useBottomSheet();
+  const lastVisibleHeight = useRef(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const fieldRef = useRef<View>(null);
@@ -20,9 +26,13 @@ export function SheetScrollView({ children }: PropsWithChildren) {
 
   function revealFocusedField(event: LayoutChangeEvent) {
     const visibleHeight = event.nativeEvent.layout.height;
-    if (!fieldRef.current || !contentRef.current) {
+    const hasShrunk = visibleHeight < lastVisibleHeight.current;
+    lastVisibleHeight.current = visibleHeight;
+    if (!hasShrunk || !fieldRef.current || !contentRef.current) {
       return;
     }
+    // After a resize, the library skips the move to position 0, where the sheet fills its container.
+    expand();
     fieldRef.current.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const offset = Math.min(top, top + height + FIELD_CLEARANCE - visibleHeight);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
