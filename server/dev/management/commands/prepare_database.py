@@ -13,5 +13,5 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
         # The worker and beat would otherwise race to create the broker's tables.
         with celery_app.connection_for_write() as connection:
-            connection.default_channel.queue_declare(celery_app.conf.task_default_queue)
+            connection.SimpleQueue(celery_app.conf.task_default_queue).close()
         call_command("seed_demo", stdout=self.stdout)
