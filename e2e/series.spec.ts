@@ -21,9 +21,9 @@ async function chooseWorkdays(page, spaceFields = {}) {
   return { driver, owner };
 }
 
-async function fetchSeriesDays(driver) {
+async function fetchSeriesDays(driver, group) {
   const fetchBooking = ({ id }) => callApi('GET', `/bookings/${id}`, { account: driver });
-  const { results } = await callApi('GET', '/bookings', { account: driver });
+  const { results } = await callApi('GET', `/bookings?group=${group}`, { account: driver });
   const { seriesDays } = await fetchBooking(results[0]);
   return Promise.all(seriesDays.map(fetchBooking));
 }
@@ -46,7 +46,7 @@ test('a 20-day series is paid in one checkout and refunds exactly a cancelled da
   await page.getByRole('button', { name: 'Yes, cancel' }).click();
   await expect(page.getByText('You cancelled this booking')).toBeVisible();
 
-  const outcomes = (await fetchSeriesDays(driver)).map(({ status, refunds }) => [
+  const outcomes = (await fetchSeriesDays(driver, 'upcoming')).map(({ status, refunds }) => [
     status,
     refunds.map(({ amount }) => amount),
   ]);
@@ -71,7 +71,7 @@ test('cancelling the remaining days refunds each day that was not left out', asy
   await page.getByRole('button', { name: 'Yes, cancel' }).click();
 
   await expect(page.getByText('You cancelled this booking')).toBeVisible();
-  const refunds = (await fetchSeriesDays(driver)).flatMap((day) => day.refunds);
+  const refunds = (await fetchSeriesDays(driver, 'past')).flatMap((day) => day.refunds);
   expect(refunds.map(({ amount }) => amount)).toEqual(Array(19).fill(200_00));
 });
 
