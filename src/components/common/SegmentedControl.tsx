@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { shadows, useTheme } from '@/theme/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -15,6 +16,7 @@ type SegmentedControlProps<Value> = {
 /** Wraps onto more lines when its labels do not fit, so that none is truncated. */
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const paddingClass = useIsLargeText() ? 'px-3' : 'px-1';
 
   function selectSegment(value: Value) {
     playSelectionHaptic();
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             aria-selected={isSelected}
             hitSlop={3}
             onPress={() => selectSegment(value)}
-            className="min-h-[38px] max-w-full grow items-center justify-center rounded-[23px] px-2 py-0.5"
+            className={`min-h-[38px] max-w-full grow items-center justify-center rounded-[23px] py-0.5 ${paddingClass}`}
             style={isSelected && { backgroundColor: colors.surface, boxShadow: shadows.raised }}>
             <Text variant="bodyBold" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
               {label}

@@ -14,7 +14,7 @@ function ProfileDetails({ profile }: { profile: Profile }) {
 
   return (
     <View>
-      <Text variant={isCompact ? 'subtitle' : 'title'} numberOfLines={3}>
+      <Text variant={isCompact ? 'subtitle' : 'title'} numberOfLines={2}>
         {profile.name}
       </Text>
       <Text variant="caption">{formatPhone(profile.phone)}</Text>
