@@ -15,7 +15,7 @@ from dvorik.bookings.models import (
     BookingQuerySet,
     BookingStatus,
 )
-from dvorik.bookings.periods import split_into_local_segments
+from dvorik.bookings.periods import MAX_DURATION, split_into_local_segments
 from dvorik.common.errors import NotFoundError
 from dvorik.spaces.models import Space
 from dvorik.spaces.selectors import select_cover_thumbnail_key
@@ -143,7 +143,9 @@ def summarize_owner_requests(*, owner: User, now: datetime) -> dict[str, Any]:
 def get_owner_calendar_bookings(
     *, owner: User, start: datetime, end: datetime, now: datetime
 ) -> BookingQuerySet:
-    bookings = owner.owner_bookings.filter_overlapping(start=start, end=end)
+    # This bound changes no result. It keeps the index scan from reading the owner's whole history.
+    recent_bookings = owner.owner_bookings.filter(start__gt=start - MAX_DURATION)
+    bookings = recent_bookings.filter_overlapping(start=start, end=end)
     return select_summary_relations(bookings.filter_by_effective_status(LIVE_STATUSES, now=now))
 
 

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 from dvorik.bookings.models import BookingStatus
+from dvorik.bookings.periods import MAX_DURATION
 from dvorik.bookings.serializers import MAX_LISTED_CONFLICT_COUNT
 from dvorik.bookings.tests.api import create_request
 from dvorik.bookings.tests.factories import BookingFactory, build_period
@@ -69,6 +70,15 @@ def test_calendar_lists_the_live_bookings_that_overlap_the_window(space, client)
     BookingFactory(space=space, status=BookingStatus.CANCELLED, **build_period(10, 12))
     BookingFactory(space=space, **build_period(10, 12, day=15))
     BookingFactory(**build_period(10, 12))
+
+    results = client.get("/owner/bookings", FRIDAY_WINDOW).json()["results"]
+
+    assert get_ids(results) == [str(booking.id)]
+
+
+def test_calendar_lists_a_longest_booking_that_ends_inside_the_window(space, client):
+    end = build_period(10, 12)["end"]
+    booking = BookingFactory(space=space, start=end - MAX_DURATION, end=end)
 
     results = client.get("/owner/bookings", FRIDAY_WINDOW).json()["results"]
 
