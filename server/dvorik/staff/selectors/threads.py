@@ -30,7 +30,9 @@ def get_staff_threads(*, moderator: User) -> QuerySet[Thread]:
 def get_messages_after(*, thread: Thread, sequence: int) -> list[Message]:
     """Return up to `MESSAGE_PAGE_SIZE` messages that follow `sequence`, oldest first."""
     messages = thread.messages.filter(sequence__range=(sequence + 1, sequence + MESSAGE_PAGE_SIZE))
-    return list(messages.select_related("sender", "attachment").order_by("sequence"))
+    # Without the slice, PostgreSQL expects many rows and scans all users and uploads.
+    messages = messages.select_related("sender", "attachment").order_by("sequence")
+    return list(messages[:MESSAGE_PAGE_SIZE])
 
 
 def get_messages_before(*, thread: Thread, sequence: int) -> list[Message]:
