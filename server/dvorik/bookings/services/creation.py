@@ -124,6 +124,7 @@ def insert_bookings(
         else:
             booking.status = BookingStatus.REQUESTED
             booking.answer_deadline = calculate_answer_deadline(start=drafts[0].start, now=now)
+        booking.space = space
         booking.series = series
         booking.idempotency_key = "" if bookings else idempotency_key
         bookings.append(booking)
