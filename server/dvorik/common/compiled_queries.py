@@ -80,4 +80,4 @@ class CompiledQuery(Generic[Arguments]):
             return []
         with connection.cursor() as cursor:
             cursor.execute(sql, parameters)
-            return cursor.fetchall()
+            return list(cursor.fetchall())
