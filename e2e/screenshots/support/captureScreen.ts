@@ -40,8 +40,6 @@ async function applyVariant(page, { language, theme, viewport, textScale }) {
   await page.emulateMedia({ colorScheme: theme });
   // react-native-web misses a change of theme in a frame in which the app also re-renders.
   await page.evaluate(waitForFrames);
-  // Chromium drops the media query's change event when a render reads the query before a frame.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize(viewport);
   await page.evaluate(setBrowserLanguage, language);
   await page.evaluate(setFontScale, textScale);
