@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, use, useCallback } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -19,6 +19,7 @@ import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
 
 const OPEN_INDEX = 0;
+const FOOTER_GAP = 16;
 
 const styles = StyleSheet.create({
   // `display: 'none'` would give the sheet a container without height, which closes it.
@@ -30,6 +31,8 @@ export type SheetProps = PropsWithChildren<{
   title: string;
   /** Set this when `onClose` may leave the sheet open, so that no gesture slides it away. */
   isPinned?: boolean;
+  /** Stays at the bottom edge while the content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
 }>;
 
@@ -78,11 +81,12 @@ function SheetOverlay(props: SheetProps) {
   );
 }
 
-function SheetPanel({ title, isPinned, onClose, children }: SheetProps) {
+function SheetPanel({ title, isPinned, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding(20);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -107,8 +111,8 @@ function SheetPanel({ title, isPinned, onClose, children }: SheetProps) {
       backdropComponent={renderBackdrop}
       {...appearance}
       onClose={onClose}>
-      <SheetScrollView>
-        <View className="gap-3 px-5" style={{ paddingBottom }}>
+      <SheetScrollView coveredHeight={footerHeight}>
+        <View className="gap-3 px-5" style={{ paddingBottom: footer ? FOOTER_GAP : paddingBottom }}>
           <View className="-mr-2 flex-row items-start gap-2">
             <Text role="heading" variant="title" className="flex-1 self-center py-2">
               {title}
@@ -123,6 +127,15 @@ function SheetPanel({ title, isPinned, onClose, children }: SheetProps) {
           {children}
         </View>
       </SheetScrollView>
+      {/* The sheet takes its height from the scroll view's content, so the footer overlaps it. */}
+      {footer && (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          className="border-t border-outlineVariant bg-surface px-5 pt-3"
+          style={{ marginTop: -footerHeight, paddingBottom }}>
+          {footer}
+        </View>
+      )}
     </BottomSheet>
   );
 }

@@ -12,8 +12,11 @@ const FIELD_CLEARANCE = 76;
 /** Receives a text field's view when it gets the focus, and `null` when it loses it. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
+/** `coveredHeight` is the height of the footer that lies over the bottom edge. */
+type SheetScrollViewProps = PropsWithChildren<{ coveredHeight: number }>;
+
 /** A sheet's scrolling body. It keeps the focused field in view as the keyboard shortens it. */
-export function SheetScrollView({ children }: PropsWithChildren) {
+export function SheetScrollView({ coveredHeight, children }: SheetScrollViewProps) {
   const { expand } = useBottomSheet();
   const lastVisibleHeight = useRef(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -34,7 +37,7 @@ export function SheetScrollView({ children }: PropsWithChildren) {
     // After a resize, the library skips the move to position 0, where the sheet fills its container.
     expand();
     fieldRef.current.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const offset = Math.min(top, top + height + FIELD_CLEARANCE - visibleHeight);
+      const offset = Math.min(top, top + height + FIELD_CLEARANCE + coveredHeight - visibleHeight);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
     });
   }
@@ -44,7 +47,7 @@ export function SheetScrollView({ children }: PropsWithChildren) {
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocusedField}>
-      <View ref={contentRef} collapsable={false}>
+      <View ref={contentRef} collapsable={false} style={{ paddingBottom: coveredHeight }}>
         <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
       </View>
     </BottomSheetScrollView>
