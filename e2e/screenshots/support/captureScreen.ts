@@ -36,7 +36,7 @@ function measureOverflow() {
   return Math.max(0, ...overflows);
 }
 
-async function applyVariant(page, { language, theme, viewport, textScale }) {
+async function applyVariant(page, { language, theme, viewport, textScale }, readyLocator) {
   await page.emulateMedia({ colorScheme: theme });
   // react-native-web misses a change of theme in a frame in which the app also re-renders.
   await page.evaluate(waitForFrames);
@@ -44,18 +44,19 @@ async function applyVariant(page, { language, theme, viewport, textScale }) {
   await page.evaluate(setBrowserLanguage, language);
   await page.evaluate(setFontScale, textScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.evaluate(scaleText, textScale);
-  if (textScale !== 1) {
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-  }
   // An offline map never finishes loading, and is captured as it is.
   await page
     .waitForFunction(areVisibleMapsDrawn, null, { timeout: MAP_TIMEOUT_MS })
     .catch(() => {});
+  await readyLocator?.waitFor();
+  await page.evaluate(scaleText, textScale);
+  if (textScale !== 1) {
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+  }
 }
 
-async function captureVariant(page, name, variant) {
-  await applyVariant(page, variant);
+async function captureVariant(page, name, variant, readyLocator) {
+  await applyVariant(page, variant, readyLocator);
   return saveScreenshot(page, name, variant, { style: HIDE_SMS_BANNER });
 }
 
@@ -70,13 +71,14 @@ async function captureFullLength(page, name, variant) {
  * Capture the app's current state in every variant, then restore the default one.
  *
  * `isScrollable` adds the sheet `<name>-full.png`, with viewports as tall as the content.
+ * `readyLocator` is awaited in each variant, for a state that a resize reloads.
  */
-export async function captureScreen(page, name, { isScrollable = false } = {}) {
+export async function captureScreen(page, name, { isScrollable = false, readyLocator } = {}) {
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   const screenshots = [];
   for (const variant of VARIANTS) {
-    screenshots.push(await captureVariant(page, name, variant));
+    screenshots.push(await captureVariant(page, name, variant, readyLocator));
   }
   await saveContactSheet(name, [
     filterByViewport(screenshots, PHONE),
