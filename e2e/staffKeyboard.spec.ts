@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { CONSOLE_URL, openPendingListing, consoleTest as test } from './support/staff';
+import { callApi } from './support/api';
+import {
+  CONSOLE_URL,
+  openPendingListing,
+  submitCredentials,
+  consoleTest as test,
+} from './support/staff';
 
 /** Press `keys` in turn, and wait for the page that the last one opens. */
 async function navigateByKeys(consolePage, ...keys) {
@@ -10,6 +16,12 @@ async function navigateByKeys(consolePage, ...keys) {
   }
   await loadEvent;
 }
+
+test('the code field has the focus after the password step', async ({ page }) => {
+  await submitCredentials(page, await callApi('POST', '/dev/moderators'));
+
+  await expect(page.getByLabel('Code from the SMS')).toBeFocused();
+});
 
 test('the keyboard steps through a queue and returns to the row', async ({ consolePage }) => {
   await consolePage.goto(`${CONSOLE_URL}/queues/listings`);

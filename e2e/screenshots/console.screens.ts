@@ -7,6 +7,7 @@ import {
   submitCredentials,
   consoleTest as test,
 } from '../support/staff';
+
 import { captureServerPage } from './support/captureServerPage';
 import { DESKTOP, PHONE, SMALL_PHONE } from './support/variants';
 
@@ -98,6 +99,9 @@ test('forms and overlays', async ({ consolePage: page }) => {
     await page.locator('#resolve_dispute_resolution').fill('Возвращаем часть суммы.');
     await submitAction(page, 'resolve_dispute');
   });
+  await page.locator('[value="full"]').check();
+  await submitAction(page, 'resolve_dispute');
+  await captureConsolePage(page, 'dispute-resolved', () => page.goto(urls.dispute));
   await captureConsolePage(page, 'support-chat-offline', async () => {
     await page.route('**/new-messages?*', (route) => route.abort());
     await page.goto(urls['support-chat']);

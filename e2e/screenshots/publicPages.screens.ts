@@ -10,6 +10,7 @@ import {
   verifyPhoneOnWeb,
 } from '../support/publicPages';
 import { generatePhone } from '../support/signIn';
+
 import { captureServerPage } from './support/captureServerPage';
 
 async function submitWrongCodes(page, attemptCount) {

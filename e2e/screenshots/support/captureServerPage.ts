@@ -1,6 +1,7 @@
+import { applyLanguage, applyTheme, waitForServerPage } from '../../support/serverPages';
+
 import { filterByViewport, saveContactSheet, saveScreenshot } from './output';
 import { combineVariants, PHONE, SMALL_PHONE } from './variants';
-import { applyLanguage, applyTheme, waitForServerPage } from '../../support/serverPages';
 
 /**
  * Capture a page that the server renders, in every variant.

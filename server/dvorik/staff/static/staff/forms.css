@@ -50,6 +50,7 @@
   > select {
     padding-right: 40px;
     background: var(--chevron) right 10px center / 20px no-repeat var(--surface);
+    text-overflow: ellipsis;
     appearance: none;
   }
 

@@ -53,7 +53,3 @@ function ignoreRepeatedClick(event) {
 
 document.addEventListener('keydown', handleKeyDown);
 document.addEventListener('click', ignoreRepeatedClick);
-// unfold hides the page until Alpine has started, and a hidden element cannot take the focus.
-window.addEventListener('load', () => {
-  document.querySelector('[aria-invalid="true"], .row-link:target')?.focus();
-});

@@ -64,6 +64,10 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(260px, 100%), 1fr));
   gap: 16px;
+
+  .card & {
+    column-gap: 32px;
+  }
 }
 
 .queue-cards {

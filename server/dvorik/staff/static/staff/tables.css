@@ -34,8 +34,11 @@
   }
 
   .row-link {
-    margin-right: 6px;
     scroll-margin: 80px;
+
+    &:has(+ .chip) {
+      margin-right: 6px;
+    }
   }
 
   /* Makes the whole row the link's target. */
@@ -87,6 +90,7 @@
 @media (width < 600px) {
   .data-table {
     &,
+    thead,
     tbody {
       display: block;
     }

@@ -1,7 +1,10 @@
 {% extends "staff/document.html" %}
 {% load i18n staff static %}
 
-{% block extrahead %}<script src="{% static 'staff/keyboard.js' %}" type="module"></script>{% endblock %}
+{% block extrahead %}
+  {{ block.super }}
+  <script src="{% static 'staff/keyboard.js' %}" type="module"></script>
+{% endblock %}
 
 {% block base %}
   <a class="skip-link" href="#content">{% translate "Skip to content" %}</a>

@@ -13,3 +13,5 @@
   <link href="{% static 'staff/review.css' %}" rel="stylesheet">
   <link href="{% static 'staff/conversation.css' %}" rel="stylesheet">
 {% endblock %}
+
+{% block extrahead %}<script src="{% static 'staff/initialFocus.js' %}" type="module"></script>{% endblock %}

@@ -8,6 +8,7 @@
 {% block primary %}
   {% if item.status == "pending" %}
     {% block comparison %}{% endblock %}
+    {% include "staff/partials/owner_history.html" %}
   {% else %}
     <section class="card">
       {% include "staff/partials/empty.html" with icon="task_alt" heading=_("This edit needs no decision any more") text=item.reject_reason %}
@@ -16,6 +17,9 @@
 {% endblock %}
 
 {% block secondary %}
-  {% if item.status == "pending" %}{% block decision %}{% endblock %}{% endif %}
-  {% include "staff/partials/owner_history.html" %}
+  {% if item.status == "pending" %}
+    {% block decision %}{% endblock %}
+  {% else %}
+    {% include "staff/partials/owner_history.html" %}
+  {% endif %}
 {% endblock %}

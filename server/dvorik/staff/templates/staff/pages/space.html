@@ -40,13 +40,16 @@
       {% include "staff/partials/documents.html" %}
     </section>
   {% endif %}
+  {# A decision has the side column to itself, so that all of it stays in view. #}
+  {% if space.status == "pending" %}{% include "staff/partials/owner_history.html" %}{% endif %}
 {% endblock %}
 
 {% block secondary %}
   {% if space.status == "pending" %}
     {% include "staff/partials/decision.html" with approval="approve_listing" rejection="reject_listing" rejection_form=forms.reject_listing hidden_name="version" hidden_value=space.version %}
+  {% else %}
+    {% include "staff/partials/owner_history.html" %}
   {% endif %}
-  {% include "staff/partials/owner_history.html" %}
   {% if is_published and space.owner != user %}
     <details class="card" {% if forms.unpublish_space.is_bound %}open{% endif %}>
       <summary>{% translate "Take off the map" %}</summary>
