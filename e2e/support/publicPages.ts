@@ -1,7 +1,7 @@
 import { API_URL, callApi, getLatestCode } from './api';
 import { bookSpace, createOwnedSpace } from './bookings';
 
-export const DELETION_URL = `${API_URL}/delete-account`;
+const DELETION_URL = `${API_URL}/delete-account`;
 
 /** Return the URL of every page that needs no sign-in, by name. */
 export async function arrangePublicUrls() {

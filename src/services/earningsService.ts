@@ -3,7 +3,7 @@ import { httpClient } from './httpClient';
 
 export type Earnings = Schemas['Earnings'];
 export type MonthReport = Schemas['MonthReport'];
-export type Payout = Schemas['Payout'];
+type Payout = Schemas['Payout'];
 type BankDetails = Schemas['BankDetailsRequest'];
 
 export async function fetchEarnings(signal: AbortSignal): Promise<Earnings> {

@@ -5,7 +5,7 @@ import { createPersistOptions } from './deviceStorage';
 
 import type { Language } from '@/locales/i18n';
 
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 
 type Preferences = {
   /** `null` follows the phone's language. */

@@ -3,7 +3,7 @@ import { persist } from 'zustand/middleware';
 
 import { createPersistOptions } from './deviceStorage';
 
-export type Session = { token: string; userId: string };
+type Session = { token: string; userId: string };
 
 /** The server's error that ended the session. */
 export type SignOutReason = { code: string; details: Record<string, unknown> };
