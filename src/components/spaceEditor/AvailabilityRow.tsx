@@ -5,6 +5,7 @@ import { HoursButton, TimeField } from './TimeField';
 
 import { IconActionButton, Switch, Text } from '@/components/common';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { DAYTIME, type Hours, isAllDay, isOvernight } from '@/utils/spaceEditor/availability';
 import { formatWeekday } from '@/utils/time';
 
@@ -51,16 +52,17 @@ export function AvailabilityRow(props: AvailabilityRowProps) {
   const day = formatWeekday(props.weekday);
   const isOpen = intervals.length > 0;
   const isLargeText = useIsLargeText();
+  const dayClass = useIsNarrowWindow() ? 'min-w-[106px] gap-2 pl-3' : 'min-w-[124px] gap-3 pl-4';
 
   return (
-    <View className={`py-1 pl-3 ${isLargeText ? '' : 'flex-row items-start'}`}>
-      <View className="min-h-11 min-w-[94px] flex-row items-center gap-2 pr-1">
+    <View className={`py-1 ${isLargeText ? '' : 'flex-row items-start'}`}>
+      <View className={`min-h-11 flex-row items-center pr-1 ${dayClass}`}>
         <Switch label={day} value={isOpen} onChange={() => onChange(isOpen ? [] : [DAYTIME])} />
         <Text variant="bodyBold" color={isOpen ? 'onSurface' : 'onSurfaceVariant'}>
           {day}
         </Text>
       </View>
-      <View className={`min-h-11 justify-center ${isLargeText ? '' : 'flex-1'}`}>
+      <View className={`min-h-11 justify-center ${isLargeText ? 'pl-3' : 'flex-1'}`}>
         {!isOpen && (
           <Text color="onSurfaceVariant" className="mr-11 text-center">
             {t('spaceEditor.availability.closed')}

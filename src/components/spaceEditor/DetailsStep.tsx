@@ -6,6 +6,7 @@ import { FormSwitchRow } from './FormSwitchRow';
 
 import { FormTextField, Icon, Text, Touchable } from '@/components/common';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import { useTheme } from '@/theme/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -23,6 +24,7 @@ const DIMENSIONS = ['length', 'width', 'maxHeight'] as const;
 function SpaceTypeField({ form }: { form: SpaceForm }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const basisClass = useIsLargeText() ? 'basis-full' : 'basis-2/5';
   const { value, onChange } = useController({ control: form.control, name: 'type' }).field;
 
@@ -45,12 +47,12 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
             role="radio"
             aria-checked={isChecked}
             onPress={() => selectType(type)}
-            className={`min-h-[52px] grow flex-row items-center gap-2 rounded-field border px-3 ${basisClass}`}
+            className={`min-h-[52px] grow flex-row items-center gap-2 rounded-field border px-3.5 ${basisClass}`}
             style={{
               backgroundColor: isChecked ? colors.primaryContainer : colors.surface,
               borderColor: isChecked ? colors.primary : colors.outlineVariant,
             }}>
-            <Icon name={icon} color={contentColor} />
+            {!isNarrow && <Icon name={icon} color={contentColor} />}
             <Text variant="bodyBold" color={contentColor} className="shrink">
               {t(`common.spaceTypes.${type}`)}
             </Text>

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { queryClient } from '@/services/queryClient';
 import { endSession } from '@/stores/sessionStore';
@@ -43,6 +44,17 @@ describe('opening', () => {
     await pressButton(user, /^Prices/);
 
     expect(screen.getByLabelText('Price per hour')).toHaveDisplayValue('100');
+  });
+
+  test('Android’s back button returns from a step to the review', async () => {
+    const user = await openEditor();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton(user, /^Prices/);
+    const [, pressBack] = addListener.mock.lastCall;
+
+    act(() => void pressBack());
+
+    expect(screen.getByText('What would you like to change?')).toBeOnTheScreen();
   });
 
   test('paid bookings lock the address', async () => {
