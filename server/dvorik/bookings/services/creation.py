@@ -1,6 +1,7 @@
 from collections.abc import Collection
 from dataclasses import asdict, dataclass, fields, replace
 from datetime import date, datetime, timedelta
+from itertools import pairwise
 from uuid import UUID
 
 from django.db import transaction
@@ -109,6 +110,7 @@ def insert_bookings(
     *, driver: User, space: Space, drafts: list[BookingDraft], idempotency_key: str, now: datetime
 ) -> list[Booking]:
     """Check and store each draft. The first booking holds the key and sets the deadlines."""
+    require_disjoint_days(drafts=drafts)
     series = BookingSeries.objects.create() if len(drafts) > 1 else None
     bookings: list[Booking] = []
     for draft in drafts:
@@ -129,6 +131,16 @@ def insert_bookings(
         booking.idempotency_key = "" if bookings else idempotency_key
         bookings.append(booking)
     return Booking.objects.bulk_create(bookings)
+
+
+def require_disjoint_days(*, drafts: list[BookingDraft]) -> None:
+    """A day that ends in the hour that a DST change skips can overlap the next day."""
+    for day, next_day in pairwise(drafts):
+        if day.end > next_day.start:
+            raise errors.TimeUnavailableError(
+                f"end={day.end} follows the next day's start={next_day.start}",
+                details={"start": next_day.start, "end": next_day.end},
+            )
 
 
 def build_booking(*, driver: User, space: Space, draft: BookingDraft) -> Booking:

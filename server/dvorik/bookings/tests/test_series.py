@@ -81,6 +81,21 @@ def test_repeated_period_keeps_its_wall_clock_time_across_a_dst_change():
     assert repeated_start == datetime(2027, 3, 29, 7, tzinfo=UTC)
 
 
+def test_series_whose_days_overlap_at_a_dst_change_is_refused(clock):
+    # On 28 March, Berlin skips from 02:00 to 03:00, so the first day's 02:30 is 03:30.
+    clock.move_to(datetime(2027, 3, 20, tzinfo=UTC))
+    space = SpaceFactory(time_zone="Europe/Berlin")
+
+    response = post_series(
+        space,
+        start="2027-03-26T03:00+01:00",
+        end="2027-03-27T02:30+01:00",
+        repeatDates=["2027-03-27", "2027-03-28"],
+    )
+
+    assert get_refusal(response) == (409, "time_unavailable")
+
+
 def test_series_has_one_booking_per_date():
     starts = [day.start for day in create_series()]
 
