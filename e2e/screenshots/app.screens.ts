@@ -1,15 +1,14 @@
 import { test } from '@playwright/test';
 
-import { API_URL, createAccount } from '../support/api';
+import { createAccount } from '../support/api';
 import { openApp } from '../support/app';
 
 import { captureScreen } from './support/captureScreen';
+import { failRequests, stubResponses } from './support/stubs';
 
 test('a crash', async ({ page }) => {
   // A null thread makes the list throw.
-  await page.route(`${API_URL}/threads`, (route) =>
-    route.fulfill({ json: { results: [null], nextCursor: null } })
-  );
+  await stubResponses(page, '/threads', { results: [null], nextCursor: null });
   await openApp(page, await createAccount(), '/chats');
   await page.getByText('Something went wrong').waitFor();
   await captureScreen(page, 'crash');
@@ -29,7 +28,7 @@ test.describe('in Russian', () => {
   test.use({ locale: 'ru-RU' });
 
   test('a failed write', async ({ page }) => {
-    await page.route(`${API_URL}/support/thread`, (route) => route.abort());
+    await failRequests(page, '/support/thread');
     await openApp(page, await createAccount(), '/chats');
 
     await page.getByRole('button', { name: 'Помощь' }).click();

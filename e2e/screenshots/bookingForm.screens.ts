@@ -10,15 +10,11 @@ import {
 } from '../support/bookingForm';
 import { createOwnedSpace, payBooking } from '../support/bookings';
 
-import {
-  bookHours,
-  createLongSpace,
-  getButton,
-  goBack,
-  holdRequests,
-  waitForText,
-} from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
+import { overrideFields } from './support/ownerSamples';
+import { getButton, goBack, waitForText } from './support/controls';
+import { bookHours, createLongSpace } from './support/samples';
+import { failRequests, holdRequests, refuseRequests, removeStubs } from './support/stubs';
 
 test('choosing a period', async ({ page }) => {
   const { space } = await createOwnedSpace({ pricePerDay: 1000_00 });
@@ -62,8 +58,8 @@ test('a first request', async ({ page }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Add a note for the owner').click();
   await page.getByLabel('Note for the owner').fill('I will arrive ten minutes late.');
-  const refusal = { code: 'too_many_open_requests', message: '', details: { limit: 10 } };
-  await page.route('**/bookings', (route) => route.fulfill({ status: 409, json: refusal }));
+  const refusal = { code: 'too_many_open_requests', details: { limit: 10 } };
+  await refuseRequests(page, '/bookings', refusal);
   await getButton(page, 'Send request').click();
   await waitForText(page, '10 open requests');
   await captureScreen(page, 'refusal', { isScrollable: true });
@@ -75,18 +71,32 @@ test('a first request', async ({ page }) => {
 test('the form without the server', async ({ page, context }) => {
   const { space } = await createOwnedSpace();
   await openApp(page, await createDriver(), `/spaces/${space.id}`);
-  const failRequests = await holdRequests(page, '**/availability?*');
-  await page.route('**/quote?*', (route) => route.abort());
+  const failHeldRequests = await holdRequests(page, `/spaces/${space.id}/availability`);
+  const quotePath = `/spaces/${space.id}/quote`;
+  await failRequests(page, quotePath);
   await page.getByRole('button', { name: 'Book', exact: true }).click();
   await captureScreen(page, 'loading');
 
-  failRequests();
+  failHeldRequests();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'load-failed');
 
-  await page.unroute('**/availability?*');
+  await removeStubs(page);
+  await failRequests(page, quotePath);
   await getButton(page, 'Try again').click();
   await waitForText(page, 'Couldn’t get the price.');
   await context.setOffline(true);
   await captureScreen(page, 'offline');
+});
+
+test('a vehicle that is too tall', async ({ page }) => {
+  const { space } = await createOwnedSpace();
+  await overrideFields(page, `/spaces/${space.id}`, () => ({ maxHeightCm: 210 }));
+  const driver = await createAccount();
+  const vehicle = { plate: 'A482KM797', label: 'Ford Transit', heightCm: 260 };
+  await callApi('POST', '/me/vehicles', { account: driver, body: vehicle });
+  await openBookingForm(page, driver, space);
+  await waitForText(page, 'Total');
+  await waitForText(page, 'Your vehicle may not fit');
+  await captureScreen(page, 'height-warning', { isScrollable: true });
 });

@@ -10,18 +10,13 @@ import {
   payBooking,
 } from '../support/bookings';
 
-import {
-  bookHours,
-  createLongSpace,
-  getButton,
-  goBack,
-  holdRequests,
-  waitForText,
-} from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
+import { getButton, goBack, waitForText } from './support/controls';
+import { bookHours, createLongSpace } from './support/samples';
+import { holdRequests } from './support/stubs';
 
 test('the list without bookings', async ({ page }) => {
-  const failRequests = await holdRequests(page, '**/bookings?group=past*');
+  const failHeldRequests = await holdRequests(page, /^\/bookings\?group=past/);
   await openApp(page, await createDriver(), '/bookings');
   await waitForText(page, 'No bookings yet');
   await captureScreen(page, 'list-empty');
@@ -29,7 +24,7 @@ test('the list without bookings', async ({ page }) => {
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureScreen(page, 'list-loading');
 
-  failRequests();
+  failHeldRequests();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'list-failed');
 });
@@ -99,4 +94,15 @@ test('payment', async ({ page }) => {
   await callApi('POST', `/dev/bookings/${booking.id}/end`);
   await getButton(page, 'Book again').waitFor();
   await captureScreen(page, 'completed', { isScrollable: true });
+});
+
+test('a payment that the bank does not confirm', async ({ page }) => {
+  const { driver, booking } = await arrangeBooking();
+  await payBooking(driver, booking, 'pending');
+  await page.clock.install();
+  await openApp(page, driver, `/payment-return?booking=${booking.id}`);
+  await waitForText(page, 'Checking payment');
+  await page.clock.fastForward('02:01');
+  await waitForText(page, 'hasn’t confirmed a payment yet');
+  await captureScreen(page, 'payment-unconfirmed');
 });

@@ -1,14 +1,15 @@
 import { test } from '@playwright/test';
 
-import { API_URL, callApi, createAccount } from '../support/api';
+import { callApi, createAccount } from '../support/api';
 import { openApp } from '../support/app';
 import { bookSpace } from '../support/bookings';
 import { createConversation, getMessageField, interceptSocket, sendMessage } from '../support/chat';
 
 import { captureScreen } from './support/captureScreen';
+import { LONG_NAME } from './support/samples';
+import { holdRequests, removeStubs, stubResponses } from './support/stubs';
 
 const HOUR_MS = 60 * 60 * 1000;
-const LONG_NAME = 'Александра Константиновна Преображенская';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -28,9 +29,7 @@ function stubHistory(page, messages) {
   const results = messages
     .map((message, index) => ({ ...message, id: `message-${index}`, sequence: index + 1 }))
     .reverse();
-  return page.route(`${API_URL}/threads/*/messages`, (route) =>
-    route.fulfill({ json: { results, nextCursor: null } })
-  );
+  return stubResponses(page, /^\/threads\/.+\/messages$/, { results, nextCursor: null });
 }
 
 test('the list of chats', async ({ page }) => {
@@ -53,12 +52,8 @@ test('the list of chats', async ({ page }) => {
     id: `thread-${index}`,
     lastMessageAt: new Date(Date.now() - index * 24 * HOUR_MS).toISOString(),
   }));
-  await page.route(`${API_URL}/threads`, (route) =>
-    route.fulfill({ json: { results, nextCursor: null } })
-  );
-  await page.route(`${API_URL}/threads/unread-count`, (route) =>
-    route.fulfill({ json: { unreadCount: 122 } })
-  );
+  await stubResponses(page, '/threads', { results, nextCursor: null });
+  await stubResponses(page, '/threads/unread-count', { unreadCount: 122 });
 
   await openApp(page, conversation.driver, '/chats');
   await page.getByText('Yours is the green bay.').waitFor();
@@ -66,18 +61,16 @@ test('the list of chats', async ({ page }) => {
 });
 
 test('the list without chats', async ({ page }) => {
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(`${API_URL}/threads`, (route) => failure.then(() => route.abort()));
+  const failHeldRequests = await holdRequests(page, '/threads');
   await openApp(page, await createAccount(), '/chats');
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'list-loading');
 
-  failRequests();
+  failHeldRequests();
   await page.getByText('Couldn’t load your chats').waitFor();
   await captureScreen(page, 'list-error');
 
-  await page.unroute(`${API_URL}/threads`);
+  await removeStubs(page);
   await pressButton(page, 'Try again');
   await page.getByText('No chats yet').waitFor();
   await captureScreen(page, 'list-empty');

@@ -5,10 +5,10 @@ import { openApp } from '../support/app';
 import { createOwnedSpace } from '../support/bookings';
 import { getCodeInput } from '../support/signIn';
 
-import { getButton, goBack, holdRequests, waitForText } from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
-import { overrideFields } from './support/ownerSamples';
-import { EXTREME_FIELDS } from './support/searchSamples';
+import { getButton, goBack, waitForText } from './support/controls';
+import { EXTREME_FIELDS } from './support/samples';
+import { holdRequests, overrideFields, removeStubs } from './support/stubs';
 
 function buildMonthTotal(monthsAgo) {
   const month = moment().subtract(monthsAgo, 'months').format('YYYY-MM');
@@ -39,16 +39,16 @@ async function serveLargeEarnings(page) {
 }
 
 test('earnings without content', async ({ page }) => {
-  const failRequests = await holdRequests(page, '**/owner/earnings');
+  const failHeldRequests = await holdRequests(page, '/owner/earnings');
   await openApp(page, (await createOwnedSpace()).owner, '/earnings');
   await page.getByRole('progressbar').last().waitFor();
   await captureScreen(page, 'loading');
 
-  failRequests();
+  failHeldRequests();
   await waitForText(page, 'Couldn’t load your earnings');
   await captureScreen(page, 'error');
 
-  await page.unrouteAll();
+  await removeStubs(page);
   await getButton(page, 'Try again').click();
   await waitForText(page, 'Due to you');
   await captureScreen(page, 'empty');

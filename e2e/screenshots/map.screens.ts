@@ -5,16 +5,12 @@ import { openApp } from '../support/app';
 import { moveMapTo, tapPin } from '../support/map';
 
 import { captureScreen } from './support/captureScreen';
-import {
-  EXTREME_FIELDS,
-  failRequests,
-  findReviewedSpace,
-  restoreResponses,
-  transformResponses,
-  withholdResponses,
-} from './support/searchSamples';
+import { EXTREME_FIELDS, findReviewedSpace } from './support/samples';
+import { failRequests, holdRequests, overrideFields, removeStubs } from './support/stubs';
 
-function getButton(page, name) {
+const RETRY_LABEL = /Retry|Try again|Повторить|Попробовать/;
+
+function getFirstButton(page, name) {
   return page.getByRole('button', { name }).first();
 }
 
@@ -24,37 +20,42 @@ async function openMapNearSpace(page, context) {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: space.lat + 0.0003, longitude: space.lon + 0.0002 });
   await openApp(page, account);
-  await getButton(page, /^List · /).waitFor();
+  await getFirstButton(page, /^List · /).waitFor();
   return space;
 }
 
 test('first launch, filters and empty areas', async ({ page }) => {
   await openApp(page, await createAccount());
-  await getButton(page, /^List · /).waitFor();
+  await getFirstButton(page, /^List · /).waitFor();
   await captureScreen(page, 'location-denied');
 
   await moveMapTo(page, { lat: 52.52, lon: 13.4 });
-  await getButton(page, /^Go to/).waitFor();
+  await getFirstButton(page, 'Show where to park').waitFor();
   await captureScreen(page, 'outside-the-city');
 
-  await getButton(page, 'List').click();
+  await getFirstButton(page, 'List').click();
   await page.getByRole('heading', { name: 'No spaces here yet' }).waitFor();
   await captureScreen(page, 'results-empty');
-  await getButton(page, /^Go to/).click();
-  await getButton(page, 'Nearest').waitFor();
-  await getButton(page, 'Show map').click();
+  await getFirstButton(page, 'Show where to park').click();
+  await getFirstButton(page, 'Nearest').waitFor();
+  await getFirstButton(page, 'Show map').click();
 
-  await getButton(page, 'Any time').click();
-  await getButton(page, /^Show \d+ spaces?$/).waitFor();
+  await getFirstButton(page, 'Any time').click();
+  await getFirstButton(page, /^Show \d+ spaces?$/).waitFor();
   await captureScreen(page, 'period-filter');
-  await getButton(page, /^Show \d+ spaces?$/).click();
+  await getFirstButton(page, /^Show \d+ spaces?$/).click();
 
-  await getButton(page, /^Filters/).click();
+  await getFirstButton(page, 'Price').click();
+  await getFirstButton(page, /^150/).click();
+  await captureScreen(page, 'price-filter');
+  await getFirstButton(page, /^Show \d+ spaces?$/).click();
+
+  await getFirstButton(page, /^Filters/).click();
   await page.getByLabel('Maximum price per hour').fill('1');
   await page.getByLabel('Vehicle height').fill('205');
   await captureScreen(page, 'filters', { isScrollable: true });
 
-  await getButton(page, 'No spaces match').click();
+  await getFirstButton(page, 'No spaces match').click();
   await captureScreen(page, 'no-matches');
 });
 
@@ -62,60 +63,62 @@ test('results and the mini card', async ({ page, context }) => {
   const space = await openMapNearSpace(page, context);
   await captureScreen(page, 'pins');
 
-  await withholdResponses(page, '/spaces/search');
-  await getButton(page, /^List/).click();
+  await holdRequests(page, '/spaces/search');
+  await getFirstButton(page, /^List/).click();
   await captureScreen(page, 'results-loading');
 
-  await transformResponses(page, '/spaces/search', ({ results: [first, second, ...others] }) => ({
+  await overrideFields(page, '/spaces/search', ({ results: [first, second, ...others] }) => ({
     results: [first, { ...second, ...EXTREME_FIELDS, total: 5_999_970_00 }, ...others],
   }));
-  await getButton(page, 'Any time').click();
-  await getButton(page, /^Show \d+ spaces?$/).click();
-  await getButton(page, 'Nearest').waitFor();
+  await getFirstButton(page, 'Any time').click();
+  await getFirstButton(page, /^Show \d+ spaces?$/).click();
+  await getFirstButton(page, 'Nearest').waitFor();
   await captureScreen(page, 'results');
 
-  await getButton(page, 'Nearest').click();
+  await getFirstButton(page, 'Nearest').click();
   await captureScreen(page, 'sort-order');
   await page.getByRole('radio', { name: 'Cheapest' }).click();
-  await getButton(page, 'Show map').click();
+  await getFirstButton(page, 'Show map').click();
 
-  await restoreResponses(page);
+  await removeStubs(page);
   await page.getByRole('button', { name: /\d\d:\d\d/ }).click();
-  await getButton(page, 'Reset').click();
+  await getFirstButton(page, 'Reset').click();
   await tapPin(page, space);
-  await getButton(page, space.title).waitFor();
+  await getFirstButton(page, space.title).waitFor();
   await captureScreen(page, 'mini-card');
 
   await context.setOffline(true);
-  await getButton(page, 'Connect to book').waitFor();
+  await getFirstButton(page, 'Connect to book').waitFor();
   await captureScreen(page, 'offline');
 });
 
 test('failed requests', async ({ page, context }) => {
   const space = await openMapNearSpace(page, context);
   await failRequests(page, '/spaces');
-  await getButton(page, 'Zoom in').click();
-  await getButton(page, 'Retry').waitFor();
-  await captureScreen(page, 'pins-error');
+  await getFirstButton(page, 'Zoom in').click();
+  await captureScreen(page, 'pins-error', { readyLocator: getFirstButton(page, RETRY_LABEL) });
 
+  await removeStubs(page);
+  await failRequests(page, '/spaces/search');
+  await getFirstButton(page, /^List/).click();
+  await captureScreen(page, 'results-error', { readyLocator: getFirstButton(page, RETRY_LABEL) });
+  await getFirstButton(page, 'Show map').click();
+
+  await removeStubs(page);
   await failRequests(page, `/spaces/${space.id}/card`);
-  await getButton(page, 'Retry').click();
   await tapPin(page, space);
   await page.getByText('Couldn’t load this space').waitFor();
   await captureScreen(page, 'mini-card-error');
 
-  await transformResponses(page, `/spaces/${space.id}/card`, (card) => ({
-    ...card,
-    ...EXTREME_FIELDS,
-  }));
-  await getButton(page, 'Retry').click();
-  await getButton(page, EXTREME_FIELDS.title).waitFor();
+  await overrideFields(page, `/spaces/${space.id}/card`, () => EXTREME_FIELDS);
+  await getFirstButton(page, 'Retry').click();
+  await getFirstButton(page, EXTREME_FIELDS.title).waitFor();
   await captureScreen(page, 'mini-card-long');
 });
 
 test('address search', async ({ page, context }) => {
   await openApp(page, await createAccount());
-  await getButton(page, 'Where to park?').click();
+  await getFirstButton(page, 'Where to park?').click();
   await captureScreen(page, 'address-hint');
 
   const field = page.getByRole('textbox', { name: 'Address' });
@@ -124,12 +127,12 @@ test('address search', async ({ page, context }) => {
   await captureScreen(page, 'address-not-found');
 
   await field.fill('кенесары');
-  await getButton(page, /Кенесары/).waitFor();
+  await getFirstButton(page, /Кенесары/).waitFor();
   await captureScreen(page, 'address-suggestions');
 
-  await getButton(page, /Кенесары/).click();
+  await getFirstButton(page, /Кенесары/).click();
   await field.waitFor({ state: 'hidden' });
-  await getButton(page, /Кенесары/).click();
+  await getFirstButton(page, /Кенесары/).click();
   await page.getByText('Recent searches').waitFor();
   await captureScreen(page, 'address-recent');
 

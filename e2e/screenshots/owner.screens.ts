@@ -3,9 +3,10 @@ import { test } from '@playwright/test';
 import { createAccount } from '../support/api';
 import { openApp } from '../support/app';
 
-import { getButton, goBack, holdRequests, waitForText } from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
-import { createBusyOwner, overrideFields, refusePath } from './support/ownerSamples';
+import { getButton, goBack, waitForText } from './support/controls';
+import { createBusyOwner } from './support/samples';
+import { holdRequests, overrideFields, refuseRequests, removeStubs } from './support/stubs';
 
 const REJECT_REASON = 'Скан договора размыт. Загрузите копию, на которой читается адрес.';
 const REVISION = {
@@ -24,16 +25,16 @@ async function selectDay(page, day) {
 }
 
 test('my spaces without content', async ({ page }) => {
-  const failRequests = await holdRequests(page, '**/me/spaces');
+  const failHeldRequests = await holdRequests(page, '/me/spaces');
   await openApp(page, await createAccount(), '/my-spaces');
   await page.getByRole('progressbar').first().waitFor();
   await captureScreen(page, 'spaces-loading');
 
-  failRequests();
+  failHeldRequests();
   await waitForText(page, 'Couldn’t load your spaces');
   await captureScreen(page, 'spaces-error');
 
-  await page.unrouteAll();
+  await removeStubs(page);
   await getButton(page, 'Try again').click();
   await waitForText(page, 'Add your first space');
   await captureScreen(page, 'spaces-empty');
@@ -91,7 +92,10 @@ test('requests and the calendar', async ({ page, context }) => {
   await selectDay(page, tomorrow);
   await captureScreen(page, 'calendar', { isScrollable: true });
 
-  await refusePath(page, `/bookings/${request.id}/accept`, 'time_unavailable', request);
+  await refuseRequests(page, `/bookings/${request.id}/accept`, {
+    code: 'time_unavailable',
+    details: request,
+  });
   await getButton(page, 'Accept').click();
   await waitForText(page, /^Time unavailable/);
   await context.setOffline(true);
@@ -125,12 +129,12 @@ test('closed dates', async ({ page }) => {
 
 test('requests that fail to load', async ({ page }) => {
   const { owner } = await createBusyOwner();
-  const failRequests = await holdRequests(page, /\/owner\/(requests|bookings)(\?|$)/);
+  const failHeldRequests = await holdRequests(page, /\/owner\/(requests|bookings)(\?|$)/);
   await openApp(page, owner, '/my-spaces');
   await getButton(page, /requests waiting/).click();
   await captureScreen(page, 'requests-loading');
 
-  failRequests();
+  failHeldRequests();
   await waitForText(page, 'Couldn’t load your requests');
   await captureScreen(page, 'requests-error');
 });

@@ -6,14 +6,10 @@ import { buildLocalTime, createDriver } from '../support/bookingForm';
 import { arrangeBooking, chooseCheckoutOutcome, payBooking } from '../support/bookings';
 import { buildPhotoFile, chooseFiles } from '../support/listing';
 
-import {
-  bookHours,
-  createLongSpace,
-  getButton,
-  goBack,
-  waitForText,
-} from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
+import { getButton, goBack, waitForText } from './support/controls';
+import { bookHours, createLongSpace } from './support/samples';
+import { refuseRequests, stubResponses } from './support/stubs';
 
 test('the pass and its extension', async ({ page }) => {
   const [driver, { space }] = await Promise.all([createDriver(), createLongSpace()]);
@@ -86,10 +82,32 @@ test('a resolved dispute', async ({ page }) => {
     resolution: 'The listing was wrong.',
     refundAmount: 200_00,
   };
-  await page.route(`**${disputesPath}`, (route) =>
-    route.fulfill({ json: { disputes: [{ ...dispute, ...decision }], canOpen: false } })
-  );
+  await stubResponses(page, disputesPath, {
+    disputes: [{ ...dispute, ...decision }],
+    canOpen: false,
+  });
   await openApp(page, driver, `/bookings/${booking.id}`);
   await getButton(page, 'Read the chat').scrollIntoViewIfNeeded();
   await captureScreen(page, 'dispute-resolved');
+});
+
+test('a parked driver without notifications, then suspended', async ({ page }) => {
+  const { driver, booking } = await arrangeBooking();
+  await payBooking(driver, booking);
+  await callApi('POST', `/dev/bookings/${booking.id}/start`);
+  await page.addInitScript(() => localStorage.setItem('preview.notificationPermission', 'blocked'));
+  await openApp(page, driver, `/bookings/${booking.id}`);
+  await waitForText(page, 'Notifications are off');
+  await getButton(page, 'Open dispute').waitFor();
+  await captureScreen(page, 'notifications-blocked', { isScrollable: true });
+
+  const details = { contact: 'support@dvorik.example' };
+  await refuseRequests(page, '/me', { status: 401, code: 'account_suspended', details });
+  await page.goto('/profile');
+  await getButton(page, 'Parking pass for').waitFor();
+  await captureScreen(page, 'suspended', { isScrollable: true });
+
+  await getButton(page, 'Parking pass for').click();
+  await waitForText(page, 'How to get in');
+  await captureScreen(page, 'pass-suspended');
 });

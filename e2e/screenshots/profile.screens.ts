@@ -1,23 +1,20 @@
 import { test } from '@playwright/test';
 
-import { API_URL, callApi, createAccount } from '../support/api';
+import { callApi, createAccount } from '../support/api';
 import { openApp } from '../support/app';
 import { arrangeBooking, payBooking } from '../support/bookings';
 import { getCodeInput } from '../support/signIn';
 
 import { captureScreen } from './support/captureScreen';
-
-const LONG_NAME = 'Александра Константиновна Преображенская';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { getButton } from './support/controls';
+import { LONG_NAME } from './support/samples';
+import { failRequests } from './support/stubs';
 
 async function captureSheet(page, buttonName, name) {
-  await pressButton(page, buttonName);
+  await getButton(page, buttonName).click();
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, name);
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
 }
 
 test('the profile and its sheets', async ({ page }) => {
@@ -41,11 +38,11 @@ test('editing the profile', async ({ page }) => {
   await page.getByText(LONG_NAME).waitFor();
   await captureScreen(page, 'long-name');
 
-  await pressButton(page, 'Edit profile');
+  await getButton(page, 'Edit profile').click();
   await captureScreen(page, 'edit', { isScrollable: true });
 
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Gallery');
+  await getButton(page, 'Gallery').click();
   await (await fileChooser).setFiles('assets/icon.png');
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await captureScreen(page, 'edit-with-photo');
@@ -61,25 +58,25 @@ test('blocked users', async ({ page }) => {
     await callApi('POST', '/me/blocks', { account, body: { userId: user.id } });
   }
   await openApp(page, account, '/profile');
-  await pressButton(page, 'Blocked users');
+  await getButton(page, 'Blocked users').click();
   await page.getByText('Denis').waitFor();
   await captureScreen(page, 'blocked-users');
 
-  await pressButton(page, 'Unblock Denis');
+  await getButton(page, 'Unblock Denis').click();
   await page.getByText('Denis').waitFor({ state: 'hidden' });
-  await pressButton(page, 'Unblock');
+  await getButton(page, 'Unblock').click();
   await page.getByText('No blocked users').waitFor();
   await captureScreen(page, 'blocked-users-empty');
 });
 
 test('deleting the account', async ({ page }) => {
   await openApp(page, await createAccount(), '/profile');
-  await pressButton(page, 'Delete account');
+  await getButton(page, 'Delete account').click();
   await page.getByLabel('Type DELETE to confirm').waitFor();
   await captureScreen(page, 'deletion', { isScrollable: true });
 
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await pressButton(page, 'Get code');
+  await getButton(page, 'Get code').click();
   await getCodeInput(page).waitFor();
   await captureScreen(page, 'deletion-code');
 });
@@ -88,20 +85,20 @@ test('a deletion that a paid booking blocks', async ({ page }) => {
   const { driver, owner, booking } = await arrangeBooking();
   await payBooking(driver, booking);
   await openApp(page, owner, '/profile');
-  await pressButton(page, 'Delete account');
+  await getButton(page, 'Delete account').click();
   await page.getByRole('button', { name: 'View booking' }).waitFor();
   await captureScreen(page, 'deletion-blocked', { isScrollable: true });
 });
 
 test('the profile without the server', async ({ page, context }) => {
-  const isProfileUrl = ({ href }) => [`${API_URL}/me`, `${API_URL}/me/vehicles`].includes(href);
-  await page.route(isProfileUrl, (route) => route.abort());
+  await failRequests(page, '/me');
+  await failRequests(page, '/me/vehicles');
   await openApp(page, await createAccount(), '/profile');
   await page.getByText('Couldn’t load your profile.').waitFor();
   await captureScreen(page, 'load-error');
 
   await context.setOffline(true);
   await page.getByText('You’re offline.').waitFor();
-  await pressButton(page, 'Delete account');
+  await getButton(page, 'Delete account').click();
   await captureScreen(page, 'offline');
 });

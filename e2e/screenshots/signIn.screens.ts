@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 
-import { API_URL, createAccount, getLatestCode } from '../support/api';
+import { createAccount, getLatestCode } from '../support/api';
 import { openApp } from '../support/app';
 import { generatePhone, getCodeInput, requestCode } from '../support/signIn';
 
 import { captureScreen } from './support/captureScreen';
+import { refuseRequests } from './support/stubs';
 
 const ATTEMPT_COUNT = 5;
 
@@ -51,9 +52,7 @@ test('entering wrong codes', async ({ page }) => {
 
 test('being signed out', async ({ page, context }) => {
   const details = { contact: 'support@dvorik.example' };
-  await page.route(`${API_URL}/me`, (route) =>
-    route.fulfill({ status: 401, json: { code: 'account_suspended', message: '', details } })
-  );
+  await refuseRequests(page, '/me', { status: 401, code: 'account_suspended', details });
   await openApp(page, await createAccount(), '/profile');
   await page.getByText('Your account is suspended').waitFor();
 

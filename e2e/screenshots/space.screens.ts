@@ -7,14 +7,9 @@ import { openApp } from '../support/app';
 import { arrangeBooking, createOwnedSpace, payBooking } from '../support/bookings';
 
 import { captureScreen } from './support/captureScreen';
-import {
-  EXTREME_FIELDS,
-  failRequests,
-  findReviewedSpace,
-  restoreResponses,
-  transformResponses,
-  withholdResponses,
-} from './support/searchSamples';
+import { getButton } from './support/controls';
+import { EXTREME_FIELDS, findReviewedSpace } from './support/samples';
+import { failRequests, holdRequests, overrideFields, removeStubs } from './support/stubs';
 
 const IRREGULAR_WEEK = [
   { weekday: 0, from: '08:30', to: '13:30' },
@@ -22,10 +17,6 @@ const IRREGULAR_WEEK = [
   { weekday: 1, from: '20:00', to: '08:00' },
   { weekday: 4, from: '00:00', to: '00:00' },
 ];
-
-function getButton(page, name) {
-  return page.getByRole('button', { name }).last();
-}
 
 test('a space with its photos and reviews', async ({ page, context }) => {
   const account = await createAccount();
@@ -35,7 +26,11 @@ test('a space with its photos and reviews', async ({ page, context }) => {
     .getByRole('img', { name: /^Rated/ })
     .first()
     .waitFor();
-  await captureScreen(page, 'details', { isScrollable: true });
+  await captureScreen(page, 'details');
+
+  await getButton(page, /^Map of/).scrollIntoViewIfNeeded();
+  await page.getByTestId('map').last().waitFor();
+  await captureScreen(page, 'location', { isScrollable: true });
 
   await getButton(page, /^Photo 1 of/).click();
   await captureScreen(page, 'photo-viewer');
@@ -53,8 +48,7 @@ test('a space with its photos and reviews', async ({ page, context }) => {
 
 test('long texts and large prices', async ({ page }) => {
   const { space } = await createOwnedSpace();
-  await transformResponses(page, `/spaces/${space.id}`, (body) => ({
-    ...body,
+  await overrideFields(page, `/spaces/${space.id}`, (body) => ({
     ...EXTREME_FIELDS,
     maxHeightCm: 215,
     lengthCm: 550,
@@ -75,15 +69,36 @@ test('a space that does not load', async ({ page }) => {
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'error');
 
-  await restoreResponses(page);
+  await removeStubs(page);
   await getButton(page, 'Try again').click();
   await getButton(page, 'Find another space').waitFor();
   await captureScreen(page, 'unlisted');
 
-  await withholdResponses(page, spacePath);
+  await holdRequests(page, spacePath);
   await page.reload();
   await page.getByRole('progressbar').last().waitFor();
   await captureScreen(page, 'loading-from-link');
+});
+
+test('reviews that do not load', async ({ page }) => {
+  const account = await createAccount();
+  const space = await findReviewedSpace(account);
+  await failRequests(page, `/spaces/${space.id}/reviews`);
+  await openApp(page, account, `/spaces/${space.id}`);
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'latest-reviews-error');
+
+  await getButton(page, /^See all/).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'reviews-error');
+});
+
+test('favourites that do not load', async ({ page }) => {
+  await failRequests(page, '/me/favourites');
+  await openApp(page, await createAccount());
+  await getButton(page, /^Favourites/).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'favourites-error');
 });
 
 test('favourites and a searched period', async ({ page }) => {
@@ -107,11 +122,11 @@ test('favourites and a searched period', async ({ page }) => {
   await getButton(page, space.title).waitFor();
   await captureScreen(page, 'favourites');
 
-  await withholdResponses(page, `/spaces/${reviewedSpace.id}`);
+  await holdRequests(page, `/spaces/${reviewedSpace.id}`);
   await getButton(page, reviewedSpace.title).click();
   await captureScreen(page, 'loading');
 
-  await restoreResponses(page);
+  await removeStubs(page);
   await getButton(page, 'Back').click();
   await getButton(page, space.title).click();
   await page.getByText(/ total$/).waitFor();

@@ -5,9 +5,10 @@ import { createAccount } from '../support/api';
 import { openApp } from '../support/app';
 import { buildPdfFile, chooseFiles, goToNextStep } from '../support/listing';
 
-import { getButton, waitForText } from './support/bookingStates';
 import { captureScreen } from './support/captureScreen';
-import { createBusyOwner, stubPath } from './support/ownerSamples';
+import { getButton, waitForText } from './support/controls';
+import { createBusyOwner } from './support/samples';
+import { failRequests, removeStubs } from './support/stubs';
 
 async function buildSamplePhoto(name) {
   const buffer = await sharp(`dev/seed-photos/sources/${name}.svg`).jpeg().toBuffer();
@@ -65,12 +66,12 @@ async function captureFileSteps(page) {
   await addSamplePhotos(page, ['courtyard', 'carport']);
   await getButton(page, /^Photo 2/).waitFor();
   await getButton(page, /^Photo 1/).waitFor();
-  await stubPath(page, '/media', (route) => route.abort());
+  await failRequests(page, '/media');
   await addSamplePhotos(page, ['garage']);
   await waitForText(page, 'Upload failed');
   await captureScreen(page, 'photos', { isScrollable: true });
 
-  await page.unrouteAll();
+  await removeStubs(page);
   await getButton(page, /^Retry/).click();
   await getButton(page, /^Photo 3/).click();
   await captureScreen(page, 'photo-order');
