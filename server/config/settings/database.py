@@ -1,4 +1,6 @@
-from typing import Any
+from typing import Any, Self
+
+import psycopg
 
 from config.settings.environment import env
 
@@ -10,7 +12,23 @@ PLANNER_SETTINGS = {
     "max_parallel_workers_per_gather": "0",
     "jit": "off",
 }
-PLANNER_OPTIONS = " ".join(f"-c {name}={value}" for name, value in PLANNER_SETTINGS.items())
+REPLACE_DEFAULT_SETTING = (
+    "SELECT set_config(name, %s, false) FROM pg_settings WHERE name = %s AND source = 'default'"
+)
+
+
+class TunedConnection(psycopg.Connection):
+    """Applies those of `PLANNER_SETTINGS` that the operator has not set. Needs `autocommit`.
+
+    They follow the startup, because PgBouncer refuses the `options` startup parameter.
+    """
+
+    @classmethod
+    def connect(cls, *args: Any, **kwargs: Any) -> Self:
+        connection = super().connect(*args, **kwargs)
+        for name, value in PLANNER_SETTINGS.items():
+            connection.execute(REPLACE_DEFAULT_SETTING, [value, name])
+        return connection
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
@@ -20,7 +38,10 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["CONN_HEALTH_CHECKS"] = True
     options = database.setdefault("OPTIONS", {})
     options.setdefault("connect_timeout", CONNECTION_TIMEOUT_SECONDS)
-    options.setdefault("options", PLANNER_OPTIONS)
     if pool_size := env.int("DATABASE_POOL_SIZE", default=10):
-        options["pool"] = {"min_size": 1, "max_size": pool_size}
+        options["pool"] = {
+            "min_size": 1,
+            "max_size": pool_size,
+            "connection_class": TunedConnection,
+        }
     return {"default": database}

@@ -1,7 +1,7 @@
 import pytest
 from django.db import connection
 
-from config.settings.database import PLANNER_SETTINGS, build_database_settings
+from config.settings.database import PLANNER_SETTINGS, TunedConnection, build_database_settings
 
 
 @pytest.mark.parametrize(("name", "expected_value"), PLANNER_SETTINGS.items())
@@ -12,7 +12,14 @@ def test_connection_has_planner_setting(name, expected_value):
         assert cursor.fetchone() == (expected_value,)
 
 
-def test_options_in_the_url_replace_the_planner_settings():
-    databases = build_database_settings("postgresql:///dvorik?options=-c%20jit%3Don")
+def test_planner_setting_of_the_operator_is_kept():
+    parameters = {**connection.get_connection_params(), "options": "-c random_page_cost=2"}
 
-    assert databases["default"]["OPTIONS"]["options"] == "-c jit=on"
+    with TunedConnection.connect(**parameters, autocommit=True) as tuned_connection:
+        assert tuned_connection.execute("SHOW random_page_cost").fetchone() == ("2",)
+
+
+def test_options_startup_parameter_is_not_sent():
+    databases = build_database_settings("postgresql:///dvorik")
+
+    assert "options" not in databases["default"]["OPTIONS"]
