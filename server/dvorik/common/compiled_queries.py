@@ -29,6 +29,9 @@ class Placeholder:
     def resolve_expression(self, *args: Any, **kwargs: Any) -> Expression:
         return RawSQL("%s", [self])
 
+    def __bool__(self) -> bool:
+        raise TypeError(f"The value at index={self.index} is unknown while its query is compiled")
+
 
 def extract_values(argument: Any, values: list[object]) -> Any:
     """Return `argument` with a `Placeholder` for each value, which is appended to `values`."""

@@ -80,3 +80,13 @@ def test_subquery_receives_the_values_of_its_outer_query():
         return RateLimitCounter.objects.filter(key__in=keys).values("hit_count")
 
     assert select_counts.fetch_rows(high=10, low=5) == [(9,)]
+
+
+def test_branching_on_a_value_is_refused():
+    @CompiledQuery
+    def select_counters(*, hit_count):
+        counters = RateLimitCounter.objects.all()
+        return counters.filter(hit_count=hit_count) if hit_count else counters
+
+    with pytest.raises(TypeError):
+        select_counters.fetch_rows(hit_count=0)
