@@ -11,10 +11,15 @@ import {
 import { createOwnedSpace, payBooking } from '../support/bookings';
 
 import { captureScreen } from './support/captureScreen';
-import { overrideFields } from './support/ownerSamples';
 import { getButton, goBack, waitForText } from './support/controls';
 import { bookHours, createLongSpace } from './support/samples';
-import { failRequests, holdRequests, refuseRequests, removeStubs } from './support/stubs';
+import {
+  failRequests,
+  holdRequests,
+  overrideFields,
+  refuseRequests,
+  removeStubs,
+} from './support/stubs';
 
 test('choosing a period', async ({ page }) => {
   const { space } = await createOwnedSpace({ pricePerDay: 1000_00 });

@@ -31,3 +31,8 @@ export function needsReplacement(booking: Booking, now: number): boolean {
 export function isUnfulfilled(status: Booking['status']): boolean {
   return status === 'declined' || status === 'cancelled' || status === 'expired';
 }
+
+/** Return the extension that still awaits an answer or a payment. */
+export function findUnpaidExtension({ extensions }: Booking) {
+  return extensions.find(({ status }) => status === 'requested' || status === 'awaitingPayment');
+}

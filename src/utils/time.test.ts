@@ -1,6 +1,14 @@
 import i18next from 'i18next';
 
-import { formatDay, formatDuration, formatPeriod, HOUR_MS, MINUTE_MS } from './time';
+import {
+  formatDay,
+  formatDayAndTime,
+  formatDuration,
+  formatInlinePeriod,
+  formatPeriod,
+  HOUR_MS,
+  MINUTE_MS,
+} from './time';
 
 const FRIDAY_MORNING = { start: '2027-05-14T07:00:00Z', end: '2027-05-14T10:00:00Z' };
 
@@ -24,6 +32,21 @@ test('formats a day in Russian', async () => {
   await i18next.changeLanguage('ru');
 
   expect(formatDay(FRIDAY_MORNING.start, 'Europe/Moscow')).toBe('Пт, 14 мая');
+});
+
+test('keeps a Russian weekday lowercase in a deadline', async () => {
+  await i18next.changeLanguage('ru');
+
+  expect(formatDayAndTime(FRIDAY_MORNING.start, 'Europe/Moscow')).toBe('пт, 14 мая, 10:00');
+});
+
+test.each([
+  ['alone', formatPeriod, 'Пт, 14 мая, 10:00–13:00'],
+  ['inside a sentence', formatInlinePeriod, 'пт, 14 мая, 10:00–13:00'],
+])('formats a Russian period %s', async (_context, format, expectedText) => {
+  await i18next.changeLanguage('ru');
+
+  expect(format(FRIDAY_MORNING, 'Europe/Moscow')).toBe(expectedText);
 });
 
 test.each([

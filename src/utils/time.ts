@@ -7,6 +7,7 @@ import 'moment/locale/ru';
 import { getNow } from './clock';
 
 export type Instant = string | number | Date | Moment;
+type InstantPeriod = { start: Instant; end: Instant };
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -55,15 +56,20 @@ export function formatWeekday(weekday: number): string {
   );
 }
 
-/** `Fri 14 May` */
-export function formatDay(instant: Instant, timeZone?: string): string {
-  const weekday = formatWeekday(getZonedTime(instant, timeZone).isoWeekday() - 1);
+/** Inside a sentence, a Russian weekday is lowercase. */
+function formatInlineDay(instant: Instant, timeZone?: string): string {
+  const weekday = getZonedTime(instant, timeZone).format('ddd');
   return i18next.t('common.day', { weekday, date: formatDate(instant, timeZone) });
 }
 
-/** `Fri 14 May, 10:00` */
+/** `Fri 14 May` */
+export function formatDay(instant: Instant, timeZone?: string): string {
+  return capitalizeFirstLetter(formatInlineDay(instant, timeZone));
+}
+
+/** `Fri 14 May, 10:00`, for use inside a sentence. */
 export function formatDayAndTime(instant: Instant, timeZone?: string): string {
-  return `${formatDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
+  return `${formatInlineDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
 }
 
 /** `UTC+5`, or `null` when the phone shows the same time as `timeZone`. */
@@ -78,15 +84,20 @@ export function formatTimeZoneLabel(instant: Instant, timeZone: string): string 
     .replace(':00', '')}`;
 }
 
-/** `Fri 14 May, 10:00–13:00` or `21 May, 09:00 – 22 May, 11:00`, with the time zone label. */
-export function formatPeriod(period: { start: Instant; end: Instant }, timeZone: string): string {
+/** `formatPeriod()` for use inside a sentence. */
+export function formatInlinePeriod(period: InstantPeriod, timeZone: string): string {
   const { start, end } = period;
   const [startTime, endTime] = [formatTime(start, timeZone), formatTime(end, timeZone)];
   const text = getZonedTime(start, timeZone).isSame(end, 'day')
-    ? `${formatDay(start, timeZone)}, ${startTime}–${endTime}`
+    ? `${formatInlineDay(start, timeZone)}, ${startTime}–${endTime}`
     : `${formatDate(start, timeZone)}, ${startTime} – ${formatDate(end, timeZone)}, ${endTime}`;
   const zoneLabel = formatTimeZoneLabel(start, timeZone);
   return zoneLabel ? `${text} (${zoneLabel})` : text;
+}
+
+/** `Fri 14 May, 10:00–13:00` or `21 May, 09:00 – 22 May, 11:00`, with the time zone label. */
+export function formatPeriod(period: InstantPeriod, timeZone: string): string {
+  return capitalizeFirstLetter(formatInlinePeriod(period, timeZone));
 }
 
 /** `1 h 42 min` or `2 d 3 h`: the two largest units, rounded up to a minute. */

@@ -1,6 +1,8 @@
 import type { NotificationsAdapter } from '@/adapters/notifications/NotificationsAdapter';
 
 const PUSH_TOKEN_KEY = 'preview.pushToken';
+/** Storing `blocked` imitates a permission that the user has denied. */
+const PERMISSION_KEY = 'preview.notificationPermission';
 const REMINDERS_KEY = 'preview.reminders';
 
 /** Like a device's token, it outlives sign-out. `GET /dev/pushes` lists what was sent to it. */
@@ -14,7 +16,7 @@ async function getPushToken(): Promise<string> {
 export const previewNotificationsAdapter: NotificationsAdapter = {
   saveChannels: async () => {},
   requestPermission: async () => {},
-  isPermissionBlocked: async () => false,
+  isPermissionBlocked: async () => localStorage.getItem(PERMISSION_KEY) === 'blocked',
   getPushToken,
   subscribeToPushToken: () => () => {},
   subscribeToOpenedLinks: () => () => {},

@@ -1,15 +1,16 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
 
 import { nativeCheckoutAdapter } from './nativeCheckoutAdapter';
 
 jest.mock('react-native-inappbrowser-reborn', () => ({
-  InAppBrowser: { isAvailable: jest.fn(), openAuth: jest.fn() },
+  InAppBrowser: { isAvailable: jest.fn(), open: jest.fn(), openAuth: jest.fn() },
 }));
 
 const CHECKOUT_URL = 'https://provider.example/checkout/1';
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   AppState.currentState = 'active';
   InAppBrowser.isAvailable.mockResolvedValue(true);
 });
@@ -20,13 +21,24 @@ async function openCheckoutBehindPrompt() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-test('opens the page in the in-app browser, which closes at the return link', async () => {
+test('opens the page on iOS in a session that closes at the return link', async () => {
   await nativeCheckoutAdapter.openCheckout(CHECKOUT_URL);
 
   expect(InAppBrowser.openAuth).toHaveBeenCalledWith(
     CHECKOUT_URL,
     'app://payment-return',
     expect.anything()
+  );
+});
+
+test('opens the page on Android in a tab that outlasts a switch to another app', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await nativeCheckoutAdapter.openCheckout(CHECKOUT_URL);
+
+  expect(InAppBrowser.open).toHaveBeenCalledWith(
+    CHECKOUT_URL,
+    expect.objectContaining({ showInRecents: true })
   );
 });
 

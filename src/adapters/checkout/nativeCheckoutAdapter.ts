@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
 
 import type { CheckoutAdapter } from './CheckoutAdapter';
@@ -28,12 +28,13 @@ export const nativeCheckoutAdapter: CheckoutAdapter = {
       await Linking.openURL(checkoutUrl);
       return;
     }
-    await InAppBrowser.openAuth(checkoutUrl, RETURN_URL, {
-      // iOS asks for permission to "sign in" before a session that shares Safari's cookies.
-      ephemeralWebSession: true,
-      // Android otherwise destroys the tab when the driver switches to a banking app.
-      showInRecents: true,
-      showTitle: true,
-    });
+    if (Platform.OS === 'android') {
+      // When the app's icon closes the tab, openAuth() stays pending until the next foregrounding.
+      // Without `showInRecents`, a switch to a banking app destroys the tab.
+      await InAppBrowser.open(checkoutUrl, { showInRecents: true, showTitle: true });
+      return;
+    }
+    // iOS asks for permission to "sign in" before a session that shares Safari's cookies.
+    await InAppBrowser.openAuth(checkoutUrl, RETURN_URL, { ephemeralWebSession: true });
   },
 };

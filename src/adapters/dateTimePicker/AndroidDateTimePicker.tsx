@@ -1,34 +1,47 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { type DateTimePickerProps, MINUTE_INTERVAL } from './DateTimePickerAdapter';
 
 const MONDAY = 1;
 
-/** Android has no combined dialog, so `datetime` opens the date dialog and then the time dialog. */
+/** Android has no combined dialog, so `datetime` is the time dialog with a button for the date. */
 export function AndroidDateTimePicker(props: DateTimePickerProps) {
   const { mode, value, timeZone, minimumDate, maximumDate, onConfirm, onDismiss } = props;
+  const { t } = useTranslation();
+  const sharedOptions = { timeZoneName: timeZone, onDismiss, onError: onDismiss };
 
-  function openDialog(dialogMode: 'date' | 'time', date: Date, onSelect: (date: Date) => void) {
+  function openDateDialog(date: Date, onSelect: (date: Date) => void) {
     DateTimePickerAndroid.open({
-      mode: dialogMode,
+      ...sharedOptions,
+      mode: 'date',
       value: date,
-      timeZoneName: timeZone,
       minimumDate,
       maximumDate,
-      is24Hour: true,
-      minuteInterval: MINUTE_INTERVAL,
       firstDayOfWeek: MONDAY,
       onValueChange: (_event, selectedDate) => onSelect(selectedDate),
-      onDismiss,
+    });
+  }
+
+  function openTimeDialog(date: Date) {
+    DateTimePickerAndroid.open({
+      ...sharedOptions,
+      mode: 'time',
+      value: date,
+      is24Hour: true,
+      minuteInterval: MINUTE_INTERVAL,
+      neutralButton: mode === 'datetime' ? { label: t('common.changeDate') } : undefined,
+      onNeutralButtonPress: () => openDateDialog(date, openTimeDialog),
+      onValueChange: (_event, selectedDate) => onConfirm(selectedDate),
     });
   }
 
   const openFirstDialog = useEffectEvent(() => {
-    if (mode === 'datetime') {
-      openDialog('date', value, (date) => openDialog('time', date, onConfirm));
+    if (mode === 'date') {
+      openDateDialog(value, onConfirm);
     } else {
-      openDialog(mode, value, onConfirm);
+      openTimeDialog(value);
     }
   });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { IosDateTimePicker } from './IosDateTimePicker';
 
@@ -24,4 +25,14 @@ test('a value before the minimum is confirmed as the minimum that the wheel show
   await user.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm).toHaveBeenCalledWith(minimumDate);
+});
+
+test('closes the keyboard of the form behind it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderWithProviders(
+    <IosDateTimePicker mode="time" title="Start" value={new Date()} timeZone="UTC" />
+  );
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { type DateTimePickerProps, MINUTE_INTERVAL } from './DateTimePickerAdapter';
 
@@ -14,6 +14,8 @@ import { clampNumber } from '@/utils/bookingPeriods';
 const PICKER_LOCALES = { en: 'en_GB', ru: 'ru_RU' };
 
 export function IosDateTimePicker(props: DateTimePickerProps) {
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Sheet isOpen title={props.title} onClose={props.onDismiss}>
       <PickerForm {...props} />

@@ -11,7 +11,7 @@ import {
   type PeriodProblem,
   type Schedule,
 } from '@/utils/bookingPeriods';
-import { formatDate, formatPeriod, formatTime, getZonedTime } from '@/utils/time';
+import { formatDate, formatInlinePeriod, formatTime, getZonedTime } from '@/utils/time';
 
 function describeConflict(
   conflict: Interval,
@@ -66,7 +66,7 @@ export function PeriodProblemAlert({
       {freePeriod && (
         <Button
           label={t('bookingForm.takeFreePeriod', {
-            period: formatPeriod(freePeriod, schedule.timeZone),
+            period: formatInlinePeriod(freePeriod, schedule.timeZone),
           })}
           variant="tonal"
           size="small"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CountdownRing } from './CountdownRing';
 
 import { BOOKING_STATUS_STYLES, BookingStatusChip, Card, Icon, Text } from '@/components/common';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Booking } from '@/services/bookingService';
 import { tones, useTheme } from '@/theme/theme';
@@ -42,6 +43,7 @@ type StatusCardProps = {
 
 export function StatusCard({ booking, title, message, graphic }: StatusCardProps) {
   const isLargeText = useIsLargeText();
+  useAnnouncement(title);
 
   return (
     <Card

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common';
 import type { Booking } from '@/services/bookingService';
+import { findUnpaidExtension } from '@/utils/bookingStates';
 
 /** Opens the extension form, or the extension that still awaits an answer or a payment. */
 export function ExtendButton({ booking }: { booking: Booking }) {
@@ -11,9 +12,7 @@ export function ExtendButton({ booking }: { booking: Booking }) {
   if (!booking.allowedActions.includes('extend')) {
     return null;
   }
-  const unpaidExtension = booking.extensions.find(
-    ({ status }) => status === 'requested' || status === 'awaitingPayment'
-  );
+  const unpaidExtension = findUnpaidExtension(booking);
 
   return (
     <Button

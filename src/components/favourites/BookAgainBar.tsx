@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/common/useNow';
 import type { Booking } from '@/services/bookingService';
 import { parsePeriod, serializePeriod } from '@/utils/bookingPeriods';
 import { findRepeatPeriod } from '@/utils/repeatPeriod';
-import { formatPeriod, MINUTE_MS } from '@/utils/time';
+import { formatInlinePeriod, MINUTE_MS } from '@/utils/time';
 
 /** Opens the form with the next free period like that of `booking`, while its space is listed. */
 export function BookAgainBar({ booking }: { booking: Booking }) {
@@ -29,7 +29,7 @@ export function BookAgainBar({ booking }: { booking: Booking }) {
   return (
     <ActionBar>
       <Text variant="caption" className="text-center">
-        {t('favourites.nextFreePeriod', { period: formatPeriod(period, timeZone) })}
+        {t('favourites.nextFreePeriod', { period: formatInlinePeriod(period, timeZone) })}
       </Text>
       <Button
         label={t('favourites.bookAgain')}

@@ -24,7 +24,7 @@ import type { SearchOrigin } from '@/hooks/search/useSearchParameters';
 import { useSearchResults } from '@/hooks/search/useSearchResults';
 import { useSearchStore } from '@/stores/searchStore';
 import { formatSpaceCount } from '@/utils/search/spaceCount';
-import { formatPeriod } from '@/utils/time';
+import { formatInlinePeriod } from '@/utils/time';
 
 // Lets the last result scroll clear of the button that floats over the list.
 const BOTTOM_PADDING = 72;
@@ -53,7 +53,7 @@ function ResultHeader({ spaceCount }: { spaceCount: number }) {
       </View>
       <Text variant="caption">
         {period
-          ? t('search.totalsFor', { period: formatPeriod(period, timeZone) })
+          ? t('search.totalsFor', { period: formatInlinePeriod(period, timeZone) })
           : t('search.chooseTime')}
       </Text>
     </View>

@@ -47,18 +47,22 @@ export function QuotedDays({ series, excludedDates, onToggleDate }: QuotedDaysPr
   return (
     <View className="gap-3" style={{ opacity: quoteQuery.isFetching ? 0.5 : 1 }}>
       <SeriesCalendar days={days} />
-      <View className="flex-row flex-wrap gap-1.5">
-        {STATES.map((state) => {
-          const dayCount = days.filter((day) => day.state === state).length;
-          const label = `${t(`series.repeat.dayStates.${state}`)}: ${dayCount}`;
-          return dayCount > 0 && <StatusChip key={state} {...STATE_STYLES[state]} label={label} />;
-        })}
+      <View className="gap-3 px-1.5">
+        <View className="flex-row flex-wrap gap-1.5">
+          {STATES.map((state) => {
+            const dayCount = days.filter((day) => day.state === state).length;
+            const label = `${t(`series.repeat.dayStates.${state}`)}: ${dayCount}`;
+            return (
+              dayCount > 0 && <StatusChip key={state} {...STATE_STYLES[state]} label={label} />
+            );
+          })}
+        </View>
+        {quote ? (
+          <Text variant="caption">{t('series.repeat.excludeHint')}</Text>
+        ) : (
+          <InlineAlert tone="error" message={t('series.repeat.tooFewDays')} />
+        )}
       </View>
-      {quote ? (
-        <Text variant="caption">{t('series.repeat.excludeHint')}</Text>
-      ) : (
-        <InlineAlert tone="error" message={t('series.repeat.tooFewDays')} />
-      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { QuotedDays } from './QuotedDays';
 
@@ -10,6 +10,7 @@ import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { QuotedSeries } from '@/hooks/series/useQuotedSeries';
 import { clampNumber } from '@/utils/bookingPeriods';
 import { countDaysBetween } from '@/utils/calendarDates';
+import { getCalendarSpacing } from '@/utils/calendarLayout';
 import {
   addLocalDays,
   getInitialRepeat,
@@ -26,7 +27,7 @@ function WeekdayChips({ repeat, onChange }: RepeatProps) {
   const isLargeText = useIsLargeText();
 
   return (
-    <View className="flex-row flex-wrap gap-x-1 gap-y-2">
+    <View className="flex-row flex-wrap gap-x-1 gap-y-2 px-0.5">
       {WEEKDAYS.map((weekday) => (
         <Chip
           key={weekday}
@@ -84,38 +85,41 @@ type RepeatEditorProps = StartProps & {
 
 export function RepeatEditor({ repeat, series, onChange, start, timeZone }: RepeatEditorProps) {
   const { t } = useTranslation();
+  const { cardMargin, padding } = getCalendarSpacing(useWindowDimensions().width);
 
   return (
-    <ListGroup>
-      <ListRow
-        icon="repeat"
-        title={t('series.repeat.title')}
-        subtitle={t('series.repeat.hint')}
-        trailing={
-          <Switch
-            label={t('series.repeat.title')}
-            value={repeat !== null}
-            onChange={(isOn) => onChange(isOn ? getInitialRepeat(start, timeZone) : null)}
-          />
-        }
-      />
-      {repeat && (
-        <LastDayRow repeat={repeat} onChange={onChange} start={start} timeZone={timeZone} />
-      )}
-      {repeat && (
-        <View className="gap-3 p-3">
-          <WeekdayChips repeat={repeat} onChange={onChange} />
-          {!series.problem && (
-            <QuotedDays
-              series={series}
-              excludedDates={repeat.excludedDates}
-              onToggleDate={(date) =>
-                onChange({ ...repeat, excludedDates: toggleItem(repeat.excludedDates, date) })
-              }
+    <View style={{ marginHorizontal: repeat ? cardMargin : 0 }}>
+      <ListGroup>
+        <ListRow
+          icon="repeat"
+          title={t('series.repeat.title')}
+          subtitle={t('series.repeat.hint')}
+          trailing={
+            <Switch
+              label={t('series.repeat.title')}
+              value={repeat !== null}
+              onChange={(isOn) => onChange(isOn ? getInitialRepeat(start, timeZone) : null)}
             />
-          )}
-        </View>
-      )}
-    </ListGroup>
+          }
+        />
+        {repeat && (
+          <LastDayRow repeat={repeat} onChange={onChange} start={start} timeZone={timeZone} />
+        )}
+        {repeat && (
+          <View className="gap-3 py-3" style={{ paddingHorizontal: padding }}>
+            <WeekdayChips repeat={repeat} onChange={onChange} />
+            {!series.problem && (
+              <QuotedDays
+                series={series}
+                excludedDates={repeat.excludedDates}
+                onToggleDate={(date) =>
+                  onChange({ ...repeat, excludedDates: toggleItem(repeat.excludedDates, date) })
+                }
+              />
+            )}
+          </View>
+        )}
+      </ListGroup>
+    </View>
   );
 }

@@ -15,21 +15,20 @@ export type CalendarDay = {
   onPress?: () => void;
 };
 
-const CELL_CLASSES = 'min-h-11 items-center justify-center rounded-xl border-2';
+// The margin belongs to the cell's touch target, so neighbouring targets have no gap.
+const CELL_CLASSES = 'm-0.5 min-h-11 items-center justify-center rounded-xl border-2';
 
 function DayCell({ day }: { day: CalendarDay }) {
   const { colors } = useTheme();
   const { content, container } = tones[day.tone];
-  const props = {
-    'aria-label': `${formatCalendarDate(day.date)}, ${day.stateLabel}`,
-    className: CELL_CLASSES,
-    style: {
-      backgroundColor: colors[container],
-      borderColor: colors[day.isCurrent ? content : container],
-    },
-  };
-  const children = (
-    <>
+  const label = `${formatCalendarDate(day.date)}, ${day.stateLabel}`;
+  const cell = (
+    <View
+      className={CELL_CLASSES}
+      style={{
+        backgroundColor: colors[container],
+        borderColor: colors[day.isCurrent ? content : container],
+      }}>
       <Text
         variant="bodyBold"
         color={content}
@@ -38,16 +37,16 @@ function DayCell({ day }: { day: CalendarDay }) {
         {getDayOfMonth(day.date)}
       </Text>
       <Icon name={day.icon} size={12} color={content} />
-    </>
+    </View>
   );
 
   return day.onPress ? (
-    <Touchable {...props} hitSlop={2} onPress={day.onPress}>
-      {children}
+    <Touchable aria-label={label} onPress={day.onPress}>
+      {cell}
     </Touchable>
   ) : (
-    <View {...props} accessible role="img">
-      {children}
+    <View aria-label={label} accessible role="img">
+      {cell}
     </View>
   );
 }
@@ -64,7 +63,7 @@ function EmptyCell({ date }: { date: string }) {
 
 function WeekdayHeader() {
   return (
-    <View aria-hidden className="flex-row gap-1">
+    <View aria-hidden className="mb-0.5 flex-row">
       {WEEKDAYS.map((weekday) => (
         <Text
           key={weekday}
@@ -87,10 +86,10 @@ export function SeriesCalendar({ days }: { days: CalendarDay[] }) {
   }
 
   return (
-    <View className="gap-1">
+    <View>
       <WeekdayHeader />
       {listWeeks(firstDay.date, lastDay.date).map((week) => (
-        <View key={week[0]} className="flex-row gap-1">
+        <View key={week[0]} className="flex-row">
           {week.map((date) => {
             const day = days.find((candidate) => candidate.date === date);
             return (

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { VehicleForm } from './VehicleForm';
 import { VehicleRow } from './VehicleRow';
@@ -22,6 +23,8 @@ export function VehicleChoiceSheet({
 }: VehicleChoiceSheetProps) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(vehicles.length === 0);
+  // A field on the screen behind the sheet would keep the focus.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function selectVehicle(vehicle: Vehicle) {
     onSelect(vehicle);

@@ -18,8 +18,12 @@ function getFingerprint(draft: BookingDraft): string {
   return JSON.stringify([spaceId, start, end, plate, note, repeatDates, originalBookingId]);
 }
 
-/** Equal drafts share one Idempotency-Key, so a double tap or a retry creates one booking. */
-export function useCreateBooking(draft: BookingDraft) {
+/**
+ * Equal drafts share one Idempotency-Key, so a double tap or a retry creates one booking.
+ *
+ * A refusal calls `refetchStaticQuote`, for a quote that ignores invalidation.
+ */
+export function useCreateBooking(draft: BookingDraft, refetchStaticQuote?: () => Promise<unknown>) {
   const queryClient = useQueryClient();
   const keysByFingerprint = useRef(new Map<string, string>());
   const fingerprint = getFingerprint(draft);
@@ -39,7 +43,10 @@ export function useCreateBooking(draft: BookingDraft) {
       // A refusal means that the loaded price, availability, listing or booking may be out of date.
       if (!isTransientError(error)) {
         invalidateAllBookings();
-        await queryClient.invalidateQueries({ queryKey: getSpaceKey(draft.spaceId) });
+        await Promise.all([
+          queryClient.invalidateQueries({ queryKey: getSpaceKey(draft.spaceId) }),
+          refetchStaticQuote?.(),
+        ]);
       }
     },
   });

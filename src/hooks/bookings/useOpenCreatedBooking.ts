@@ -6,7 +6,7 @@ import type { Booking } from '@/services/bookingService';
 export function useOpenCreatedBooking() {
   const navigation = useNavigation();
 
-  return ({ id, status }: Booking) => {
+  return ({ id, status }: Pick<Booking, 'id' | 'status'>) => {
     const params = { bookingId: id, startsPayment: status === 'awaitingPayment' };
     navigation.dispatch(StackActions.replace('BookingDetail', params));
   };

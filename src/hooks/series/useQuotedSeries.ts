@@ -32,7 +32,8 @@ export function useQuotedSeries(choice: BookingChoice, repeat: Repeat | null) {
       : skipToken,
     placeholderData: keepPreviousData,
     // After a lost response, a reload would show the driver's own new days as taken.
-    staleTime: Infinity,
+    // Unlike Infinity, 'static' also ignores the invalidation that follows a reconnection.
+    staleTime: 'static',
     gcTime: 0,
   });
   const days = isQuotable ? quoteQuery.data?.days : [];
@@ -41,7 +42,10 @@ export function useQuotedSeries(choice: BookingChoice, repeat: Repeat | null) {
   );
   const repeatDates = bookedDays.map(({ date }) => date);
   const total = bookedDays.reduce((sum, day) => sum + day.total, 0);
-  const creation = useCreateBooking({ ...details, ...serializePeriod(period), repeatDates });
+  const creation = useCreateBooking(
+    { ...details, ...serializePeriod(period), repeatDates },
+    quoteQuery.refetch
+  );
   const quote =
     repeatDates.length >= MIN_SERIES_DAY_COUNT ? { total, dayCount: bookedDays.length } : undefined;
   const { lastRefusal } = creation;

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/services/queryClient';
 import { getSubmitButton, renderForm, TAKEN_AFTERNOON } from '@/testing/bookingFormScreen';
 import { buildSeriesBooking, buildSeriesQuote } from '@/testing/builders/series';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
+import { advanceTime } from '@/testing/render';
 
 const SERIES_QUOTE_PATH = '/spaces/space-1/series-quote';
 
@@ -86,4 +88,19 @@ test('names a day that was taken while the form was open', async () => {
   await user.press(getSubmitButton());
 
   expect(await screen.findByText(/^Mon 17 May is no longer free/)).toBeOnTheScreen();
+});
+
+test('after a lost response and a reconnection, the same days are sent again', async () => {
+  fakeServer.onPost('/bookings').networkError();
+  const user = await enableRepeat(['free', 'free', 'free']);
+  await user.press(getSubmitButton());
+  await screen.findByText('The server isn’t answering.');
+  fakeServer.onGet(SERIES_QUOTE_PATH).reply(200, buildSeriesQuote(['taken', 'taken', 'taken']));
+  await act(() => queryClient.invalidateQueries());
+  await advanceTime(0);
+
+  await user.press(getSubmitButton());
+
+  const [firstBody, secondBody] = getRequestBodies('post', '/bookings');
+  expect(secondBody).toEqual(firstBody);
 });

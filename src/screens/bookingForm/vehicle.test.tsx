@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { setLastVehicle } from '@/stores/lastVehicleStore';
 import { getSubmitButton, KIA, renderForm } from '@/testing/bookingFormScreen';
@@ -29,4 +30,13 @@ test('continuing without one asks to add it', async () => {
   await user.press(getSubmitButton());
 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+test('opening the choice closes the keyboard', async () => {
+  const user = await renderForm();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await user.press(screen.getByText('Change'));
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fakeCheckoutAdapter } from '@/testing/adapters/fakeCheckoutAdapter';
 import { buildBooking } from '@/testing/builders/bookings';
 import { buildInterval } from '@/testing/builders/schedule';
+import { buildExtension } from '@/testing/builders/series';
 import { buildSpace } from '@/testing/builders/space';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { advanceTime, renderRoute } from '@/testing/render';
@@ -44,6 +45,16 @@ test('explains that less than an hour cannot be added', async () => {
   await renderExtension({ freeHours: 0.5 });
 
   expect(await screen.findByText('No time to add')).toBeOnTheScreen();
+});
+
+test("leads to the driver's own unpaid extension when it takes the time", async () => {
+  const extension = buildExtension({ status: 'awaitingPayment' });
+  fakeServer.onGet('/bookings/extension-1').reply(200, buildBooking(extension));
+  const user = await renderExtension({ freeHours: 0.5, extensions: [extension] });
+
+  await user.press(await screen.findByRole('button', { name: 'Open the extension' }));
+
+  expect(await screen.findByText('Your space is on hold')).toBeOnTheScreen();
 });
 
 test('extends the original booking from the combined end', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,10 +6,12 @@ import { AppBar, EmptyView, QueryFallback, Screen, Skeleton } from '@/components
 import { ExtensionForm } from '@/components/extensions/ExtensionForm';
 import { useAvailability } from '@/hooks/bookingForm/useAvailability';
 import { useBooking } from '@/hooks/bookings/useBooking';
+import { useOpenCreatedBooking } from '@/hooks/bookings/useOpenCreatedBooking';
 import { useSpace } from '@/hooks/space/useSpace';
 import type { ScreenProps } from '@/navigation/types';
 import type { Booking } from '@/services/bookingService';
 import { findFreePeriodFrom } from '@/utils/bookingPeriods';
+import { findUnpaidExtension } from '@/utils/bookingStates';
 
 const SKELETON = (
   <View className="gap-3 px-5">
@@ -19,14 +22,41 @@ const SKELETON = (
   </View>
 );
 
-function ExtensionContent({
-  booking,
-  onFindParking,
-}: {
-  booking: Booking;
-  onFindParking: () => void;
-}) {
+function NoFreeTimeView({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openCreatedBooking = useOpenCreatedBooking();
+  // After a lost response, the driver's own extension is what takes the time.
+  const unpaidExtension = findUnpaidExtension(booking);
+
+  if (unpaidExtension) {
+    return (
+      <EmptyView
+        illustration="noBookings"
+        title={t('extensions.unpaidTitle')}
+        message={t('extensions.errors.extension_pending')}
+        action={{
+          label: t('extensions.openUnpaid'),
+          onPress: () => openCreatedBooking(unpaidExtension),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyView
+      illustration="noBookings"
+      title={t('extensions.unavailableTitle')}
+      message={t('extensions.unavailableMessage')}
+      action={{
+        label: t('bookings.findParking'),
+        icon: 'search',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }),
+      }}
+    />
+  );
+}
+
+function ExtensionContent({ booking }: { booking: Booking }) {
   const spaceQuery = useSpace(booking.spaceId);
   const availabilityQuery = useAvailability(booking.spaceId);
 
@@ -38,14 +68,7 @@ function ExtensionContent({
   }
   const freePeriod = findFreePeriodFrom(Date.parse(booking.combinedEnd), availabilityQuery.data);
   if (!freePeriod) {
-    return (
-      <EmptyView
-        illustration="noBookings"
-        title={t('extensions.unavailableTitle')}
-        message={t('extensions.unavailableMessage')}
-        action={{ label: t('bookings.findParking'), icon: 'search', onPress: onFindParking }}
-      />
-    );
+    return <NoFreeTimeView booking={booking} />;
   }
   return (
     <ExtensionForm
@@ -58,7 +81,7 @@ function ExtensionContent({
   );
 }
 
-export function ExtendBookingScreen({ navigation, route }: ScreenProps<'ExtendBooking'>) {
+export function ExtendBookingScreen({ route }: ScreenProps<'ExtendBooking'>) {
   const { t } = useTranslation();
   const bookingQuery = useBooking(route.params.bookingId);
   const booking = bookingQuery.data;
@@ -67,10 +90,7 @@ export function ExtendBookingScreen({ navigation, route }: ScreenProps<'ExtendBo
     <Screen isPlain>
       <AppBar title={t('extensions.title')} subtitle={booking?.space.title} />
       {booking ? (
-        <ExtensionContent
-          booking={booking}
-          onFindParking={() => navigation.popTo('Tabs', { screen: 'Map' })}
-        />
+        <ExtensionContent booking={booking} />
       ) : (
         <QueryFallback query={bookingQuery} skeleton={SKELETON} />
       )}
