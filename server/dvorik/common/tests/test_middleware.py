@@ -1,11 +1,12 @@
 import pytest
 from django.http import HttpResponse
 from django.test import Client
-from django.urls import path
+from django.urls import include, path
 
 from dvorik.accounts.tests.factories import UserFactory, create_api_client
 
-urlpatterns = [path("page", lambda request: HttpResponse())]
+# The page that reports a missing CSRF token links to the console.
+urlpatterns = [path("page", lambda request: HttpResponse()), path("", include("config.urls"))]
 
 
 @pytest.mark.parametrize("url", ["/config", "/map/sprites/light.json"])
