@@ -2506,11 +2506,6 @@ components:
       - weekday
     Balance:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         upcoming:
           type: integer
@@ -2529,11 +2524,6 @@ components:
       - upcoming
     BankDetailsRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         recipientName:
           type: string
@@ -2551,11 +2541,6 @@ components:
       - recipientName
     Block:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -2579,11 +2564,6 @@ components:
       - user
     BlockingBooking:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -2631,11 +2611,6 @@ components:
       - title
     Booking:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -2870,11 +2845,6 @@ components:
       - viewerRole
     BookingConflicts:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         bookings:
           type: array
@@ -2889,11 +2859,6 @@ components:
       - bookings
     BookingCounts:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         upcomingCount:
           type: integer
@@ -2904,11 +2869,6 @@ components:
       - upcomingCount
     BookingDisputes:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         disputes:
           type: array
@@ -2921,11 +2881,6 @@ components:
       - disputes
     BookingReview:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         review:
           allOf:
@@ -2935,11 +2890,6 @@ components:
       - review
     BookingSummary:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -3068,11 +3018,6 @@ components:
       - viewerRole
     CancelBookingRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         reason:
           type: string
@@ -3084,11 +3029,6 @@ components:
           description: The `cancellationRefund` that the caller confirmed.
     CancelSeriesRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         expectedRefund:
           type: integer
@@ -3096,11 +3036,6 @@ components:
           description: The `seriesCancellation.refund` that the driver confirmed.
     ChangePayoutAccountRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         recipientName:
           type: string
@@ -3123,11 +3058,6 @@ components:
       - recipientName
     ChangePlateRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         plate:
           type: string
@@ -3136,11 +3066,6 @@ components:
       - plate
     Checkout:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         checkoutUrl:
           type: string
@@ -3149,11 +3074,6 @@ components:
       - checkoutUrl
     City:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         name:
           type: string
@@ -3169,11 +3089,6 @@ components:
       - name
     ClosedDates:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         spaces:
           type: array
@@ -3204,11 +3119,6 @@ components:
       - lastDate
     Cluster:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         lat:
           type: number
@@ -3224,11 +3134,6 @@ components:
       - spaceCount
     Config:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         defaultCity:
           $ref: '#/components/schemas/City'
@@ -3239,11 +3144,6 @@ components:
       - operatorContact
     CreateBlockRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         userId:
           type: string
@@ -3252,11 +3152,6 @@ components:
       - userId
     CreateBookingRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         start:
           type: string
@@ -3301,11 +3196,6 @@ components:
       - start
     CreateReportRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         targetType:
           enum:
@@ -3347,11 +3237,6 @@ components:
       - targetType
     CreateReviewRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         rating:
           type: integer
@@ -3364,11 +3249,6 @@ components:
       - rating
     CreatedBooking:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -3610,11 +3490,6 @@ components:
       - viewerRole
     DeclineBookingRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         reason:
           type: string
@@ -3624,11 +3499,6 @@ components:
       - reason
     DeletionPreview:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         blockingBooking:
           allOf:
@@ -3741,11 +3611,6 @@ components:
       - url
     Earnings:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         balance:
           $ref: '#/components/schemas/Balance'
@@ -3763,11 +3628,6 @@ components:
       - payoutAccount
     Error:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         code:
           type: string
@@ -3784,11 +3644,6 @@ components:
       - message
     ExportLink:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         url:
           type: string
@@ -3797,11 +3652,6 @@ components:
       - url
     FullDayOffer:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         end:
           type: string
@@ -3813,11 +3663,6 @@ components:
       - total
     IncomingBooking:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -3949,11 +3794,6 @@ components:
       - viewerRole
     Interval:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         start:
           type: string
@@ -3978,11 +3818,6 @@ components:
       - state
     LinkedBooking:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -4148,11 +3983,6 @@ components:
       - timeZone
     Message:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -4199,11 +4029,6 @@ components:
       - threadId
     MonthEarnings:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         amount:
           type: integer
@@ -4219,11 +4044,6 @@ components:
       - month
     MonthReport:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         amount:
           type: integer
@@ -4250,11 +4070,6 @@ components:
       - spaces
     NearestPlace:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         place:
           allOf:
@@ -4264,11 +4079,6 @@ components:
       - place
     OpenDisputeRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         reason:
           enum:
@@ -4607,11 +4417,6 @@ components:
           nullable: true
     Pass:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -4757,11 +4562,6 @@ components:
       - viewerRole
     PassList:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         results:
           type: array
@@ -4771,11 +4571,6 @@ components:
       - results
     PatchedUpdateProfileRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         name:
           type: string
@@ -4797,11 +4592,6 @@ components:
           description: An `avatar` upload; null removes the avatar.
     Payout:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -4820,11 +4610,6 @@ components:
       - transferReference
     PayoutAccount:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         recipientName:
           type: string
@@ -4839,11 +4624,6 @@ components:
       - recipientName
     Pin:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -4866,11 +4646,6 @@ components:
       - pricePerHour
     Place:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         lat:
           type: number
@@ -4904,11 +4679,6 @@ components:
       - lon
     PlaceList:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         results:
           type: array
@@ -4918,11 +4688,6 @@ components:
       - results
     Price:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         dayCount:
           type: integer
@@ -4943,11 +4708,6 @@ components:
       - total
     PriceRange:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         low:
           type: integer
@@ -5009,11 +4769,6 @@ components:
       - status
     ProposedAvailabilityRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         availability:
           type: array
@@ -5024,11 +4779,6 @@ components:
       - availability
     PublicPhoto:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5071,11 +4821,6 @@ components:
       - ratingCount
     PushTokenRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         token:
           type: string
@@ -5086,11 +4831,6 @@ components:
       - token
     Quote:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         total:
           type: integer
@@ -5114,11 +4854,6 @@ components:
       - total
     QuotedDay:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         start:
           type: string
@@ -5152,11 +4887,6 @@ components:
       - total
     RatingCount:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         rating:
           type: integer
@@ -5167,11 +4897,6 @@ components:
       - reviewCount
     RatingDistribution:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         ratings:
           type: array
@@ -5181,11 +4906,6 @@ components:
       - ratings
     ReadMarkRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         sequence:
           type: integer
@@ -5194,11 +4914,6 @@ components:
       - sequence
     Refund:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5236,11 +4951,6 @@ components:
       - status
     Renewal:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         start:
           type: string
@@ -5263,11 +4973,6 @@ components:
       - total
     Report:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         targetType:
           enum:
@@ -5329,11 +5034,6 @@ components:
       - targetType
     RequestSummary:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         requestCount:
           type: integer
@@ -5346,11 +5046,6 @@ components:
       - requestCount
     Review:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5388,11 +5083,6 @@ components:
       - text
     ReviewState:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         status:
           enum:
@@ -5410,11 +5100,6 @@ components:
       - status
     SaveVehicleRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         plate:
           type: string
@@ -5432,11 +5117,6 @@ components:
       - plate
     SendCodeRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         phone:
           type: string
@@ -5466,11 +5146,6 @@ components:
       - phone
     SentCode:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         resendAfterSeconds:
           type: integer
@@ -5478,11 +5153,6 @@ components:
       - resendAfterSeconds
     SeriesCancellation:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         dayCount:
           type: integer
@@ -5499,11 +5169,6 @@ components:
       - refundedDayCount
     SeriesQuote:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         days:
           type: array
@@ -5517,11 +5182,6 @@ components:
       - total
     SeriesSummary:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         dayCount:
           type: integer
@@ -5545,11 +5205,6 @@ components:
       - weekdays
     Space:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5663,11 +5318,6 @@ components:
       - widthCm
     SpaceCard:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5739,11 +5389,6 @@ components:
       - type
     SpaceCardList:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         results:
           type: array
@@ -5753,11 +5398,6 @@ components:
       - results
     SpaceClosedDates:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5775,11 +5415,6 @@ components:
       - title
     SpaceEarnings:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         amount:
           type: integer
@@ -5797,11 +5432,6 @@ components:
       - title
     SpacePhoto:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -5827,11 +5457,6 @@ components:
       - url
     SpaceRevision:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         status:
           enum:
@@ -5965,11 +5590,6 @@ components:
       - unreadCount
     ThreadBooking:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -6014,11 +5634,6 @@ components:
       - timeZone
     ThreadSpace:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -6104,11 +5719,6 @@ components:
       - unreadCount
     Timeline:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         intervals:
           type: array
@@ -6134,11 +5744,6 @@ components:
       - pricePerHour
     UnreadCount:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         unreadCount:
           type: integer
@@ -6146,11 +5751,6 @@ components:
       - unreadCount
     Upload:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -6163,11 +5763,6 @@ components:
       - url
     UploadInputRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         file:
           type: string
@@ -6190,11 +5785,6 @@ components:
       - purpose
     Vehicle:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         id:
           type: string
@@ -6217,11 +5807,6 @@ components:
       - userId
     Verification:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         token:
           type: string
@@ -6237,11 +5822,6 @@ components:
       - user
     VerifyCodeRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and exposes them in camelCase.
-
-        `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-        exposed name, so use a field's `validators` or `validate()` instead.
       properties:
         phone:
           type: string

@@ -13,11 +13,10 @@ def convert_to_camel_case(name: str) -> str:
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Declares fields in snake_case and exposes them in camelCase.
-
-    `validated_data` keeps the snake_case names. DRF looks `validate_<field>` methods up by the
-    exposed name, so use a field's `validators` or `validate()` instead.
-    """
+    # Declares fields in snake_case and exposes them in camelCase. `validated_data` keeps the
+    # snake_case names. DRF looks `validate_<field>` methods up by the exposed name, so use a
+    # field's `validators` or `validate()` instead.
+    # A docstring here would become the OpenAPI description of every subclass without its own.
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         fields = {}
@@ -46,6 +45,11 @@ class ErrorSerializer(CamelCaseSerializer):
     code = serializers.CharField(help_text="Stable snake_case identifier of the cause.")
     message = serializers.CharField(help_text="Technical description, not for display to users.")
     details = serializers.DictField()
+
+
+def require_both_or_neither(attrs: dict[str, Any], first_name: str, second_name: str) -> None:
+    if (first_name in attrs) != (second_name in attrs):
+        raise serializers.ValidationError(f"Pass both {first_name} and {second_name}, or neither.")
 
 
 def parse_input(

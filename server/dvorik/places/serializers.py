@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from dvorik.common.serializers import CamelCaseSerializer
+from dvorik.common.serializers import CamelCaseSerializer, require_both_or_neither
 from dvorik.places.models import PlaceKind
 
 
@@ -17,8 +17,7 @@ class PlaceQuerySerializer(CamelCaseSerializer):
     lon = serializers.FloatField(min_value=-180, max_value=180, required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if ("lat" in attrs) != ("lon" in attrs):
-            raise serializers.ValidationError("Pass both lat and lon, or neither.")
+        require_both_or_neither(attrs, "lat", "lon")
         return attrs
 
 
