@@ -5,6 +5,7 @@ import { openApp } from './support/app';
 import {
   expectMapCenter,
   findPin,
+  isSelectedPinAt,
   moveMapTo,
   openSpaceFromMap,
   tapPin,
@@ -56,6 +57,15 @@ test('a pin shows a mini card with the total for the period', async ({ page }) =
   await expect(page.getByRole('button', { name: space.title })).toContainText('300 ₽ for 3 h');
 });
 
+test('the selected pin stands above its space', async ({ page }) => {
+  const space = await createSpace({ title: 'Bay under a pin' });
+  await openApp(page, await createAccount());
+
+  await tapPin(page, space);
+
+  await expect.poll(() => isSelectedPinAt(page, space, -45)).toBe(true);
+});
+
 test('the mini card opens the space', async ({ page }) => {
   const space = await createSpace({ title: 'Bay to open' });
   await openApp(page, await createAccount());
@@ -76,6 +86,17 @@ test('a filter removes the pins that do not match', async ({ page }) => {
 
   await expect.poll(() => findPin(page, openBay)).toBeNull();
   await waitForPin(page, garage);
+});
+
+test('the filter sheet keeps its main button in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, await createAccount());
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+
+  await expect(page.getByRole('button', { name: /^Show \d+ spaces?$/ })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('the list shows the spaces in view', async ({ page }) => {

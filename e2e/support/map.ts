@@ -50,6 +50,17 @@ export function findPin(page, space) {
   );
 }
 
+/** Return whether the selected pin is drawn `offsetY` pixels below the position of `space`. */
+export function isSelectedPinAt(page, { lat, lon }, offsetY) {
+  return getMapElement(page).evaluate(
+    ({ map }, { position, offsetY }) => {
+      const { x, y } = map.project(position);
+      return map.queryRenderedFeatures([x, y + offsetY], { layers: ['selected-pin'] }).length > 0;
+    },
+    { position: [lon, lat], offsetY }
+  );
+}
+
 export async function waitForPin(page, space) {
   await expect.poll(() => findPin(page, space)).not.toBeNull();
   return findPin(page, space);

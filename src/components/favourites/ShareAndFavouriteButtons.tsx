@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { FavouriteButton } from './FavouriteButton';
+
 import { IconActionButton } from '@/components/common';
-import { useFavouriteToggle } from '@/hooks/favourites/useFavourites';
 import { useSpaceSharing } from '@/hooks/favourites/useSpaceSharing';
 import type { Space } from '@/services/spaceService';
 
@@ -10,7 +11,6 @@ type ShareAndFavouriteButtonsProps = { space: Space; variant: 'plain' | 'floatin
 export function ShareAndFavouriteButtons({ space, variant }: ShareAndFavouriteButtonsProps) {
   const { t } = useTranslation();
   const shareSpace = useSpaceSharing(space);
-  const { isFavourite, toggleFavourite } = useFavouriteToggle(space.id);
 
   return (
     <>
@@ -20,13 +20,7 @@ export function ShareAndFavouriteButtons({ space, variant }: ShareAndFavouriteBu
         variant={variant}
         onPress={shareSpace}
       />
-      <IconActionButton
-        icon={isFavourite ? 'heart' : 'heart-outline'}
-        label={t(isFavourite ? 'favourites.remove' : 'favourites.add')}
-        variant={variant}
-        color={isFavourite ? 'error' : undefined}
-        onPress={toggleFavourite}
-      />
+      <FavouriteButton spaceId={space.id} variant={variant} />
     </>
   );
 }

@@ -52,6 +52,16 @@ test.each([
   await expectParameters(expectedParameters);
 });
 
+test("the price sheet's Reset keeps the other filters", async () => {
+  updateFilters({ covered: true, maxPricePerHour: 10_000 });
+  const user = await renderMap();
+  await user.press(screen.getByRole('button', { name: 'Up to 100 ₽' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Reset' }));
+
+  await expectParameters({ covered: true });
+});
+
 test('explains a height that is out of range', async () => {
   const user = await openFilters();
 

@@ -6,6 +6,7 @@ import { PeriodFilter } from './PeriodFilter';
 import { SwitchRow } from './SwitchRow';
 
 import { Button, SegmentedControl, Sheet, Text } from '@/components/common';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useMapMarkers } from '@/hooks/search/useMapMarkers';
 import { clearFilters, updateFilters, useSearchStore } from '@/stores/searchStore';
 import { formatNumber } from '@/utils/numbers';
@@ -53,14 +54,13 @@ function ShowSpacesButton({ onPress }: { onPress: () => void }) {
       ? t('search.filters.show', { count: spaceCount, value: formatNumber(spaceCount) })
       : t(query.data ? 'search.filters.showNone' : 'common.done');
 
-  return (
-    <Button label={label} isBusy={query.isLoading} onPress={onPress} className="shrink grow-[4]" />
-  );
+  return <Button label={label} isBusy={query.isLoading} onPress={onPress} className="flex-1" />;
 }
 
 /** Each change applies at once, so the map behind the sheet and the button's count follow it. */
 export function FilterSheet({ section, onClose }: { section: FilterSection; onClose: () => void }) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const showsAll = section === 'all';
 
   function resetSection() {
@@ -72,21 +72,28 @@ export function FilterSheet({ section, onClose }: { section: FilterSection; onCl
     onClose();
   }
 
+  const resetButton = (
+    <Button
+      label={t('search.filters.reset')}
+      variant="neutral"
+      size="small"
+      onPress={resetSection}
+    />
+  );
+  const footer = (
+    <View className="flex-row gap-2">
+      {!isNarrowWindow && resetButton}
+      <ShowSpacesButton onPress={onClose} />
+    </View>
+  );
+
   return (
-    <Sheet isOpen title={t(SECTION_TITLES[section])} onClose={onClose}>
+    <Sheet isOpen title={t(SECTION_TITLES[section])} footer={footer} onClose={onClose}>
       {section !== 'price' && <PeriodFilter isOptional={showsAll} />}
       {showsAll && <FeatureFilters />}
       {section !== 'period' && <LimitFilter name="maxPricePerHour" />}
       {showsAll && <LimitFilter name="minHeightCm" />}
-      <View className="mt-2 flex-row flex-wrap gap-2">
-        <Button
-          label={t('search.filters.reset')}
-          variant="neutral"
-          onPress={resetSection}
-          className="grow"
-        />
-        <ShowSpacesButton onPress={onClose} />
-      </View>
+      {isNarrowWindow && resetButton}
     </Sheet>
   );
 }

@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '@/components/common';
+import { SPACE_TYPE_ICONS } from '@/components/space/spaceTypeIcons';
 import type { SpaceCard } from '@/services/searchService';
-
-const TYPE_ICONS = {
-  open: 'sunny',
-  covered: 'umbrella',
-  underground: 'layers',
-  garage: 'home',
-} as const;
 
 /** One chip for the most notable feature of a space. */
 export function SpaceHighlight({ space }: { space: SpaceCard }) {
@@ -23,7 +17,7 @@ export function SpaceHighlight({ space }: { space: SpaceCard }) {
   return (
     <StatusChip
       tone="neutral"
-      icon={TYPE_ICONS[space.type]}
+      icon={SPACE_TYPE_ICONS[space.type]}
       label={t(`common.spaceTypes.${space.type}`)}
     />
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SpaceFeatures } from './SpaceFeatures';
+import { SpaceLocation } from './SpaceLocation';
 import { SpaceOwner } from './SpaceOwner';
 import { SpacePanel } from './SpacePanel';
 import { SpaceTitle } from './SpaceTitle';
@@ -12,9 +13,15 @@ import { LatestReviews } from '@/components/reviews/LatestReviews';
 import type { Space } from '@/services/spaceService';
 import type { Instant } from '@/utils/time';
 
-type SpaceDetailsProps = { space: Space; highlightedDay: Instant; distanceMeters?: number };
+type SpaceDetailsProps = {
+  space: Space;
+  highlightedDay: Instant;
+  distanceMeters?: number;
+  isMapMounted: boolean;
+};
 
-export function SpaceDetails({ space, highlightedDay, distanceMeters }: SpaceDetailsProps) {
+export function SpaceDetails(props: SpaceDetailsProps) {
+  const { space, highlightedDay, distanceMeters, isMapMounted } = props;
   const { t } = useTranslation();
 
   return (
@@ -36,6 +43,7 @@ export function SpaceDetails({ space, highlightedDay, distanceMeters }: SpaceDet
       </View>
       <SpaceOwner space={space} />
       <LatestReviews space={space} />
+      <SpaceLocation space={space} isMapMounted={isMapMounted} />
     </SpacePanel>
   );
 }

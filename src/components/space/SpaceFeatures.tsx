@@ -2,19 +2,14 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SPACE_TYPE_ICONS } from './spaceTypeIcons';
+
 import { Icon, type IconName, Text } from '@/components/common';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { Space } from '@/services/spaceService';
 import { formatLength } from '@/utils/numbers';
 
 type Feature = { icon: IconName; title: string; caption: string };
-
-const TYPE_ICONS = {
-  open: 'sunny-outline',
-  covered: 'umbrella-outline',
-  underground: 'layers-outline',
-  garage: 'home-outline',
-} as const;
 
 const DIMENSION_ICONS = {
   maxHeightCm: 'resize-outline',
@@ -26,7 +21,7 @@ function listFeatures(space: Space, t: TFunction): Feature[] {
   const approval = space.instantBooking ? 'instant' : 'byRequest';
   const features: Feature[] = [
     {
-      icon: TYPE_ICONS[space.type],
+      icon: `${SPACE_TYPE_ICONS[space.type]}-outline`,
       title: t(`common.spaceTypes.${space.type}`),
       caption: t(`space.typeCaptions.${space.type}`),
     },

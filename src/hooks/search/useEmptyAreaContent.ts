@@ -26,7 +26,7 @@ export function useEmptyAreaContent(map: MapController) {
     return {
       title: t(`search.empty.${cause}.title`),
       message: t(`search.empty.${cause}.message`),
-      action: { label: t(`search.empty.${cause}.action`, { city: defaultCity?.name }), onPress },
+      action: { label: t(`search.empty.${cause}.action`), onPress },
     };
   }
 

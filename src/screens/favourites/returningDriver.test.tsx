@@ -84,6 +84,38 @@ describe('favourites', () => {
     expect(await screen.findByRole('heading', SPACE_HEADING)).toBeOnTheScreen();
   });
 
+  test('the heart of a row removes it from the list', async () => {
+    serveFavourites([buildSpaceCard({ id: 'space-1' })]);
+    fakeServer.onDelete(FAVOURITE_PATH).reply(() => {
+      serveFavourites([]);
+      return [204];
+    });
+    const user = await renderRoute('Favourites');
+
+    await user.press(await screen.findByRole('button', { name: 'Remove from favourites' }));
+
+    expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+  });
+
+  test('a row stays a favourite when its removal fails', async () => {
+    serveFavourites([buildSpaceCard({ id: 'space-1' })]);
+    fakeServer.onDelete(FAVOURITE_PATH).networkError();
+    const user = await renderRoute('Favourites');
+
+    await user.press(await screen.findByRole('button', { name: 'Remove from favourites' }));
+    await screen.findByRole('button', { name: 'Retry' });
+
+    expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
+  });
+
+  test('a list that failed to load offers a retry', async () => {
+    fakeServer.onGet('/me/favourites').reply(404);
+
+    await renderRoute('Favourites');
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   test('an empty list explains the heart', async () => {
     serveFavourites([]);
 
@@ -117,7 +149,9 @@ describe('Book again', () => {
   });
 
   test('is absent for a space that is no longer listed', async () => {
+    fakeServer.onGet('/spaces/space-1/availability').reply(404, buildErrorBody('not_found'));
     await renderCompletedBooking();
+    await screen.findByText('Parking finished');
 
     await advanceTime(1000);
 

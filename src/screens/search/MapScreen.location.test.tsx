@@ -90,7 +90,7 @@ test('leads a user who is far from any space to the default city', async () => {
   setLocation({ permission: 'granted', position: { lat: 52.52, lon: 13.4 } });
   const user = await renderMap(buildMapMarkers({ pins: [] }));
 
-  await user.press(await screen.findByRole('button', { name: 'Go to Moscow' }));
+  await user.press(await screen.findByRole('button', { name: 'Show where to park' }));
 
   expect(getMapProps().camera.center).toEqual(DEFAULT_CITY);
 });

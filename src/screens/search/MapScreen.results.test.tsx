@@ -39,6 +39,18 @@ test("shows a result's title on the Space screen before the space loads", async 
   expect(screen.getByRole('heading', { name: 'Courtyard by Chistye Prudy' })).toBeOnTheScreen();
 });
 
+test('loads the results again after a failure', async () => {
+  fakeServer.onGet('/spaces/search').reply(404);
+  const user = await renderMap();
+  await user.press(await screen.findByRole('button', { name: 'List · 1' }));
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  fakeServer.onGet('/spaces/search').reply(200, { results: [buildSpaceCard()] });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Courtyard by Chistye Prudy')).toBeOnTheScreen();
+});
+
 test('requests the chosen order', async () => {
   const user = await renderMap();
   await user.press(await screen.findByRole('button', { name: 'List · 1' }));

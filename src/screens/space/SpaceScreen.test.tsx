@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
 import { fakeExternalAppsAdapter } from '@/testing/adapters/fakeExternalAppsAdapter';
@@ -87,6 +87,37 @@ test('the address opens directions', async () => {
   });
 });
 
+describe('the location map', () => {
+  function queryMap() {
+    return screen.queryByTestId('map', { includeHiddenElements: true });
+  }
+
+  test('is not created before a scroll', async () => {
+    await renderSpace();
+
+    expect(queryMap()).toBeNull();
+  });
+
+  test('is centred on the space after a scroll', async () => {
+    await renderSpace();
+
+    fireEvent.scroll(screen.getByText('Location'), { nativeEvent: { contentOffset: { y: 10 } } });
+
+    expect(queryMap().props.camera.center).toMatchObject({ lat: 55.7625, lon: 37.6475 });
+  });
+
+  test('opens directions', async () => {
+    const user = await renderSpace();
+
+    await user.press(screen.getByRole('button', { name: 'Map of Chaplygina St, 15' }));
+
+    expect(fakeExternalAppsAdapter.openDirections).toHaveBeenCalledWith({
+      lat: 55.7625,
+      lon: 37.6475,
+    });
+  });
+});
+
 test('shows the total for the searched period', async () => {
   stubQuote();
 
@@ -157,6 +188,14 @@ test('the stars of the average name its fraction', async () => {
   await renderRoute('SpaceReviews', { spaceId: 'space-1' });
 
   expect(await screen.findByRole('img', { name: 'Rated 4.5 out of 5' })).toBeOnTheScreen();
+});
+
+test('the list of reviews offers a retry after a failure', async () => {
+  fakeServer.onGet('/spaces/space-1/reviews').reply(404);
+
+  await renderRoute('SpaceReviews', { spaceId: 'space-1' });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
 test('"See all" opens the reviews with their distribution', async () => {

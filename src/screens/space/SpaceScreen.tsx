@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, ThemedRefreshControl } from '@/components/common';
@@ -27,8 +27,15 @@ export function SpaceScreen({ route }: ScreenProps<'Space'>) {
   const spaceQuery = useSpace(spaceId);
   const refresh = usePullToRefresh(spaceQuery.refetch);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
+  // The map lies below the first screenful, so opening the screen does not wait for a native map.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const space = spaceQuery.data;
   const isOwnSpace = useSessionStore((state) => state.session?.userId === space?.ownerId);
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    setIsPhotoVisible(nativeEvent.contentOffset.y < photoHeight / 2);
+    setHasScrolled(true);
+  };
 
   if (spaceQuery.isLoading) {
     const card = getStoredSpaceCard(spaceId);
@@ -44,14 +51,13 @@ export function SpaceScreen({ route }: ScreenProps<'Space'>) {
       <ScrollView
         refreshControl={<ThemedRefreshControl progressViewOffset={insets.top} {...refresh} />}
         scrollEventThrottle={32}
-        onScroll={(event) =>
-          setIsPhotoVisible(event.nativeEvent.contentOffset.y < photoHeight / 2)
-        }>
+        onScroll={handleScroll}>
         <SpacePhotos photos={space.photos} />
         <SpaceDetails
           space={space}
           highlightedDay={period?.start ?? getNow()}
           distanceMeters={distanceMeters}
+          isMapMounted={hasScrolled}
         />
       </ScrollView>
       <SpaceActionBar space={space} period={period} isOwnSpace={isOwnSpace}>

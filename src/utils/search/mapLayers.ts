@@ -22,6 +22,8 @@ const PIN_VARIANTS = {
 
 const FONT = ['Nunito ExtraBold'];
 const CLUSTER_RADIUS = 17;
+// Lifts the selected pin so that the tip of its pointer touches the space.
+const POINTER_OFFSET_EM = -1.7;
 
 export type LayerTheme = { colors: Palette; isOnline: boolean };
 
@@ -73,11 +75,16 @@ export function buildPinLayers({ colors, isOnline }: LayerTheme): MapLayer[] {
   ];
 }
 
-export function buildSelectedPinLayer({ colors }: LayerTheme): MapLayer {
+export function buildSelectedPinLayer(colors: Palette): MapLayer {
   return {
     id: 'selected-pin',
     type: 'symbol',
-    layout: { ...buildPinLayout('selected'), 'text-allow-overlap': true, 'text-padding': 12 },
+    layout: {
+      ...buildPinLayout('selected'),
+      'text-allow-overlap': true,
+      'text-padding': 12,
+      'text-offset': [0, POINTER_OFFSET_EM],
+    },
     paint: { 'text-color': colors[PIN_VARIANTS.selected.textColor] },
   };
 }

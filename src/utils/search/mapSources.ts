@@ -10,6 +10,7 @@ import {
 
 import type { MapPress, MapSource } from '@/adapters/map/MapAdapter';
 import type { MapMarkers, Pin } from '@/services/searchService';
+import type { Palette } from '@/theme/theme';
 import { convertToCoordinates, convertToPosition, type Coordinates } from '@/utils/geography';
 import { formatMoney } from '@/utils/numbers';
 
@@ -45,6 +46,11 @@ export function buildPositionSource(
   return { id, data, layers: buildDotLayers(id, color) };
 }
 
+export function buildSelectedPinSource(pin: Pin | undefined, colors: Palette): MapSource {
+  const data = collectFeatures(pin ? [buildPinFeature(pin)] : []);
+  return { id: 'selected-pin', data, layers: [buildSelectedPinLayer(colors)] };
+}
+
 export function buildMarkerSources(
   markers: MapMarkers | null,
   selectedPin: Pin | undefined,
@@ -66,11 +72,7 @@ export function buildMarkerSources(
       ),
       layers: buildClusterLayers('grid-cluster', theme),
     },
-    {
-      id: 'selected-pin',
-      data: collectFeatures(selectedPin ? [buildPinFeature(selectedPin)] : []),
-      layers: [buildSelectedPinLayer(theme)],
-    },
+    buildSelectedPinSource(selectedPin, theme.colors),
   ];
 }
 

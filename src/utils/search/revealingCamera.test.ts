@@ -15,3 +15,9 @@ test.each([
 
   expect(camera.center.lat).toBeLessThan(POINT.lat);
 });
+
+test('on a small phone, the card covers a pin at the centre', () => {
+  const camera = findRevealingCamera(VIEWPORT.center, VIEWPORT, { height: 568, fontScale: 1 });
+
+  expect(camera.center.lat).toBeLessThan(VIEWPORT.center.lat);
+});
