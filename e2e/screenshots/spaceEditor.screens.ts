@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { createAccount } from '../support/api';
 import { openApp } from '../support/app';
+import { createOwnedSpace } from '../support/bookings';
 import { buildPdfFile, chooseFiles, goToNextStep } from '../support/listing';
 
 import { captureScreen } from './support/captureScreen';
@@ -80,6 +81,11 @@ async function captureFileSteps(page) {
   await goToNextStep(page);
   await chooseFiles(page, 'Choose a file', [buildPdfFile('Договор аренды машино-места № 12.pdf')]);
   await waitForText(page, /^Uploaded$/);
+  await addSamplePhotos(page, ['garage']);
+  await page
+    .getByText(/^Uploaded$/)
+    .nth(1)
+    .waitFor();
   await captureScreen(page, 'documents', { isScrollable: true });
 }
 
@@ -139,4 +145,23 @@ test('an existing space', async ({ page }) => {
   await page.goto('/my-spaces');
   await page.getByText('You have unsaved changes.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'edit-unsaved');
+});
+
+test('a submitted document', async ({ page }) => {
+  const { owner, space } = await createOwnedSpace();
+  await openApp(page, owner, `/my-spaces/${space.id}`);
+  await getButton(page, 'Edit space').click();
+  await getButton(page, /^Documents/).click();
+  await addSamplePhotos(page, ['garage']);
+  await getButton(page, 'Submit for review').click();
+  await waitForText(page, 'Changes sent for review');
+
+  await page.reload();
+  await getButton(page, 'Edit space').click();
+  await getButton(page, /^Documents/).click();
+  await captureScreen(page, 'documents-submitted');
+
+  await getButton(page, /^Open IMG/).click();
+  await page.getByRole('dialog').getByRole('progressbar').waitFor({ state: 'detached' });
+  await captureScreen(page, 'document-viewer');
 });

@@ -19,7 +19,7 @@ export function buildServerUrl(path: string): string {
   return httpClient.getUri({ url: path });
 }
 
-function getAuthorizationHeader(): string | undefined {
+export function getAuthorizationHeader(): string | undefined {
   const { session } = useSessionStore.getState();
   return session ? `Bearer ${session.token}` : undefined;
 }

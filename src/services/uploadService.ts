@@ -1,5 +1,5 @@
 import type { Schemas } from './apiTypes';
-import { httpClient } from './httpClient';
+import { buildServerUrl, getAuthorizationHeader, httpClient } from './httpClient';
 
 import { MINUTE_MS } from '@/utils/time';
 
@@ -20,4 +20,15 @@ export async function createUpload(
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
   return response.data;
+}
+
+/** Return the request with which an image view loads one of the user's own documents. */
+export function buildDocumentSource(uploadId: string): {
+  url: string;
+  headers: Record<string, string>;
+} {
+  return {
+    url: buildServerUrl(`/media/${uploadId}`),
+    headers: { Authorization: getAuthorizationHeader() ?? '' },
+  };
 }

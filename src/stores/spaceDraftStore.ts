@@ -5,6 +5,7 @@ import { createPersistOptions } from './deviceStorage';
 import { useSessionStore } from './sessionStore';
 
 import type { SpaceFormValues } from '@/utils/spaceEditor/formValues';
+import type { SpaceEdit } from '@/utils/spaceEditor/spaceEdit';
 import type { StepName } from '@/utils/spaceEditor/steps';
 
 /** A new space that has not been submitted. */
@@ -13,7 +14,7 @@ export type SpaceDraft = { idempotencyKey: string; step: StepName; values: Space
 type SpaceDraftState = {
   draft: SpaceDraft | null;
   /** The unsaved fields of existing spaces, by space ID. */
-  edits: Record<string, Partial<SpaceFormValues>>;
+  edits: Record<string, SpaceEdit>;
   /** The author of input that outlasted their expired session. */
   expiredUserId: string | null;
 };
@@ -37,8 +38,12 @@ export function discardSpaceDraft(): void {
   useSpaceDraftStore.setState({ draft: null });
 }
 
-export function saveSpaceEdit(spaceId: string, values: Partial<SpaceFormValues>): void {
-  useSpaceDraftStore.setState(({ edits }) => ({ edits: { ...edits, [spaceId]: values } }));
+export function getSpaceEdit(spaceId: string): SpaceEdit | undefined {
+  return useSpaceDraftStore.getState().edits[spaceId];
+}
+
+export function saveSpaceEdit(spaceId: string, edit: SpaceEdit): void {
+  useSpaceDraftStore.setState(({ edits }) => ({ edits: { ...edits, [spaceId]: edit } }));
 }
 
 export function discardSpaceEdit(spaceId: string): void {
@@ -54,8 +59,8 @@ export function useHasSpaceEdit(spaceId: string | undefined): boolean {
 /** Return the keys of the files that the draft and the edits refer to. */
 export function getDraftFileKeys(): string[] {
   const { draft, edits } = useSpaceDraftStore.getState();
-  return [draft?.values, ...Object.values(edits)]
-    .flatMap((values) => [...(values?.photos ?? []), ...(values?.documents ?? [])])
+  return [draft, ...Object.values(edits)]
+    .flatMap((input) => [...(input?.values.photos ?? []), ...(input?.values.documents ?? [])])
     .map(({ key }) => key);
 }
 

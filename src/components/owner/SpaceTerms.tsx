@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Icon, ListGroup, ListRow, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { OwnedSpace } from '@/services/ownedSpaceService';
 import { formatMoney } from '@/utils/numbers';
 
@@ -13,6 +14,7 @@ type TermsRowProps = { label: string; terms: Terms; onPress: () => void };
 
 function TermsRow({ label, terms, onPress }: TermsRowProps) {
   const { t } = useTranslation();
+  const priceSeparator = useIsLargeText() ? '\n' : ' · ';
   const prices = [t('common.pricePerHour', { price: formatMoney(terms.pricePerHour) })];
   if (terms.pricePerDay !== null) {
     prices.push(t('common.pricePerDay', { price: formatMoney(terms.pricePerDay) }));
@@ -25,7 +27,7 @@ function TermsRow({ label, terms, onPress }: TermsRowProps) {
           <Text variant="label" color="onSurfaceVariant">
             {label}
           </Text>
-          <Text variant="subtitle">{prices.join(' · ')}</Text>
+          <Text variant="subtitle">{prices.join(priceSeparator)}</Text>
           <Text variant="caption">{terms.address}</Text>
         </View>
         <Icon name="chevron-forward" size={18} color="outline" />

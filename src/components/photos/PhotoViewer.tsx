@@ -12,10 +12,15 @@ import { IconActionButton } from '@/components/common';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { fixedColors } from '@/theme/theme';
 
-type PhotoViewerProps = { photos: ViewerPhoto[]; initialIndex?: number; onClose: () => void };
+type PhotoViewerProps = {
+  photos: ViewerPhoto[];
+  initialIndex?: number;
+  onLoadError?: () => void;
+  onClose: () => void;
+};
 
 /** Shows `photos` on the full screen, with swiping and zoom. It is open while it is mounted. */
-export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
+export function PhotoViewer({ photos, initialIndex, onLoadError, onClose }: PhotoViewerProps) {
   const { t } = useTranslation();
   const bottomPadding = useBottomPadding();
   const [isZoomed, setIsZoomed] = useState(false);
@@ -45,6 +50,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
               label={t('space.photo', { number: index + 1, total: photos.length })}
               isZoomed={isZoomed}
               onZoomChange={setIsZoomed}
+              onLoadError={onLoadError}
             />
           )}
         />

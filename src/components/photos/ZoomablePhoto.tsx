@@ -1,6 +1,9 @@
 import { Image } from 'expo-image';
-import { useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ActivityIndicator } from 'react-native-paper';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -9,20 +12,33 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { fixedColors } from '@/theme/theme';
+
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 5;
 
-/** `cacheKey` identifies an image whose signed `url` changes between requests. */
-export type ViewerPhoto = { url: string; thumbnailUrl?: string; cacheKey?: string };
+export type ViewerPhoto = {
+  url: string;
+  thumbnailUrl?: string;
+  /** Identifies an image whose signed `url` changes between requests. */
+  cacheKey?: string;
+  headers?: Record<string, string>;
+  /** Keeps the image out of the disk cache, which outlasts the session. */
+  isPrivate?: boolean;
+};
 
 type ZoomablePhotoProps = {
   photo: ViewerPhoto;
   label: string;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
+  onLoadError?: () => void;
 };
 
-export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: ZoomablePhotoProps) {
+export function ZoomablePhoto(props: ZoomablePhotoProps) {
+  const { photo, label, isZoomed, onZoomChange, onLoadError } = props;
+  const { t } = useTranslation();
+  const [isBlank, setIsBlank] = useState(!photo.thumbnailUrl);
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -35,6 +51,11 @@ export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: Zoomable
       x: clamp(x + changeX, -width * overflowRatio, width * overflowRatio),
       y: clamp(y + changeY, -height * overflowRatio, height * overflowRatio),
     });
+  }
+
+  function handleError() {
+    setIsBlank(false);
+    onLoadError?.();
   }
 
   const pinch = Gesture.Pinch()
@@ -68,14 +89,24 @@ export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: Zoomable
           <Image
             accessible
             accessibilityLabel={label}
-            source={{ uri: photo.url, cacheKey: photo.cacheKey }}
+            source={{ uri: photo.url, cacheKey: photo.cacheKey, headers: photo.headers }}
+            cachePolicy={photo.isPrivate ? 'none' : 'disk'}
             placeholder={photo.thumbnailUrl}
             placeholderContentFit="contain"
             allowDownscaling={false}
             contentFit="contain"
+            onLoad={() => setIsBlank(false)}
+            onError={handleError}
             style={{ flex: 1 }}
           />
         </Animated.View>
+        {isBlank && (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={fixedColors.light}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     </GestureDetector>
   );

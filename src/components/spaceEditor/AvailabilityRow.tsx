@@ -62,7 +62,7 @@ export function AvailabilityRow(props: AvailabilityRowProps) {
           {day}
         </Text>
       </View>
-      <View className={`min-h-11 justify-center ${isLargeText ? 'pl-3' : 'flex-1'}`}>
+      <View className={`min-h-11 justify-center ${isLargeText ? 'gap-2 pb-1 pl-3' : 'flex-1'}`}>
         {!isOpen && (
           <Text color="onSurfaceVariant" className="mr-11 text-center">
             {t('spaceEditor.availability.closed')}

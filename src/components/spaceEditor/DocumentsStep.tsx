@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { DocumentRow } from './DocumentRow';
 import { FormError } from './FormError';
-import { UploadList } from './UploadList';
 
-import { InlineAlert } from '@/components/common';
+import { InlineAlert, ListGroup } from '@/components/common';
 import { FileSourceTiles, PickerAlerts } from '@/components/uploads';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
 import type { Uploads } from '@/hooks/uploads/useUploads';
@@ -13,7 +13,13 @@ export function DocumentsStep({ form, uploads }: { form: SpaceForm; uploads: Upl
 
   return (
     <>
-      <UploadList items={uploads.items} />
+      {uploads.items.length > 0 && (
+        <ListGroup>
+          {uploads.items.map((item) => (
+            <DocumentRow key={item.file.key} item={item} />
+          ))}
+        </ListGroup>
+      )}
       {!uploads.isFull && (
         <FileSourceTiles
           sources={['camera', 'gallery', 'files']}

@@ -25,14 +25,16 @@ function getOutcome(space: OwnedSpace) {
 export function EditWizard({ space, initialStep }: { space: OwnedSpace; initialStep: StepName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { wizard, edit, submission, discardEdit } = useEditWizard(space, initialStep);
+  const { wizard, edit, isRestored, submission, discardEdit } = useEditWizard(space, initialStep);
   const { step, photos, documents } = wizard;
   const savedSpace = submission.data;
   const moderatedSteps = findModeratedChanges(space, wizard.values);
   const needsModeration = !isPublished(space) || moderatedSteps.length > 0;
-  // Only the review shows all of these: uncovered bookings, moderated changes, unfinished uploads.
+  // Only the review shows all of these: changes from an earlier visit, uncovered bookings,
+  // moderated changes, unfinished uploads.
   const needsReview =
-    (isPublished(space) && edit?.availability !== undefined) ||
+    (isRestored && edit !== undefined) ||
+    (isPublished(space) && edit?.values.availability !== undefined) ||
     moderatedSteps.some((name) => name !== step) ||
     (!photos.isComplete && step !== 'photos') ||
     (!documents.isComplete && step !== 'documents');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { UploadPreview } from './UploadPreview';
 
-import { Button, FieldError, Icon, IconActionButton, Text } from '@/components/common';
+import { Button, FieldError, Icon, IconActionButton, Text, Touchable } from '@/components/common';
 import type { UploadItem } from '@/hooks/uploads/useUploads';
 import { radii } from '@/theme/theme';
 import { getErrorMessage, hasErrorCode, isTransientError } from '@/utils/apiError';
@@ -49,8 +49,27 @@ function UploadStatus({ item }: { item: UploadItem }) {
   );
 }
 
+type UploadRowProps = { item: UploadItem; onOpen?: () => void };
+
+function UploadThumbnail({ item: { file }, onOpen }: UploadRowProps) {
+  const { t } = useTranslation();
+  const preview = <UploadPreview file={file} width={48} height={48} borderRadius={radii.small} />;
+
+  if (!onOpen) {
+    return preview;
+  }
+  return (
+    <Touchable aria-label={t('uploads.open', { name: file.name })} onPress={onOpen}>
+      {preview}
+      <View className="absolute -bottom-1 -right-1 rounded-full border-2 border-surface bg-primary p-0.5">
+        <Icon name="search" size={14} color="onPrimary" />
+      </View>
+    </Touchable>
+  );
+}
+
 /** One file with its progress, or with the cause of its failure. Use it inside `ListGroup`. */
-export function UploadRow({ item }: { item: UploadItem }) {
+export function UploadRow({ item, onOpen }: UploadRowProps) {
   const { t } = useTranslation();
   const { file, status, error } = item;
   const canRetry =
@@ -58,7 +77,7 @@ export function UploadRow({ item }: { item: UploadItem }) {
 
   return (
     <View className="flex-row items-center py-2.5 pl-3 pr-1">
-      <UploadPreview file={file} width={48} height={48} borderRadius={radii.small} />
+      <UploadThumbnail item={item} onOpen={onOpen} />
       <View className="ml-3 flex-1 flex-row flex-wrap items-center gap-1">
         <View className="grow basis-32 gap-1">
           <Text variant="label" numberOfLines={1} ellipsizeMode="middle">

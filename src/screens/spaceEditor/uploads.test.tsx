@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 
 import { buildPickedFile, fakeFilesAdapter } from '@/testing/adapters/fakeFilesAdapter';
@@ -100,5 +100,65 @@ describe('documents', () => {
 
     expect(screen.getByText('1 file was over the limit and wasn’t added.')).toBeOnTheScreen();
     expect(getDraftValues().documents).toHaveLength(5);
+  });
+});
+
+describe('opening a document', () => {
+  const SUBMITTED_SCAN = { ...buildPhoto('scan'), remote: { thumbnailUrl: null } };
+
+  async function openScan(scan) {
+    const user = await openDraft('documents', { documents: [scan] });
+    await pressButton(user, 'Open scan.jpg');
+    return screen.getByLabelText('Photo 1 of 1');
+  }
+
+  test('a picked image opens from its copy on the phone', async () => {
+    const image = await openScan(buildPhoto('scan'));
+
+    expect(image.props.source).toMatchObject([
+      { uri: await fakeFilesAdapter.getStoredUri('scan') },
+    ]);
+  });
+
+  test('a submitted image is requested with the owner’s token', async () => {
+    const image = await openScan(SUBMITTED_SCAN);
+
+    expect(image.props.source).toMatchObject([
+      {
+        uri: expect.stringMatching(/\/media\/scan$/),
+        headers: { Authorization: 'Bearer session-token' },
+      },
+    ]);
+  });
+
+  test('the image is not cached', async () => {
+    const image = await openScan(SUBMITTED_SCAN);
+
+    expect(image).toHaveProp('cachePolicy', 'none');
+  });
+
+  test('a progress indicator shows until the image has loaded', async () => {
+    const image = await openScan(SUBMITTED_SCAN);
+    const indicator = screen.getByRole('progressbar');
+
+    fireEvent(image, 'load', { nativeEvent: {} });
+
+    expect(indicator).not.toBeOnTheScreen();
+  });
+
+  test('a failed download closes the viewer with a message', async () => {
+    const image = await openScan(SUBMITTED_SCAN);
+
+    fireEvent(image, 'error', { nativeEvent: { error: 'Network request failed' } });
+
+    expect(await screen.findByText(/^Couldn’t open the document/)).toBeOnTheScreen();
+    expect(image).not.toBeOnTheScreen();
+  });
+
+  test('a PDF has no open button', async () => {
+    await openDraft('documents');
+
+    await screen.findByText('lease.pdf');
+    expect(screen.queryByRole('button', { name: 'Open lease.pdf' })).not.toBeOnTheScreen();
   });
 });
