@@ -1,5 +1,6 @@
-import { test } from '@playwright/test';
 import path from 'node:path';
+
+import { test } from '@playwright/test';
 import sharp from 'sharp';
 
 import { formatVariant } from './variants';
