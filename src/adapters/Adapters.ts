@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { AppearanceAdapter } from './appearance/AppearanceAdapter';
 import type { CheckoutAdapter } from './checkout/CheckoutAdapter';
 import type { DateTimePickerAdapter } from './dateTimePicker/DateTimePickerAdapter';
 import type { ExternalAppsAdapter } from './externalApps/ExternalAppsAdapter';
@@ -10,6 +11,7 @@ import type { OfflinePhotosAdapter } from './offlinePhotos/OfflinePhotosAdapter'
 
 /** The device capabilities that exist only on a phone. The entry point supplies them. */
 export type Adapters = {
+  appearance: AppearanceAdapter;
   checkout: CheckoutAdapter;
   DateTimePicker: DateTimePickerAdapter;
   externalApps: ExternalAppsAdapter;

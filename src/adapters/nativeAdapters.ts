@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from './Adapters';
+import { nativeAppearanceAdapter } from './appearance/nativeAppearanceAdapter';
 import { nativeCheckoutAdapter } from './checkout/nativeCheckoutAdapter';
 import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
@@ -11,6 +12,7 @@ import { nativeNotificationsAdapter } from './notifications/nativeNotificationsA
 import { nativeOfflinePhotosAdapter } from './offlinePhotos/nativeOfflinePhotosAdapter';
 
 export const nativeAdapters: Adapters = {
+  appearance: nativeAppearanceAdapter,
   checkout: nativeCheckoutAdapter,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   externalApps: nativeExternalAppsAdapter,

@@ -1,6 +1,5 @@
 import { type InitialState, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
@@ -16,6 +15,8 @@ import { spaceEditorRoutes } from './routes/spaceEditorRoutes';
 import { spaceRoutes } from './routes/spaceRoutes';
 import { useStackOptions } from './useStackOptions';
 
+import { SheetHost } from '@/components/common';
+import { useAppearanceSync } from '@/hooks/app/useAppearanceSync';
 import { usePassLifecycle } from '@/hooks/parking/usePassLifecycle';
 import { useSessionStore } from '@/stores/sessionStore';
 import { createNavigationTheme } from '@/theme/libraryThemes';
@@ -26,12 +27,13 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const stackOptions = useStackOptions();
+  useAppearanceSync();
   usePassLifecycle();
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} initialState={initialState}>
-      {/* Sheets render in this host, inside the container, so that their content can navigate. */}
-      <Portal.Host>
+      {/* The host is inside the container, so that a sheet's content can navigate. */}
+      <SheetHost>
         <RootStack.Navigator screenOptions={stackOptions}>
           {isSignedIn ? (
             <>
@@ -49,7 +51,7 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
             authRoutes
           )}
         </RootStack.Navigator>
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -34,7 +34,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     serialize: serializeWithinLimit,
   }),
   maxAge: CACHE_LIFETIME_MS,
-  // Change this when the shape of a persisted response changes.
+  // Change this when a screen cannot render a response that an earlier release saved.
   buster: '1',
   dehydrateOptions: {
     shouldDehydrateQuery: (query) =>

@@ -4,6 +4,7 @@ import { act, render, userEvent } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 
 import { FakeDateTimePicker } from './adapters/FakeDateTimePicker';
+import { fakeAppearanceAdapter } from './adapters/fakeAppearanceAdapter';
 import { fakeCheckoutAdapter } from './adapters/fakeCheckoutAdapter';
 import { fakeExternalAppsAdapter } from './adapters/fakeExternalAppsAdapter';
 import { fakeFilesAdapter } from './adapters/fakeFilesAdapter';
@@ -21,6 +22,7 @@ export const CURRENT_USER_ID = 'current-user';
 const TAB_NAMES = ['Map', 'Bookings', 'MySpaces', 'Chats', 'Profile'];
 
 const fakeAdapters = {
+  appearance: fakeAppearanceAdapter,
   checkout: fakeCheckoutAdapter,
   DateTimePicker: FakeDateTimePicker,
   externalApps: fakeExternalAppsAdapter,

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/Adapters';
 import { Linking } from 'react-native';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewAppearanceAdapter } from './previewAppearanceAdapter';
 import { previewCheckoutAdapter } from './previewCheckoutAdapter';
 import { previewExternalAppsAdapter } from './previewExternalAppsAdapter';
 import { previewFilesAdapter } from './previewFilesAdapter';
@@ -14,6 +15,7 @@ Linking.openSettings = async () =>
   window.alert("A phone opens the app's settings here. Use the browser's site settings instead.");
 
 export const previewAdapters: Adapters = {
+  appearance: previewAppearanceAdapter,
   checkout: previewCheckoutAdapter,
   DateTimePicker: PreviewDateTimePicker,
   externalApps: previewExternalAppsAdapter,

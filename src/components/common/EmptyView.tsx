@@ -1,7 +1,9 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { createContext, use } from 'react';
+import { type RefreshControlProps, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import ErrorIllustration from '@assets/illustrations/error.svg';
@@ -22,6 +24,9 @@ const ILLUSTRATIONS = {
   offline: OfflineIllustration,
 };
 
+/** Gives the result of a list's `usePullToRefresh()` to the `EmptyView` that replaces the list. */
+export const RefreshContext = createContext<RefreshControlProps | null>(null);
+
 type EmptyViewProps = {
   illustration: keyof typeof ILLUSTRATIONS;
   title: string;
@@ -34,9 +39,11 @@ export function EmptyView({ illustration, title, message, action }: EmptyViewPro
   const { height, fontScale } = useWindowDimensions();
   const illustrationHeight = Math.min(200, height / 4 / fontScale);
   const marginClass = useIsLargeText() ? 'px-5' : 'px-8';
+  const refresh = use(RefreshContext);
 
   return (
     <ScrollView
+      refreshControl={refresh ? <ThemedRefreshControl {...refresh} /> : undefined}
       contentContainerClassName={`grow items-center justify-center gap-2 py-6 ${marginClass}`}>
       <View aria-hidden>
         <Illustration width={illustrationHeight * 1.4} height={illustrationHeight} />

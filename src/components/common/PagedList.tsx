@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from './Button';
+import { RefreshContext } from './EmptyView';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
@@ -50,7 +51,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     return <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />;
   }
   if (items.length === 0) {
-    return emptyView;
+    return <RefreshContext value={refresh}>{emptyView}</RefreshContext>;
   }
   return (
     <FlashList

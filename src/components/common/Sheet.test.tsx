@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { fakeNotificationsAdapter } from '@/testing/adapters/fakeNotificationsAdapter';
 import { advanceTime, renderRoute } from '@/testing/render';
@@ -54,4 +54,44 @@ test('returns when the back button closes the covering screen', async () => {
   await pressBack();
 
   expect(screen.getByRole('radio', { name: 'English' })).toBeOnTheScreen();
+});
+
+describe('with a screen reader', () => {
+  beforeEach(() => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  });
+
+  afterEach(() => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+  });
+
+  test('hides the screen behind it', async () => {
+    await openLanguageSheet();
+
+    expect(screen.queryByRole('button', { name: 'Sign out' })).not.toBeOnTheScreen();
+  });
+
+  test('reveals the screen when it closes', async () => {
+    const user = await openLanguageSheet();
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+
+  test('does not hide a screen that covers its own', async () => {
+    await openLanguageSheet();
+
+    await openNotification('dvorik://earnings');
+
+    expect(screen.getByRole('heading', { name: 'Earnings' })).toBeOnTheScreen();
+  });
+
+  test('hides the sheet behind it', async () => {
+    const user = await openLanguageSheet();
+
+    await user.press(screen.getByText('Appearance', { includeHiddenElements: true }));
+
+    expect(screen.queryByRole('radio', { name: 'English' })).not.toBeOnTheScreen();
+  });
 });

@@ -3,7 +3,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, use, useCallback, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -11,14 +19,15 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconActionButton } from './IconActionButton';
+import { SheetLayer } from './SheetHost';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 import { useBackPress } from '@/hooks/common/useBackPress';
 import { useBottomPadding } from '@/hooks/common/useBottomPadding';
 import { useSheetAppearance } from '@/hooks/common/useSheetAppearance';
+import { addVisibleSheet } from '@/stores/sheetStore';
 
-const OPEN_INDEX = 0;
 const FOOTER_GAP = 16;
 
 const styles = StyleSheet.create({
@@ -61,7 +70,10 @@ export function Sheet(props: SheetProps) {
 
 function SheetOverlay(props: SheetProps) {
   const isFocused = useIsFocused();
+  const sheetId = useId();
   useBackPress(true, props.onClose);
+
+  useEffect(() => (isFocused ? addVisibleSheet(sheetId) : undefined), [isFocused, sheetId]);
 
   return (
     <View
@@ -73,9 +85,9 @@ function SheetOverlay(props: SheetProps) {
       style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
       {/* Without `automaticOffset`, the keyboard covers as much as the offline banner is tall. */}
       <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1">
+        <SheetLayer sheetId={sheetId}>
           <SheetPanel {...props} />
-        </View>
+        </SheetLayer>
       </KeyboardAvoidingView>
     </View>
   );
@@ -93,9 +105,9 @@ function SheetPanel({ title, isPinned, footer, onClose, children }: SheetProps) 
       <BottomSheetBackdrop
         {...backdropProps}
         accessible={false}
-        appearsOnIndex={OPEN_INDEX}
+        appearsOnIndex={0}
         disappearsOnIndex={-1}
-        pressBehavior={isPinned ? OPEN_INDEX : 'close'}
+        pressBehavior={isPinned ? 'none' : 'close'}
       />
     ),
     [isPinned]

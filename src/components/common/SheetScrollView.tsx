@@ -1,10 +1,8 @@
-import {
-  BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
-  useBottomSheet,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, useCallback, useRef } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
+
+import { useFullHeightSnap } from '@/hooks/common/useFullHeightSnap';
 
 // Also reveals the button under the field.
 const FIELD_CLEARANCE = 76;
@@ -17,11 +15,11 @@ type SheetScrollViewProps = PropsWithChildren<{ coveredHeight: number }>;
 
 /** A sheet's scrolling body. It keeps the focused field in view as the keyboard shortens it. */
 export function SheetScrollView({ coveredHeight, children }: SheetScrollViewProps) {
-  const { expand } = useBottomSheet();
   const lastVisibleHeight = useRef(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const fieldRef = useRef<View>(null);
+  useFullHeightSnap();
 
   const setFocusedField = useCallback((field: View | null) => {
     fieldRef.current = field;
@@ -34,8 +32,6 @@ export function SheetScrollView({ coveredHeight, children }: SheetScrollViewProp
     if (!hasShrunk || !fieldRef.current || !contentRef.current) {
       return;
     }
-    // After a resize, the library skips the move to position 0, where the sheet fills its container.
-    expand();
     fieldRef.current.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const offset = Math.min(top, top + height + FIELD_CLEARANCE + coveredHeight - visibleHeight);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });

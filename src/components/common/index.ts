@@ -28,6 +28,7 @@ export * from './Screen';
 export * from './ScreenScrollView';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetHost';
 export * from './Skeleton';
 export * from './StatusChip';
 export * from './Switch';

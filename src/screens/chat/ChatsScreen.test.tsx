@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildMessage, buildThread } from '@/testing/builders/chat';
 import { buildPage, fakeServer } from '@/testing/fakeServer';
@@ -17,6 +18,17 @@ test('shows the empty state without threads', async () => {
   await renderRoute('Chats');
 
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+});
+
+test('loads new threads when the empty state is pulled down', async () => {
+  stubThreads([]);
+  await renderRoute('Chats');
+  await screen.findByText('No chats yet');
+  stubThreads([buildThread()]);
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Text 1')).toBeOnTheScreen();
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { queryClient } from '@/services/queryClient';
+import { fakeAppearanceAdapter } from '@/testing/adapters/fakeAppearanceAdapter';
 import { buildProfile, buildVehicle } from '@/testing/builders/profile';
 import { buildErrorBody, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { advanceTime, renderRoute, setOnline } from '@/testing/render';
@@ -197,6 +198,15 @@ describe('preferences', () => {
     await user.press(screen.getByRole('radio', { name: 'Dark' }));
 
     expect(screen.getByRole('button', { name: /Dark/ })).toBeOnTheScreen();
+  });
+
+  test('applies the chosen appearance to the pickers of the system', async () => {
+    const user = await renderProfile();
+    await pressButton(user, /Appearance/);
+
+    await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+    expect(fakeAppearanceAdapter.setColorScheme).toHaveBeenLastCalledWith('dark');
   });
 });
 

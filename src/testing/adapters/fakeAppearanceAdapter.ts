@@ -1,0 +1,1 @@
+export const fakeAppearanceAdapter = { setColorScheme: jest.fn() };
