@@ -4,7 +4,11 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from dvorik.bookings.periods import validate_booking_period
-from dvorik.common.serializers import CamelCaseSerializer, OffsetDateTimeField
+from dvorik.common.serializers import (
+    CamelCaseSerializer,
+    OffsetDateTimeField,
+    require_both_or_neither,
+)
 from dvorik.search.bounding_box import BoundingBox
 from dvorik.search.cards import SortOrder
 from dvorik.spaces.models import SpaceType
@@ -33,11 +37,6 @@ class BoundingBoxField(serializers.CharField):
         if not (-180 <= bbox.west <= 180 and -180 <= bbox.east <= 180):
             self.fail("longitude")
         return bbox
-
-
-def require_both_or_neither(attrs: dict[str, Any], first_name: str, second_name: str) -> None:
-    if (first_name in attrs) != (second_name in attrs):
-        raise serializers.ValidationError(f"Pass both {first_name} and {second_name}, or neither.")
 
 
 class OptionalPeriodSerializer(CamelCaseSerializer):
