@@ -18,6 +18,11 @@ const IRREGULAR_WEEK = [
   { weekday: 4, from: '00:00', to: '00:00' },
 ];
 
+async function scrollToMap(page) {
+  await getButton(page, /^Map of/).scrollIntoViewIfNeeded();
+  await page.getByTestId('map').last().waitFor();
+}
+
 test('a space with its photos and reviews', async ({ page, context }) => {
   const account = await createAccount();
   const space = await findReviewedSpace(account);
@@ -28,8 +33,7 @@ test('a space with its photos and reviews', async ({ page, context }) => {
     .waitFor();
   await captureScreen(page, 'details');
 
-  await getButton(page, /^Map of/).scrollIntoViewIfNeeded();
-  await page.getByTestId('map').last().waitFor();
+  await scrollToMap(page);
   await captureScreen(page, 'location', { isScrollable: true });
 
   await getButton(page, /^Photo 1 of/).click();
@@ -58,7 +62,8 @@ test('long texts and large prices', async ({ page }) => {
     owner: { ...body.owner, name: 'Константин Александрович Преображенский' },
   }));
   await openApp(page, await createAccount(), `/spaces/${space.id}`);
-  await getButton(page, 'Share').waitFor();
+  await scrollToMap(page);
+  await getButton(page, /^Photo 1 of/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'long-texts', { isScrollable: true });
 });
 
