@@ -31,7 +31,7 @@ export function useEditWizard(space: OwnedSpace, initialStep: StepName) {
   const { form } = wizard;
 
   // Saving replaces the whole listing, so the form follows the server. This effect must precede
-  // the autosave, which replaces the edit's `baseValues`.
+  // the autosave, which replaces the edit's `baseSpace`.
   useEffect(() => {
     const storedEdit = getSpaceEdit(space.id);
     if (storedEdit && hasEditConflict(savedValues, storedEdit)) {
@@ -44,12 +44,12 @@ export function useEditWizard(space: OwnedSpace, initialStep: StepName) {
     (values: SpaceFormValues) => {
       const changedValues = findChangedValues(savedValues, values);
       if (Object.keys(changedValues).length > 0) {
-        saveSpaceEdit(space.id, { baseValues: savedValues, values: changedValues });
+        saveSpaceEdit(space.id, { baseSpace: space, values: changedValues });
       } else {
         discardSpaceEdit(space.id);
       }
     },
-    [savedValues, space.id]
+    [savedValues, space]
   );
   useAutosave(form, saveEdit);
 

@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { invalidateSpaces } from '@/hooks/spaceEditor/useOwnedSpaces';
 import { queryClient } from '@/services/queryClient';
+import { setLanguage } from '@/stores/preferencesStore';
 import { endSession } from '@/stores/sessionStore';
 import { saveSpaceEdit, useSpaceDraftStore } from '@/stores/spaceDraftStore';
 import { fakeFilesAdapter } from '@/testing/adapters/fakeFilesAdapter';
@@ -11,7 +12,6 @@ import { buildOwnerBooking } from '@/testing/builders/owner';
 import { buildPage, fakeServer, getRequestBodies } from '@/testing/fakeServer';
 import { renderRoute } from '@/testing/render';
 import { buildPhoto, pressButton } from '@/testing/spaceEditor';
-import { buildFormValues } from '@/utils/spaceEditor/formValues';
 
 const LIVE_ADDRESS = buildOwnedSpace().address;
 const PENDING_REVISION = { ...buildOwnedSpace(), status: 'pending', pricePerHour: 150_00 };
@@ -36,7 +36,7 @@ async function changeAccessInfo(fields) {
 }
 
 function saveEdit(values) {
-  saveSpaceEdit('space-1', { baseValues: buildFormValues(buildOwnedSpace()), values });
+  saveSpaceEdit('space-1', { baseSpace: buildOwnedSpace(), values });
 }
 
 function getEdits() {
@@ -203,6 +203,15 @@ describe('unsaved changes', () => {
     await openEditor('prices');
 
     expect(screen.getByRole('button', { name: 'Review and save' })).toBeOnTheScreen();
+  });
+
+  test('are kept after a change of language, which reformats the saved prices', async () => {
+    saveEdit({ pricePerDay: '1,500' });
+    setLanguage('ru');
+
+    await openEditor('prices');
+
+    expect(screen.getByDisplayValue('1,500')).toBeOnTheScreen();
   });
 
   test('keep the copies of their files at startup', async () => {

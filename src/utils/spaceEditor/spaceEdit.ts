@@ -1,7 +1,9 @@
-import { findChangedValues, type SpaceFormValues } from './formValues';
+import { buildFormValues, findChangedValues, type SpaceFormValues } from './formValues';
 
-/** The unsaved `values` of an existing space, and the server's `baseValues` that they change. */
-export type SpaceEdit = { baseValues: SpaceFormValues; values: Partial<SpaceFormValues> };
+import type { OwnedSpace } from '@/services/ownedSpaceService';
+
+/** The unsaved `values` of `baseSpace`, which is stored unformatted because the language may change. */
+export type SpaceEdit = { baseSpace: OwnedSpace; values: Partial<SpaceFormValues> };
 
 /** Apply `edit` to `savedValues`. A field that changed on the server since keeps the server's value. */
 export function applyEdit(
@@ -11,7 +13,8 @@ export function applyEdit(
   if (!edit) {
     return savedValues;
   }
-  return { ...savedValues, ...edit.values, ...findChangedValues(edit.baseValues, savedValues) };
+  const serverChanges = findChangedValues(buildFormValues(edit.baseSpace), savedValues);
+  return { ...savedValues, ...edit.values, ...serverChanges };
 }
 
 /** Whether `applyEdit()` drops a value of `edit`. */
