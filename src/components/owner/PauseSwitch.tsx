@@ -12,20 +12,11 @@ import type { OwnedSpaceSummary } from '@/services/ownedSpaceService';
 import { showToast } from '@/stores/toastStore';
 import { getErrorMessage, isTransientError } from '@/utils/apiError';
 
-// More rows would push the confirmation out of the sheet.
-const MAX_BOOKING_ROW_COUNT = 2;
-
 type PauseConflictsProps = { spaceId: string; onBookingPress: (bookingId: string) => void };
 
 function PauseConflicts({ spaceId, onBookingPress }: PauseConflictsProps) {
   const query = useBookingConflicts(spaceId);
-  return (
-    <RemainingBookings
-      query={query}
-      maxRowCount={MAX_BOOKING_ROW_COUNT}
-      onBookingPress={onBookingPress}
-    />
-  );
+  return <RemainingBookings query={query} onBookingPress={onBookingPress} />;
 }
 
 function showRefusal(error: Error): void {
@@ -64,17 +55,18 @@ export function PauseSwitch({ space }: { space: OwnedSpaceSummary }) {
       <Sheet
         isOpen={isConfirming}
         title={t('owner.pause.title')}
+        footer={
+          <Button
+            label={t('owner.pause.confirm')}
+            offlineLabel={t('common.connectToContinue')}
+            icon="pause"
+            variant="solid"
+            onPress={() => setPaused(true)}
+          />
+        }
         onClose={() => setIsConfirming(false)}>
         <Text color="onSurfaceVariant">{t('owner.pause.message', { title: space.title })}</Text>
         <PauseConflicts spaceId={space.id} onBookingPress={openBooking} />
-        <Button
-          label={t('owner.pause.confirm')}
-          offlineLabel={t('common.connectToContinue')}
-          icon="pause"
-          variant="solid"
-          onPress={() => setPaused(true)}
-          className="mt-2"
-        />
       </Sheet>
     </>
   );

@@ -9,12 +9,11 @@ import type { Schemas } from '@/services/apiTypes';
 type RemainingBookingsProps = {
   /** Its `bookings` are only the earliest of `bookingCount`. */
   query: UseQueryResult<Schemas['BookingConflicts']>;
-  maxRowCount?: number;
   onBookingPress: (bookingId: string) => void;
 };
 
 /** The bookings that stay in place although the owner is about to stop offering their time. */
-export function RemainingBookings({ query, maxRowCount, onBookingPress }: RemainingBookingsProps) {
+export function RemainingBookings({ query, onBookingPress }: RemainingBookingsProps) {
   const { t } = useTranslation();
   const { bookings, bookingCount } = query.data ?? {};
 
@@ -40,7 +39,7 @@ export function RemainingBookings({ query, maxRowCount, onBookingPress }: Remain
         message={t('owner.remaining.count', { count: bookingCount })}
       />
       <ListGroup>
-        {bookings.slice(0, maxRowCount).map((booking) => (
+        {bookings.map((booking) => (
           <OwnerBookingRow
             key={booking.id}
             booking={booking}

@@ -80,7 +80,7 @@ export function RequestCard({ request }: RequestProps) {
         </View>
         {request.note ? (
           <View className="rounded-field bg-surfaceVariant px-3 py-2">
-            <Text numberOfLines={3}>{request.note}</Text>
+            <Text>{request.note}</Text>
           </View>
         ) : null}
       </Touchable>

@@ -151,6 +151,16 @@ describe('the switch', () => {
     expect(getRequestBodies('post', '/me/spaces/space-1/pause')).toEqual([]);
   });
 
+  test('lists every booking that the server returns', async () => {
+    const bookings = ['a', 'b', 'c'].map((id) => buildOwnerBooking({ id }));
+    fakeServer.onPost('/owner/spaces/space-1/conflicts').reply(200, { bookings, bookingCount: 3 });
+    const user = await renderMySpaces();
+
+    await user.press(screen.getByRole('switch', SWITCH));
+
+    expect(await screen.findAllByText('Fri 14 May, 10:00–13:00')).toHaveLength(3);
+  });
+
   test('opens a booking that remains', async () => {
     const booking = buildOwnerBooking();
     fakeServer

@@ -41,6 +41,12 @@ describe('a request', () => {
     expect(screen.getByText(/^2\d h to answer$/)).toBeOnTheScreen();
   });
 
+  test('does not truncate the driver’s note', async () => {
+    await renderRequests({ requests: [buildRequest({ note: 'A van.' })] });
+
+    expect(screen.getByText('A van.')).not.toHaveProp('numberOfLines');
+  });
+
   test('that is less urgent expands when pressed', async () => {
     const second = buildRequest({ id: 'booking-2', driver: buildDriver('Katya'), note: 'A van.' });
     const user = await renderRequests({ requests: [buildRequest(), second] });
