@@ -7,6 +7,7 @@ import {
   Divider,
   EmptyView,
   QueryFallback,
+  RefreshContext,
   Screen,
   ThemedRefreshControl,
 } from '@/components/common';
@@ -51,12 +52,14 @@ function FavouriteList({ onFindParking }: { onFindParking: () => void }) {
   }
   if (query.data.length === 0) {
     return (
-      <EmptyView
-        illustration="noResults"
-        title={t('favourites.emptyTitle')}
-        message={t('favourites.emptyMessage')}
-        action={{ label: t('bookings.findParking'), icon: 'search', onPress: onFindParking }}
-      />
+      <RefreshContext value={refresh}>
+        <EmptyView
+          illustration="noResults"
+          title={t('favourites.emptyTitle')}
+          message={t('favourites.emptyMessage')}
+          action={{ label: t('bookings.findParking'), icon: 'search', onPress: onFindParking }}
+        />
+      </RefreshContext>
     );
   }
   return (

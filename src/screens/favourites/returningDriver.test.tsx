@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 
 import { buildServerUrl } from '@/services/httpClient';
 import { startSession } from '@/stores/sessionStore';
@@ -104,6 +104,17 @@ describe('favourites', () => {
 
     await user.press(await screen.findByRole('button', { name: 'Remove from favourites' }));
     await screen.findByRole('button', { name: 'Retry' });
+
+    expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
+  });
+
+  test('an empty list refreshes when it is pulled down', async () => {
+    serveFavourites([]);
+    await renderRoute('Favourites');
+    await screen.findByText('No favourites yet');
+    serveFavourites([buildSpaceCard({ id: 'space-1' })]);
+
+    await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 
     expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
   });
