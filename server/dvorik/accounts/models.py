@@ -3,6 +3,7 @@ from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 
 from dvorik.accounts.plates import PLATE_MAX_LENGTH
+from dvorik.common.indexes import build_text_search_index
 from dvorik.common.models import BaseModel
 from dvorik.uploads.models import Upload
 
@@ -34,11 +35,14 @@ class User(BaseModel, AbstractBaseUser):
     USERNAME_FIELD = "phone"
 
     class Meta:
-        # Map search excludes the spaces of these few users on every request.
         indexes = [
+            # Map search excludes the spaces of these few users on every request.
             models.Index(
                 fields=["id"], condition=~models.Q(status=UserStatus.ACTIVE), name="user_inactive"
-            )
+            ),
+            # The console's search reads the first for a rare word and the second for a common one.
+            build_text_search_index("name", name="user_text_search"),
+            models.Index(fields=["created_at"], name="user_created_at"),
         ]
 
     def __str__(self) -> str:

@@ -3,6 +3,7 @@ from django.db import models
 from django.utils import timezone
 
 from dvorik.accounts.models import User
+from dvorik.common.indexes import build_text_search_index
 from dvorik.common.models import BaseModel
 from dvorik.spaces.fields import IntegerMultirangeField
 from dvorik.uploads.models import Upload
@@ -98,6 +99,9 @@ class Space(BaseModel):
                 name="space_moderation_queue",
             ),
             models.Index(fields=["owner", "-created_at", "-id"], name="space_owner_list"),
+            # The console's search reads the first for a rare word and the second for a common one.
+            build_text_search_index("title", "address", name="space_text_search"),
+            models.Index(fields=["created_at"], name="space_created_at"),
         ]
         constraints = [
             models.UniqueConstraint(

@@ -16,7 +16,7 @@ from dvorik.staff.selectors.bookings import get_bookings
 
 MAX_RESULT_COUNT = 25
 ID_PREFIX_PATTERN = re.compile(r"[0-9a-f]{8,32}")
-# Text matching scans the table, so it needs three letters in a row, which no phone number has.
+# The trigram indexes need three characters in a row. Letters, so that a phone number is no text.
 TEXT_QUERY_PATTERN = re.compile(r"[^\W\d_]{3}")
 
 

@@ -1,8 +1,12 @@
 import pytest
+from django.db import connection
 
+from dvorik.accounts.models import User
 from dvorik.accounts.tests.factories import UserFactory
 from dvorik.bookings.tests.factories import BookingFactory
+from dvorik.spaces.models import Space
 from dvorik.spaces.tests.factories import SpaceFactory
+from dvorik.staff.selectors.search import build_text_condition
 
 
 @pytest.mark.parametrize("query", ["+79990000001", "8 999 000-00-01", " (999) 000 00 01 "])
@@ -41,3 +45,17 @@ def test_query_that_matches_nothing_explains_what_to_enter(console, query):
     BookingFactory()
 
     assert "Nothing found" in console.get("/staff/search", {"q": query}).text
+
+
+@pytest.mark.django_db
+@pytest.mark.parametrize(
+    ("model", "field_names", "index_name"),
+    [(User, ["name"], "user_text_search"), (Space, ["title", "address"], "space_text_search")],
+)
+def test_text_condition_can_use_the_trigram_index(model, field_names, index_name):
+    with connection.cursor() as cursor:
+        cursor.execute("SET LOCAL enable_seqscan = off")
+
+    plan = model.objects.filter(build_text_condition("garage", *field_names)).explain()
+
+    assert index_name in plan
