@@ -75,9 +75,13 @@ class Queue(ABC, Generic[ItemT]):
     def get_ordered_items(self) -> QuerySet[ItemT]:
         return self.get_items().order_by(self.time_field, "id")
 
+    def get_entry_time(self, item: ItemT) -> datetime:
+        entry_time: datetime = getattr(item, self.time_field)
+        return entry_time
+
     def build_later_condition(self, item: ItemT) -> Q:
         """Match the items that follow `item` in `get_ordered_items()`."""
-        time = getattr(item, self.time_field)
+        time = self.get_entry_time(item)
         return Q((f"{self.time_field}__gt", time)) | Q((self.time_field, time), id__gt=item.id)
 
     def get_finished_items(self) -> QuerySet[ItemT] | None:

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.db.models import QuerySet
 from django.urls import reverse
 from django.utils.text import Truncator
@@ -23,6 +25,14 @@ class SupportQueue(Queue[Thread]):
 
     def get_finished_items(self) -> QuerySet[Thread]:
         return self.get_threads().filter(is_awaiting_staff=False).order_by("-last_message_at")
+
+    def get_entry_time(self, item: Thread) -> datetime:
+        # A reply advances `last_message_at`, but must not change which thread is the next one.
+        if not item.is_awaiting_staff:
+            user_message = item.messages.filter(is_from_staff=False).order_by("sequence").last()
+            if user_message:
+                return user_message.created_at
+        return super().get_entry_time(item)
 
     def build_row(self, item: Thread) -> QueueRow:
         last_message = item.last_message
