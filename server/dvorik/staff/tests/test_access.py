@@ -50,6 +50,16 @@ def test_action_without_a_csrf_token_is_refused(moderator):
     assert "Nothing was saved" in response.text
 
 
+def test_action_over_the_write_limit_is_refused_with_a_link_to_its_page(console, monkeypatch):
+    monkeypatch.setattr("dvorik.common.write_limit.MAX_WRITES_PER_MINUTE", 0)
+    path = f"/staff/spaces/{create_pending_space().id}"
+
+    response = console.post(path, {"action": "approve_listing", "version": 1})
+
+    assert response.status_code == 429
+    assert f'href="{path}">Back to the page' in response.text
+
+
 def test_action_of_another_page_is_refused(console):
     path = f"/staff/spaces/{create_pending_space().id}"
 

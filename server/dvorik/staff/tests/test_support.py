@@ -112,6 +112,33 @@ def test_thread_is_marked_answered_only_if_its_last_message_was_seen(
     assert len(get_inbox(console)) == expected_count
 
 
+def test_marking_as_answered_after_a_reply_opens_the_following_thread(console):
+    threads = [create_support_thread() for _ in range(3)]
+    for thread in threads:
+        create_message(thread)
+    post_reply(console, threads[1])
+
+    fields = {"action": "mark_answered", "sequence": 2}
+    response = console.post(f"/staff/threads/{threads[1].id}", fields)
+
+    assert response.url == f"/staff/threads/{threads[2].id}"
+
+
+def test_thread_with_only_staff_messages_links_to_the_waiting_thread(console, thread):
+    staff_thread = create_support_thread()
+    create_staff_message(staff_thread)
+
+    position = console.get(f"/staff/threads/{staff_thread.id}").context["position"]
+
+    assert position.next_url == f"/staff/threads/{thread.id}"
+
+
+def test_finished_tab_is_not_described_as_waiting(console):
+    response = console.get("/staff/queues/support?tab=finished")
+
+    assert "These need nothing more from you." in response.text
+
+
 def test_chat_between_a_driver_and_an_owner_is_not_readable(console):
     thread = create_booking_thread()
     create_message(thread)

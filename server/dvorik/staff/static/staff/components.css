@@ -142,6 +142,15 @@ kbd {
   grid-template-columns: repeat(auto-fill, minmax(clamp(112px, 30vw, 140px), 1fr));
   gap: 16px;
 
+  /* Keeps the values of a row aligned when one label wraps. */
+  > div {
+    display: grid;
+    grid-row: span 2;
+    grid-template-rows: subgrid;
+    grid-template-columns: minmax(0, 1fr);
+    row-gap: 0;
+  }
+
   .wide {
     grid-column: 1 / -1;
   }
@@ -171,6 +180,16 @@ kbd {
 
   > .grow {
     flex-basis: 160px;
+  }
+
+  > .link:has(+ .chip) {
+    flex: 1 1 112px;
+  }
+}
+
+@media (width < 600px) {
+  .rows li:has(.chip) > .grow {
+    flex-basis: 100%;
   }
 }
 

@@ -15,6 +15,12 @@
   }
 }
 
+@media (width < 600px) {
+  .message-scroller:not(:has(.bubble)) {
+    height: auto;
+  }
+}
+
 .message-list {
   display: flex;
   flex-direction: column;

@@ -78,6 +78,17 @@
     height: 18px;
     margin-top: 1px;
     accent-color: var(--primary);
+
+    /* The browser's own fill is a grey that is not in the dark palette. */
+    &:not(:checked) {
+      border: 1px solid var(--outline);
+      border-radius: 4px;
+      appearance: none;
+    }
+
+    &[type='radio']:not(:checked) {
+      border-radius: 999px;
+    }
   }
 
   .helptext,

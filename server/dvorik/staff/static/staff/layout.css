@@ -93,7 +93,7 @@
   align-items: center;
   gap: 8px;
   min-height: 60px;
-  padding: 0 14px;
+  padding: 8px 14px;
   border-radius: 14px;
   font-weight: 600;
 }

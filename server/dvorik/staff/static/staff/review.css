@@ -35,6 +35,13 @@
   }
 }
 
+/* A PDF is illegible at this width, and Chrome on Android embeds none. Its link opens it. */
+@media (width < 600px) {
+  .document iframe {
+    display: none;
+  }
+}
+
 .comparison {
   table-layout: fixed;
 

@@ -86,7 +86,7 @@
   border-top: 1px solid var(--outline-variant);
 }
 
-/* A row becomes a block: its first cell, then the other cells on one line. */
+/* A row becomes a block: its first cell, any `full-line` cell, then the others on one line. */
 @media (width < 600px) {
   .data-table {
     &,
@@ -109,8 +109,20 @@
       padding: 0;
     }
 
-    td:first-child {
+    td:first-child,
+    td.full-line {
       width: 100%;
+    }
+
+    td:last-child {
+      margin-left: auto;
+    }
+
+    td.full-line:has(.row-note) {
+      display: flex;
+      align-items: baseline;
+      justify-content: space-between;
+      gap: 12px;
     }
 
     &:not(.comparison) {

@@ -2,7 +2,7 @@
 {% load i18n staff %}
 
 {% block content_title %}{{ space.title }}{% endblock %}
-{% block content_subtitle %}{{ space.address }} · <a class="link" href="{% url 'staff:space' space.id %}">{% translate "Open the listing" %}</a>{% endblock %}
+{% block content_subtitle %}{{ space.address }} · <a class="link whitespace-nowrap" href="{% url 'staff:space' space.id %}">{% translate "Open the listing" %}</a>{% endblock %}
 {% block status %}{{ item.status|render_chip:"review_status" }}{% endblock %}
 
 {% block primary %}

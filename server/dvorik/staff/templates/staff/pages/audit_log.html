@@ -30,7 +30,7 @@
                 {% endwith %}
               </td>
               <td>{% if affected_user %}{{ affected_user|render_user_link }}{% endif %}</td>
-              <td>{{ entry.moderator|get_display_name }}<p class="row-note whitespace-nowrap">{{ entry.created_at|format_time }}</p></td>
+              <td class="full-line">{{ entry.moderator|get_display_name }}<p class="row-note whitespace-nowrap">{{ entry.created_at|format_time }}</p></td>
             </tr>
           {% endfor %}
         </tbody>

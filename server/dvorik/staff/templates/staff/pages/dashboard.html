@@ -18,7 +18,7 @@
           {% if row %}
             <a class="queue-oldest" href="{{ row.url }}">
               <span class="grow min-w-0">
-                <span class="row-note">{% blocktranslate with age=row.waiting_since|format_age %}Oldest · {{ age }}{% endblocktranslate %}</span>
+                <span class="row-note block">{% blocktranslate with age=row.waiting_since|format_age %}Oldest · {{ age }}{% endblocktranslate %}</span>
                 <strong class="block truncate">{{ row.title }}</strong>
               </span>
               {% if row.labels %}<span class="chip {{ row.labels.0.color }}">{{ row.labels.0.text }}</span>{% endif %}

@@ -2,7 +2,9 @@
 {% load i18n staff %}
 
 {% block content_title %}{{ current_queue.title }}{% endblock %}
-{% block content_subtitle %}{{ current_queue.description }}{% endblock %}
+{% block content_subtitle %}
+  {% if is_finished_tab %}{% translate "These need nothing more from you." %}{% else %}{{ current_queue.description }}{% endif %}
+{% endblock %}
 
 {% block content %}
   {# The list refreshes itself. It pauses while it has the focus, which a swap would remove. #}

@@ -5,6 +5,6 @@
 
 {% block content %}
   <div class="card">
-    {% include "staff/partials/empty.html" with icon="hourglass_top" color="warning" heading=refusal %}
+    {% include "staff/partials/empty.html" with icon="hourglass_top" color="warning" heading=refusal return_url=request.get_full_path %}
   </div>
 {% endblock %}

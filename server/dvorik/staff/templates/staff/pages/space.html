@@ -9,7 +9,7 @@
 {% block primary %}
   {% include "staff/partials/duplicate_notices.html" %}
   {% if space.reject_reason %}
-    <p class="notice error">{% render_icon "block" %} <span class="user-text">{{ space.reject_reason }}</span></p>
+    <p class="notice error">{% render_icon "block" %} <span><strong class="block">{% translate "The reason, as the owner sees it" %}</strong><span class="user-text">{{ space.reject_reason }}</span></span></p>
   {% endif %}
   {% if space.current_revision.status == "pending" %}
     <p class="notice primary">{% render_icon "difference" %} <a class="link" href="{% url 'staff:spacerevision' space.current_revision_id %}">{% translate "Changed terms are waiting for review" %}</a></p>

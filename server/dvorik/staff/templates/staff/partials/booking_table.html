@@ -14,7 +14,7 @@
           <a class="row-link" href="{% url 'staff:booking' booking.id %}">{{ booking.start|format_time:booking.time_zone }}</a>
           <p class="text-subtle">{{ booking.address }}</p>
         </td>
-        <td>{{ booking.driver|get_display_name }}<p class="text-subtle">{{ booking.plate }}</p></td>
+        <td class="full-line">{{ booking.driver|get_display_name }}<p class="row-note whitespace-nowrap">{{ booking.plate }}</p></td>
         <td class="whitespace-nowrap">{{ booking.total|format_money }}</td>
         <td>{{ booking.effective_status|render_chip:"booking_status" }}</td>
       </tr>

@@ -11,6 +11,6 @@
   {% endif %}
   <p class="user-text">{{ message.text }}</p>
   <p class="row-note">
-    {{ sender_name }} · {{ message.created_at|format_time }}{% if message.hidden %} · {% translate "Hidden" %}{% endif %}
+    {{ sender_name }} · <span class="whitespace-nowrap">{{ message.created_at|format_time }}</span>{% if message.hidden %} · {% translate "Hidden" %}{% endif %}
   </p>
 </div>

@@ -5,4 +5,5 @@
   <p class="font-semibold text-important">{{ heading }}</p>
   {% if text %}<p class="text-subtle">{{ text }}</p>{% endif %}
   {% if has_dashboard_link %}<a class="link py-3" href="{% url 'staff:index' %}">{% translate "See what else is waiting" %}</a>{% endif %}
+  {% if return_url %}<a class="link py-3" href="{{ return_url }}">{% translate "Back to the page" %}</a>{% endif %}
 </div>
