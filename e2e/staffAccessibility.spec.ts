@@ -7,7 +7,13 @@ import {
   findAccessibilityViolations,
   measureHorizontalOverflow,
 } from './support/serverPages';
-import { submitCredentials, consoleTest as test } from './support/staff';
+import {
+  openOwnListing,
+  openPendingListing,
+  openRateLimitPage,
+  submitCredentials,
+  consoleTest as test,
+} from './support/staff';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -39,6 +45,23 @@ test('the list of shortcuts has no accessibility violation', async ({ consolePag
   expect(await findAccessibilityViolations(consolePage)).toEqual([]);
 });
 
+test('the notice on an own listing has no accessibility violation', async ({
+  consolePage,
+  moderator,
+}) => {
+  await openOwnListing(consolePage, moderator);
+
+  await expect(consolePage.getByText('You are involved in this')).toBeVisible();
+  expect(await findAccessibilityViolations(consolePage)).toEqual([]);
+});
+
+test('the rate limit page has no accessibility violation', async ({ consolePage, moderator }) => {
+  await openRateLimitPage(consolePage, moderator);
+
+  await expect(consolePage.getByText('Too many attempts')).toBeVisible();
+  expect(await findAccessibilityViolations(consolePage)).toEqual([]);
+});
+
 test('no page scrolls sideways on a small phone in Russian', async ({ consolePage }) => {
   await consolePage.setViewportSize(SMALL_PHONE);
   await applyLanguage(consolePage, 'ru');
@@ -56,4 +79,13 @@ test('the menu of a phone opens a queue', async ({ consolePage }) => {
   await consolePage.getByRole('navigation').getByRole('link', { name: 'Payouts' }).click();
 
   await expect(consolePage.getByRole('heading', { level: 1 })).toHaveText('Payouts');
+});
+
+test('a phone shows the link to a PDF without its frame', async ({ consolePage }) => {
+  await consolePage.setViewportSize(SMALL_PHONE);
+
+  await openPendingListing(consolePage);
+
+  await expect(consolePage.getByRole('link', { name: /\.pdf$/ })).toBeVisible();
+  await expect(consolePage.locator('iframe')).toBeHidden();
 });

@@ -3,7 +3,9 @@ import { createOwnedSpace } from '../support/bookings';
 import { arrangeConsoleUrls } from '../support/consolePages';
 import {
   CONSOLE_URL,
+  openOwnListing,
   openPendingListing,
+  openRateLimitPage,
   submitCredentials,
   consoleTest as test,
 } from '../support/staff';
@@ -83,6 +85,11 @@ test('decisions', async ({ consolePage: page }) => {
     await page.locator('summary').click();
     await submitAction(page, 'suspend_user');
   });
+});
+
+test('refusals', async ({ consolePage: page, moderator }) => {
+  await captureConsolePage(page, 'listing-own', () => openOwnListing(page, moderator));
+  await captureConsolePage(page, 'rate-limited', () => openRateLimitPage(page, moderator));
 });
 
 test('forms and overlays', async ({ consolePage: page }) => {

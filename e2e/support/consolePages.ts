@@ -83,6 +83,7 @@ export async function arrangeConsoleUrls(consolePage) {
     'queue-reports': '/queues/reports',
     'queue-support': '/queues/support',
     'queue-support-done': '/queues/support?tab=finished',
+    'queue-empty': '/dev/empty-queues/listings',
     'search-spaces': '/search?q=паркинг',
     'search-users': '/search?q=Test User',
     'search-bookings': '/search?q=А482КМ797',

@@ -13,9 +13,9 @@ export async function submitCredentials(page, { phone, password }) {
   await page.locator('main [type="submit"]').click();
 }
 
-/** Return a page in its own browser context, signed in to the console as a new moderator. */
-export async function openConsole(browser) {
-  const credentials = await callApi('POST', '/dev/moderators');
+/** Return a page in its own browser context, signed in to the console as `moderator` or a new one. */
+export async function openConsole(browser, moderator?) {
+  const credentials = moderator ?? (await callApi('POST', '/dev/moderators'));
   const context = await browser.newContext({ viewport: { width: 1440, height: 900 } });
   const page = await context.newPage();
   await submitCredentials(page, credentials);
@@ -27,8 +27,10 @@ export async function openConsole(browser) {
 }
 
 export const consoleTest = test.extend({
-  consolePage: async ({ browser }, provide) => {
-    const consolePage = await openConsole(browser);
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+  moderator: async ({}, provide) => provide(await callApi('POST', '/dev/moderators')),
+  consolePage: async ({ browser, moderator }, provide) => {
+    const consolePage = await openConsole(browser, moderator);
     await provide(consolePage);
     await consolePage.context().close();
   },
@@ -37,6 +39,20 @@ export const consoleTest = test.extend({
 export async function openPendingListing(consolePage) {
   const { space } = await createOwnedSpace({ status: 'pending' });
   await consolePage.goto(`${CONSOLE_URL}/spaces/${space.id}`);
+}
+
+export async function openOwnListing(consolePage, moderator) {
+  const { space } = await createOwnedSpace({ ownerId: moderator.id, status: 'pending' });
+  await consolePage.goto(`${CONSOLE_URL}/spaces/${space.id}`);
+}
+
+/** Open the refusal of an approval that exceeds the moderator's write limit. */
+export async function openRateLimitPage(consolePage, moderator) {
+  await openPendingListing(consolePage);
+  await callApi('POST', `/dev/users/${moderator.id}/exhaust-write-limit`);
+  const loadEvent = consolePage.waitForEvent('load');
+  await consolePage.locator('#approve_listing [type="submit"]').click();
+  await loadEvent;
 }
 
 export async function approveListing(consolePage, spaceId) {

@@ -5,9 +5,13 @@ from django.http import Http404
 from django.urls import include, path
 
 from config import urls as production_urls
+from dev.seed.staff_views import EmptyQueuePage
 from dvorik.public_pages.error_pages import handle_not_found, handle_server_error
+from dvorik.staff.site import require_moderator
 
 urlpatterns = [
+    # Precedes the console's catch-all route.
+    path("staff/dev/empty-queues/<slug:slug>", require_moderator(EmptyQueuePage.as_view())),
     *production_urls.urlpatterns,
     path("dev/", include("dev.messaging.urls")),
     path("dev/", include("dev.checkout.urls")),

@@ -153,3 +153,11 @@ def test_page_shows_earlier_decisions_about_the_owner(console):
     space = create_pending_space(owner=rejected_space.owner)
 
     assert "Listing rejected" in console.get(f"/staff/spaces/{space.id}").text
+
+
+def test_rejected_listing_labels_the_reason_as_the_owners_text(console):
+    space = SpaceFactory(status=SpaceStatus.REJECTED, reject_reason="The scan is unreadable.")
+
+    response = console.get(f"/staff/spaces/{space.id}")
+
+    assert "The reason, as the owner sees it" in response.text
