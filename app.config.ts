@@ -14,7 +14,7 @@ const IN_APP_BROWSER_PROGUARD_RULES = `
 const config: ExpoConfig = {
   name: 'Dvorik',
   slug: 'dvorik',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   // `app` serves only the payment return link.
   scheme: ['dvorik', 'app'],

@@ -11,7 +11,7 @@ REST_FRAMEWORK = {
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Dvorik API",
-    "VERSION": "0.1.0",
+    "VERSION": "0.2.0",
     "SERVE_URLCONF": "config.urls",
     "SCHEMA_PATH_PREFIX": "/",
     "COMPONENT_SPLIT_REQUEST": True,
