@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { FormSwitchRow } from './FormSwitchRow';
 
 import { FormTextField, Icon, Text, Touchable } from '@/components/common';
+import { SPACE_TYPE_ICONS } from '@/components/space/spaceTypeIcons';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { SpaceForm } from '@/hooks/spaceEditor/useSpaceForm';
@@ -12,12 +13,7 @@ import { useTheme } from '@/theme/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { LIMITS } from '@/utils/spaceEditor/formSchema';
 
-const SPACE_TYPES = [
-  { type: 'open', icon: 'sunny-outline' },
-  { type: 'covered', icon: 'umbrella-outline' },
-  { type: 'underground', icon: 'layers-outline' },
-  { type: 'garage', icon: 'home-outline' },
-] as const;
+const SPACE_TYPES = ['open', 'covered', 'underground', 'garage'] as const;
 
 const DIMENSIONS = ['length', 'width', 'maxHeight'] as const;
 
@@ -38,7 +34,7 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
       role="radiogroup"
       aria-label={t('spaceEditor.steps.details.title')}
       className="flex-row flex-wrap gap-2">
-      {SPACE_TYPES.map(({ type, icon }) => {
+      {SPACE_TYPES.map((type) => {
         const isChecked = type === value;
         const contentColor = isChecked ? 'primary' : 'onSurface';
         return (
@@ -52,7 +48,7 @@ function SpaceTypeField({ form }: { form: SpaceForm }) {
               backgroundColor: isChecked ? colors.primaryContainer : colors.surface,
               borderColor: isChecked ? colors.primary : colors.outlineVariant,
             }}>
-            {!isNarrow && <Icon name={icon} color={contentColor} />}
+            {!isNarrow && <Icon name={`${SPACE_TYPE_ICONS[type]}-outline`} color={contentColor} />}
             <Text variant="bodyBold" color={contentColor} className="shrink">
               {t(`common.spaceTypes.${type}`)}
             </Text>
