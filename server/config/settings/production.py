@@ -45,12 +45,15 @@ CSRF_COOKIE_SECURE = True
 DATABASES = build_database_settings(env.str("DATABASE_URL"))
 
 CELERY_BROKER_URL = env.str("CELERY_BROKER_URL")
-# By default, queueing a task blocks its request for 6 s while Redis is down, and forever while
-# Redis accepts connections without answering.
 CELERY_BROKER_TRANSPORT_OPTIONS = {
+    # By default, queueing a task blocks for 6 s while Redis is down, and forever while Redis
+    # accepts connections without answering.
     "max_retries": 0,
     "socket_connect_timeout": 1,
     "socket_timeout": 5,
+    # With acknowledgements, a worker that holds prefetched tasks exits when Redis restarts. Beat
+    # queues every task again, so losing one is harmless.
+    "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # Every task resumes from the database, so ending one that hangs loses nothing.
