@@ -38,6 +38,9 @@ export async function payBooking(driver, booking, outcome = 'succeeded') {
 }
 
 /** Press a button of the checkout page that the app has opened. */
-export function chooseCheckoutOutcome(page, name) {
-  return page.frameLocator('iframe[title="Checkout"]').getByRole('button', { name }).click();
+export async function chooseCheckoutOutcome(page, name) {
+  const button = page.frameLocator('iframe[title="Checkout"]').getByRole('button', { name });
+  await button.hover();
+  // A click into a cross-site frame that has just loaded is sometimes lost; a key press is not.
+  await button.press('Enter');
 }
